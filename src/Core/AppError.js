@@ -1,0 +1,20 @@
+/**
+ * An expected failure. `kind` selects the user-facing text in
+ * Utils/ErrorMessages, and `details` holds the values that the text names.
+ */
+export class AppError extends Error {
+  constructor(kind, details = {}, cause = undefined) {
+    super(`${kind} ${JSON.stringify(details)}`);
+    this.name = 'AppError';
+    this.kind = kind;
+    this.details = details;
+    this.cause = cause;
+  }
+}
+
+/** React Native's AbortSignal has no `throwIfAborted`. */
+export const throwIfCancelled = signal => {
+  if (signal?.aborted) {
+    throw new AppError('cancelled');
+  }
+};

@@ -1,0 +1,12 @@
+import storageMessages from './StorageMessages';
+
+const MESSAGES_BY_KIND = {
+  ...storageMessages,
+};
+
+/** Returns the user-facing `{ title, message }` for any thrown error. */
+export const describeError = error =>
+  MESSAGES_BY_KIND[error?.kind]?.(error.details) ?? {
+    title: 'Something went wrong',
+    message: `Try again. (${error?.message ?? error})`,
+  };
