@@ -1,0 +1,115 @@
+:root {
+  --page: #eef2f7;
+  --text: #121820;
+  --muted: #4d5763;
+  --accent: #085ca7;
+  font-family: -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    --page: #141a22;
+    --text: #eef2f7;
+    --muted: #aab4c0;
+    --accent: #7dbcf5;
+  }
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  /* A sideways swipe must not trigger the browser's history navigation. */
+  overscroll-behavior: none;
+}
+
+body {
+  background: var(--page);
+}
+
+#root[data-view='app'] {
+  display: flex;
+  overflow: hidden;
+  -webkit-tap-highlight-color: transparent;
+}
+
+.second-tab {
+  margin: auto;
+  max-width: 420px;
+  padding: 32px;
+  color: var(--text);
+  font-size: 17px;
+  line-height: 1.45;
+  text-align: center;
+}
+
+.second-tab h1 {
+  font-size: 24px;
+  line-height: 1.2;
+}
+
+.settings-note {
+  box-sizing: border-box;
+  width: min(340px, 100vw - 32px);
+  padding: 24px;
+  border: 0;
+  border-radius: 16px;
+  background: var(--page);
+  color: var(--text);
+  line-height: 1.45;
+}
+
+.settings-note::backdrop {
+  background: rgb(0 0 0 / 55%);
+}
+
+.settings-note h2 {
+  margin: 0;
+  font-size: 20px;
+}
+
+.settings-note button {
+  width: 100%;
+  min-height: 48px;
+  border: 0;
+  border-radius: 8px;
+  background: #085ca7;
+  color: #fff;
+  font: inherit;
+  font-weight: 700;
+}
+
+.date-picker {
+  box-sizing: border-box;
+  width: 100%;
+  min-height: 64px;
+  padding: 0 16px;
+  border: 0;
+  border-radius: 8px;
+  background: light-dark(#f1f2f7, #333130);
+  color: light-dark(#121820, #f2f2f2);
+  font: inherit;
+  font-size: 22px;
+  font-weight: 600;
+}
+
+.camera-video {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  object-fit: cover;
+}
+
+.camera-note {
+  position: absolute;
+  inset: 0;
+  display: grid;
+  place-items: center;
+  margin: 0;
+  padding: 32px;
+  background: #1b2027;
+  color: #fff;
+  font-size: 17px;
+  text-align: center;
+}
