@@ -1,0 +1,8 @@
+// The default store is the one that excludes itself from iCloud backups.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { runWrite } from './FileErrors';
+
+export const settings = {
+  getItem: key => AsyncStorage.getItem(key),
+  setItem: (key, value) => runWrite([], () => AsyncStorage.setItem(key, value)),
+};
