@@ -1,0 +1,18 @@
+import { useColorScheme } from 'react-native';
+import useSettings from '../Hooks/useSettings';
+import { DARK_THEME, LIGHT_THEME } from '../Themes';
+import ThemeContext from './ThemeContext';
+
+const ThemeProvider = ({ children }) => {
+  const [{ appearance }] = useSettings();
+  const systemScheme = useColorScheme();
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+
+  return (
+    <ThemeContext value={scheme === 'dark' ? DARK_THEME : LIGHT_THEME}>
+      {children}
+    </ThemeContext>
+  );
+};
+
+export default ThemeProvider;

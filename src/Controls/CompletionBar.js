@@ -1,0 +1,14 @@
+import { getCompletionStatus, getPercentage } from '../Core/Completion';
+import { COMPLETION_TONES } from '../Themes';
+import ProgressBar from './ProgressBar';
+
+const CompletionBar = ({ totals, label = 'Completion', style }) => (
+  <ProgressBar
+    percentage={getPercentage(totals)}
+    tone={COMPLETION_TONES[getCompletionStatus(totals)]}
+    label={label}
+    style={style}
+  />
+);
+
+export default CompletionBar;

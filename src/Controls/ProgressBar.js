@@ -1,0 +1,56 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import useStyles from '../Hooks/useStyles';
+import useTheme from '../Hooks/useTheme';
+
+/** `percentage` is an integer from 0 to 100. */
+const ProgressBar = ({
+  percentage,
+  label = 'Progress',
+  tone = 'primary',
+  style,
+}) => {
+  const styles = useStyles(createStyles);
+  const { tones } = useTheme();
+  const animatedPercentage = useSharedValue(percentage);
+  const widthStyle = useAnimatedStyle(() => ({
+    width: `${animatedPercentage.value}%`,
+  }));
+
+  useEffect(() => {
+    animatedPercentage.value = withTiming(percentage, { duration: 200 });
+  }, [animatedPercentage, percentage]);
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percentage}
+      style={[styles.track, style]}
+    >
+      <Animated.View
+        style={[styles.fill, { backgroundColor: tones[tone].fill }, widthStyle]}
+      />
+    </View>
+  );
+};
+
+const createStyles = ({ colors }) => ({
+  track: {
+    height: 8,
+    borderRadius: 4,
+    backgroundColor: colors.track,
+    overflow: 'hidden',
+  },
+  fill: { height: '100%', borderRadius: 4 },
+});
+
+export default ProgressBar;

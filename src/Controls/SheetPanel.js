@@ -1,0 +1,148 @@
+import { useEffect, useRef } from 'react';
+import { Keyboard, View } from 'react-native';
+import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+import useHardwareBack from '../Hooks/useHardwareBack';
+import useLatestCallback from '../Hooks/useLatestCallback';
+import useStyles from '../Hooks/useStyles';
+import AppText from './AppText';
+import IconButton from './IconButton';
+
+// Screen readers and keyboards use the Close button instead of the backdrop.
+const BACKDROP_PROPS = { accessible: false, 'aria-hidden': true, tabIndex: -1 };
+
+/** Draws a Sheet or a dialog. It must be rendered inside an overlay layer. */
+const SheetPanel = ({
+  visible,
+  title,
+  subtitle,
+  footer,
+  isDraggable = true,
+  onClose,
+  onOpened,
+  onClosed,
+  children,
+}) => {
+  const styles = useStyles(createStyles);
+  const sheetRef = useRef(null);
+  const hasOpenedRef = useRef(false);
+
+  const handleDismiss = () => {
+    if (visible) {
+      onClose();
+    }
+  };
+
+  // ActionSheet's gesture and close timer hold the callbacks of earlier renders.
+  const handleRequestClose = useLatestCallback(requestType => {
+    if (requestType === 'swipe') {
+      handleDismiss();
+    }
+    // Only the `visible` prop closes the sheet.
+    return false;
+  });
+
+  const handleHidden = useLatestCallback(() => {
+    if (visible) {
+      // `visible` became true again during the closing animation.
+      sheetRef.current?.show();
+    } else {
+      onClosed();
+    }
+  });
+
+  const handlePositionChange = openPercentage => {
+    if (openPercentage >= 100 && !hasOpenedRef.current) {
+      hasOpenedRef.current = true;
+      onOpened?.();
+    }
+  };
+
+  useHardwareBack(handleDismiss);
+
+  useEffect(() => {
+    if (visible) {
+      Keyboard.dismiss();
+      sheetRef.current.show();
+    } else {
+      sheetRef.current.hide();
+    }
+  }, [visible]);
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      isModal={false}
+      gestureEnabled={isDraggable}
+      closeOnPressBack={false}
+      closeOnTouchBackdrop={false}
+      defaultOverlayOpacity={0.6}
+      disableElevation
+      overdrawEnabled={false}
+      backdropProps={BACKDROP_PROPS}
+      containerStyle={styles.sheet}
+      indicatorStyle={styles.indicator}
+      onTouchBackdrop={handleDismiss}
+      onRequestClose={handleRequestClose}
+      onChange={handlePositionChange}
+      onClose={handleHidden}
+    >
+      <View
+        role="dialog"
+        aria-label={title}
+        style={styles.dialog}
+        onAccessibilityEscape={handleDismiss}
+      >
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <AppText role="heading" variant="heading" numberOfLines={3}>
+              {title}
+            </AppText>
+            {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+          </View>
+          <IconButton icon="close" label="Close" onPress={handleDismiss} />
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.scrollView}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {visible ? null : (
+          <View collapsable={false} style={styles.touchBlocker} />
+        )}
+      </View>
+    </ActionSheet>
+  );
+};
+
+const createStyles = ({ colors, radius, sizes, spacing }) => ({
+  sheet: {
+    maxWidth: sizes.maxSheetWidth,
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  indicator: {
+    width: 40,
+    height: 4,
+    marginTop: spacing.sm,
+    marginBottom: 0,
+    backgroundColor: colors.outline,
+  },
+  dialog: { flexShrink: 1 },
+  header: {
+    flexDirection: 'row',
+    paddingTop: spacing.xs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
+  titles: { flex: 1, paddingTop: 11, paddingBottom: spacing.xs },
+  scrollView: { flexGrow: 0 },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
+  touchBlocker: { position: 'absolute', width: '100%', height: '100%' },
+});
+
+export default SheetPanel;

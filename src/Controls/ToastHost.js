@@ -1,0 +1,109 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import useStyles from '../Hooks/useStyles';
+import useTheme from '../Hooks/useTheme';
+import { TONE_ICONS } from '../Themes';
+import AppText from './AppText';
+import Button from './Button';
+import Icon from './Icon';
+
+/** Drawn below the top bar. Only its action button takes touches. */
+const MessageToast = ({ title, message, tone, action }) => {
+  const styles = useStyles(createStyles);
+  const { tones } = useTheme();
+
+  const handleAction = () => {
+    Toast.hide();
+    action.onPress();
+  };
+
+  return (
+    <View role="status" style={styles.message}>
+      <View style={[styles.stripe, { backgroundColor: tones[tone].fill }]} />
+      <View style={styles.body}>
+        <Icon name={TONE_ICONS[tone]} tone={tone} />
+        <View style={styles.texts}>
+          <AppText variant="label" numberOfLines={3}>
+            {title}
+          </AppText>
+          {message ? <AppText variant="caption">{message}</AppText> : null}
+        </View>
+      </View>
+      {action ? (
+        <Button label={action.label} variant="text" onPress={handleAction} />
+      ) : null}
+    </View>
+  );
+};
+
+/** Drawn over the top bar's title, where no screen has an input or a button. */
+const SavedToast = () => {
+  const styles = useStyles(createStyles);
+
+  return (
+    <View role="status" style={styles.saved}>
+      <Icon name="check-circle" size={16} tone="success" />
+      <AppText variant="small" tone="success" maxFontSizeMultiplier={1.2}>
+        Saved
+      </AppText>
+    </View>
+  );
+};
+
+// The library only moves a hidden toast off screen, where screen readers would
+// still find it, so a hidden toast renders nothing.
+const TOAST_CONFIG = {
+  message: ({ isVisible, text1, text2, props }) =>
+    isVisible ? (
+      <MessageToast title={text1} message={text2} {...props} />
+    ) : null,
+  saved: ({ isVisible }) => (isVisible ? <SavedToast /> : null),
+};
+
+const ToastHost = () => {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Toast config={TOAST_CONFIG} topOffset={insets.top} swipeable={false} />
+  );
+};
+
+const createStyles = ({ colors, radius, shadows, sizes, spacing }) => ({
+  message: {
+    width: '94%',
+    maxWidth: sizes.maxSheetWidth,
+    marginTop: sizes.topBar + spacing.sm,
+    flexDirection: 'row',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+  stripe: { width: 6 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+    pointerEvents: 'none',
+  },
+  texts: { flex: 1 },
+  saved: {
+    marginTop: 28,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 2,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+    pointerEvents: 'none',
+  },
+});
+
+export default ToastHost;

@@ -1,0 +1,53 @@
+import moment from 'moment';
+
+const BYTE_UNITS = ['B', 'KB', 'MB', 'GB'];
+const BYTES_PER_UNIT = 1024;
+
+/** 50000 → "50,000". */
+export const formatInteger = integer =>
+  String(integer).replace(/\B(?=(\d{3})+$)/g, ',');
+
+/** (1, 'row') → "1 row"; (2, 'entry', 'entries') → "2 entries". */
+export const formatCount = (count, singular, plural = `${singular}s`) =>
+  `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+
+/** 1536 → "1.5 KB". */
+export const formatBytes = byteCount => {
+  let size = byteCount;
+  let unitIndex = 0;
+  while (
+    Math.round(size) >= BYTES_PER_UNIT &&
+    unitIndex < BYTE_UNITS.length - 1
+  ) {
+    size /= BYTES_PER_UNIT;
+    unitIndex += 1;
+  }
+  return `${Number(size.toFixed(1))} ${BYTE_UNITS[unitIndex]}`;
+};
+
+// `timestamp` is an ISO string, a Date or epoch milliseconds. Output is local.
+
+export const formatDate = timestamp => moment(timestamp).format('D MMM YYYY');
+
+export const formatTime = timestamp => moment(timestamp).format('HH:mm');
+
+export const formatDateTime = timestamp =>
+  `${formatDate(timestamp)}, ${formatTime(timestamp)}`;
+
+/** "just now", "5 min ago", "today, 09:12", "yesterday, 17:40", or the date. */
+export const formatRelativeTime = (timestamp, now = Date.now()) => {
+  const elapsedMinutes = moment(now).diff(timestamp, 'minutes');
+  if (elapsedMinutes === 0) {
+    return 'just now';
+  }
+  if (elapsedMinutes > 0 && elapsedMinutes < 60) {
+    return `${elapsedMinutes} min ago`;
+  }
+  if (moment(now).isSame(timestamp, 'day')) {
+    return `today, ${formatTime(timestamp)}`;
+  }
+  if (moment(now).subtract(1, 'day').isSame(timestamp, 'day')) {
+    return `yesterday, ${formatTime(timestamp)}`;
+  }
+  return formatDate(timestamp);
+};

@@ -1,0 +1,28 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+import { describeError } from './ErrorMessages';
+
+const SAVED_DURATION_MS = 1500;
+const DEFAULT_DURATION_MS = 3500;
+const EXTENDED_DURATION_MS = 7000;
+
+/** Replaces the current toast. `action` is `{ label, onPress }`. */
+export const showToast = ({ title, message, tone = 'success', action }) => {
+  Toast.show({
+    type: 'message',
+    text1: title,
+    text2: message,
+    props: { tone, action },
+    visibilityTime:
+      action || tone === 'danger' ? EXTENDED_DURATION_MS : DEFAULT_DURATION_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(
+    message ? `${title}. ${message}` : title,
+  );
+};
+
+export const showErrorToast = error =>
+  showToast({ ...describeError(error), tone: 'danger' });
+
+export const showSavedToast = () =>
+  Toast.show({ type: 'saved', visibilityTime: SAVED_DURATION_MS });
