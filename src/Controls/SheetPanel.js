@@ -7,6 +7,9 @@ import useStyles from '../Hooks/useStyles';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
+// ActionSheet's CloseRequestType.SWIPE; the package does not export the enum.
+const SWIPE_REQUEST_TYPE = 0;
+
 // Screen readers and keyboards use the Close button instead of the backdrop.
 const BACKDROP_PROPS = { accessible: false, 'aria-hidden': true, tabIndex: -1 };
 
@@ -34,7 +37,7 @@ const SheetPanel = ({
 
   // ActionSheet's gesture and close timer hold the callbacks of earlier renders.
   const handleRequestClose = useLatestCallback(requestType => {
-    if (requestType === 'swipe') {
+    if (requestType === SWIPE_REQUEST_TYPE) {
       handleDismiss();
     }
     // Only the `visible` prop closes the sheet.
