@@ -1,0 +1,73 @@
+import fs from 'node:fs';
+import {
+  SAMPLE_CSV_PATH,
+  captureSharedFile,
+  expect,
+  expectAccessible,
+  openApp,
+  test,
+} from './support';
+
+const SECOND_TAB_MESSAGE = 'Splicebook is open in another tab';
+
+const getAppRoot = pageOrFrame => pageOrFrame.locator('[data-launched]');
+
+test('a narrow window runs the app without a frame', async ({ page }) => {
+  await page.goto('/');
+
+  await expect(getAppRoot(page)).not.toBeEmpty();
+  await expect(page.locator('iframe')).toHaveCount(0);
+});
+
+test('a wide window runs the app in a phone-sized frame', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 960 });
+  await page.goto('/');
+
+  const appRoot = getAppRoot(page.frameLocator('iframe'));
+  await expect(appRoot).not.toBeEmpty();
+  expect(await appRoot.boundingBox()).toMatchObject({
+    width: 390,
+    height: 844,
+  });
+});
+
+test('a second tab shows a message until the first closes', async ({
+  page,
+  context,
+}) => {
+  await openApp(page);
+  const secondPage = await context.newPage();
+  await secondPage.goto('/');
+  await expect(secondPage.getByText(SECOND_TAB_MESSAGE)).toBeVisible();
+
+  await page.close();
+
+  await expect(getAppRoot(secondPage)).not.toBeEmpty();
+  await expect(secondPage.getByText(SECOND_TAB_MESSAGE)).toBeHidden();
+});
+
+test('the app starts after consecutive reloads', async ({ page }) => {
+  await openApp(page);
+
+  await page.reload();
+  await page.reload();
+  await page.reload();
+
+  await expect(getAppRoot(page)).not.toBeEmpty();
+});
+
+test('the guide downloads the sample CSV', async ({ page }) => {
+  await page.goto('/?view=guide');
+
+  const { content } = await captureSharedFile(page, () =>
+    page.getByRole('button', { name: 'Download sample CSV' }).click(),
+  );
+
+  expect(content).toEqual(fs.readFileSync(SAMPLE_CSV_PATH));
+});
+
+test('the guide has no serious accessibility violation', async ({ page }) => {
+  await page.goto('/?view=guide');
+
+  await expectAccessible(page);
+});

@@ -1,0 +1,4 @@
+export { expect } from '@playwright/test';
+export * from './Accessibility';
+export * from './DeviceActions';
+export * from './Fixtures';
