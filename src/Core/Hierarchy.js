@@ -1,0 +1,65 @@
+import { getHierarchyColumns } from './Columns';
+import { getCellValue } from './Rows';
+import { isBlank, normalizeName, toComparisonKey } from './Text';
+
+// A node's path is its ancestors' and its own comparison keys, each followed
+// by the separator. The rows under a node are therefore one index range.
+export const PATH_SEPARATOR = '\u001f';
+export const ROOT_PATH = PATH_SEPARATOR;
+export const BLANK_LABEL = '(blank)';
+
+const CHARACTER_AFTER_SEPARATOR = '\u0020';
+// eslint-disable-next-line no-control-regex
+const RESERVED_CHARACTERS = /[\u0000\u001f]/g;
+const LABEL_VALUE_COUNT = 3;
+const MAX_LABEL_VALUE_LENGTH = 60;
+
+export const toPathSegment = value =>
+  toComparisonKey(value).replace(RESERVED_CHARACTERS, '\ufffd') +
+  PATH_SEPARATOR;
+
+export const buildPath = hierarchyValues =>
+  ROOT_PATH + hierarchyValues.map(toPathSegment).join('');
+
+/** 0 for the root. */
+export const getPathDepth = path => path.split(PATH_SEPARATOR).length - 2;
+
+/** The path of the ancestor of `path` at `depth`. */
+export const truncatePath = (path, depth) =>
+  path.split(PATH_SEPARATOR, depth + 1).join(PATH_SEPARATOR) + PATH_SEPARATOR;
+
+/** The half-open range that holds `path` and all its descendants. */
+export const getPathRange = path => [
+  path,
+  path.slice(0, -1) + CHARACTER_AFTER_SEPARATOR,
+];
+
+/** Whether the children of the node at `path` are rows. */
+export const isLeafPath = (table, path) =>
+  getPathDepth(path) >= getHierarchyColumns(table).length;
+
+export const getHierarchyValues = (table, row) =>
+  getHierarchyColumns(table).map(column => getCellValue(row, column).trim());
+
+export const getRowPath = (table, row) =>
+  buildPath(getHierarchyValues(table, row));
+
+export const getNodeLabel = value => value.trim() || BLANK_LABEL;
+
+/** The columns of a row's first non-blank values outside the hierarchy. */
+export const getLabelColumns = (table, row) =>
+  table.columns
+    .filter(
+      column =>
+        column.hierarchyLevel === null &&
+        column.type !== 'photo' &&
+        !isBlank(getCellValue(row, column)),
+    )
+    .slice(0, LABEL_VALUE_COUNT);
+
+export const getRowLabel = (table, row) =>
+  getLabelColumns(table, row)
+    .map(column =>
+      normalizeName(getCellValue(row, column), MAX_LABEL_VALUE_LENGTH),
+    )
+    .join(' · ') || 'Empty row';

@@ -1,0 +1,72 @@
+import { getCellStatus } from './Cells';
+import { getCountedColumns, getHierarchyColumns } from './Columns';
+import { ROOT_PATH, toPathSegment } from './Hierarchy';
+import { getCellValue } from './Rows';
+import { foldForSearch } from './Text';
+
+// What is stored beside a row so that SQL can group, count and search. All of
+// it can be rebuilt from the cells. These functions run once for each imported
+// cell on an interpreter, so they use indexed loops.
+
+/** Returns a function from a row of `table` to its totals. */
+export const createRowCounter = table => {
+  const countedColumns = new Set(getCountedColumns(table));
+  // An uncounted text cell affects no figure.
+  const columns = table.columns.filter(
+    column => countedColumns.has(column) || column.type !== 'text',
+  );
+  const weights = columns.map(column => (countedColumns.has(column) ? 1 : 0));
+
+  return row => {
+    let filledCount = 0;
+    let invalidCount = 0;
+    let outOfRangeCount = 0;
+    for (let index = 0; index < columns.length; index++) {
+      const column = columns[index];
+      const value = getCellValue(row, column);
+      const status = getCellStatus(column, value, row.photos);
+      if (status === 'filled') {
+        filledCount += weights[index];
+      } else if (status === 'outOfRange') {
+        filledCount += weights[index];
+        outOfRangeCount++;
+      } else if (status === 'invalid') {
+        invalidCount++;
+      }
+    }
+    return {
+      rowCount: 1,
+      filledCount,
+      countedCount: countedColumns.size,
+      invalidCount,
+      outOfRangeCount,
+      approvedCount: row.review?.status === 'approved' ? 1 : 0,
+      redoCount: row.review?.status === 'redo' ? 1 : 0,
+    };
+  };
+};
+
+export const getRowTotals = (table, row) => createRowCounter(table)(row);
+
+/** A `getRowPath` for many rows of `table`, which caches path segments. */
+export const createPathBuilder = table => {
+  const columns = getHierarchyColumns(table);
+  const segmentsByValue = new Map();
+
+  return row => {
+    let path = ROOT_PATH;
+    for (let index = 0; index < columns.length; index++) {
+      const value = getCellValue(row, columns[index]);
+      let segment = segmentsByValue.get(value);
+      if (segment === undefined) {
+        segment = toPathSegment(value);
+        segmentsByValue.set(value, segment);
+      }
+      path += segment;
+    }
+    return path;
+  };
+};
+
+export const getSearchText = row =>
+  foldForSearch(row.values.join('\n')).replaceAll('\0', ' ');
