@@ -1,6 +1,8 @@
+import editMessages from './EditMessages';
 import storageMessages from './StorageMessages';
 
 const MESSAGES_BY_KIND = {
+  ...editMessages,
   ...storageMessages,
 };
 

@@ -1,0 +1,23 @@
+import { createStorage } from '../Storage';
+import { createEditController } from './EditController';
+import { createSettingsController } from './SettingsController';
+import { createSummaryController } from './SummaryController';
+
+/** Everything that the app can do, without its screens. */
+export const createControllers = (device, storage = createStorage(device)) => {
+  const settings = createSettingsController({ device });
+  const context = { device, storage, settings };
+
+  return {
+    /** Must resolve before any other call. Resolves the settings. */
+    launchApp: async () => {
+      await storage.open();
+      return settings.loadSettings();
+    },
+    subscribeToCommits: storage.subscribeToCommits,
+
+    edits: createEditController(context),
+    settings,
+    summaries: createSummaryController(context),
+  };
+};

@@ -1,0 +1,149 @@
+// Integer keys join records inside one database. Text ids identify them on
+// every phone: a column's, row's, photo's or change's id is unique in its table.
+export default [
+  `CREATE TABLE reports (
+    report_key INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    name TEXT NOT NULL,
+    source TEXT NOT NULL,
+    source_file_name TEXT,
+    delimiter TEXT NOT NULL,
+    encoding TEXT NOT NULL,
+    directory TEXT NOT NULL UNIQUE,
+    -- Changes up to this key may exist on another phone, and are immutable.
+    sealed_change_key INTEGER NOT NULL DEFAULT 0,
+    created_at TEXT NOT NULL,
+    updated_at TEXT NOT NULL
+  )`,
+
+  `CREATE TABLE report_tables (
+    table_key INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    -- NULL marks an unfinished import, which the next launch deletes.
+    report_key INTEGER REFERENCES reports ON DELETE CASCADE,
+    name TEXT NOT NULL,
+    position INTEGER NOT NULL,
+    export_file_name TEXT NOT NULL,
+    source_file_name TEXT,
+    delimiter TEXT NOT NULL,
+    encoding TEXT NOT NULL
+  )`,
+
+  `CREATE TABLE table_columns (
+    table_key INTEGER NOT NULL REFERENCES report_tables ON DELETE CASCADE,
+    id TEXT NOT NULL,
+    slot INTEGER NOT NULL,
+    position INTEGER NOT NULL,
+    is_deleted INTEGER NOT NULL,
+    -- JSON: name, type, required, hierarchyLevel, choices and the settings.
+    definition TEXT NOT NULL,
+    revision_ids TEXT NOT NULL,
+    PRIMARY KEY (table_key, id)
+  ) WITHOUT ROWID`,
+
+  `CREATE TABLE table_rows (
+    row_key INTEGER PRIMARY KEY,
+    table_key INTEGER NOT NULL REFERENCES report_tables ON DELETE CASCADE,
+    id TEXT NOT NULL,
+    position INTEGER NOT NULL,
+    is_deleted INTEGER NOT NULL,
+    is_gone_from_design INTEGER NOT NULL,
+    review_status TEXT,
+    review_note TEXT,
+    -- The path and the three counts are derived from the cells.
+    path TEXT NOT NULL,
+    filled_count INTEGER NOT NULL,
+    invalid_count INTEGER NOT NULL,
+    out_of_range_count INTEGER NOT NULL,
+    created_at TEXT NOT NULL,
+    updated_at TEXT NOT NULL,
+    -- JSON: one string for each column slot.
+    cells TEXT NOT NULL,
+    UNIQUE (table_key, id)
+  )`,
+  'CREATE INDEX rows_by_position ON table_rows (table_key, position, id)',
+  `CREATE INDEX rows_by_path ON table_rows (
+    table_key, is_deleted, path, position, id,
+    filled_count, invalid_count, out_of_range_count, review_status
+  )`,
+  'CREATE VIEW live_rows AS SELECT * FROM table_rows WHERE is_deleted = 0',
+
+  `CREATE TABLE row_search (
+    table_key INTEGER NOT NULL REFERENCES report_tables ON DELETE CASCADE,
+    position INTEGER NOT NULL,
+    row_id TEXT NOT NULL,
+    folded_text TEXT NOT NULL,
+    PRIMARY KEY (table_key, position, row_id)
+  ) WITHOUT ROWID`,
+
+  `CREATE TABLE photos (
+    photo_key INTEGER PRIMARY KEY,
+    table_key INTEGER NOT NULL REFERENCES report_tables ON DELETE CASCADE,
+    id TEXT NOT NULL,
+    row_id TEXT NOT NULL,
+    column_id TEXT NOT NULL,
+    file_name TEXT NOT NULL,
+    -- The comparison key of file_name.
+    name_key TEXT NOT NULL,
+    uri TEXT NOT NULL,
+    source TEXT NOT NULL,
+    taken_at TEXT NOT NULL,
+    width_px INTEGER NOT NULL,
+    height_px INTEGER NOT NULL,
+    size_bytes INTEGER NOT NULL,
+    crc32 INTEGER NOT NULL,
+    removed_at TEXT,
+    UNIQUE (table_key, id)
+  )`,
+  'CREATE INDEX photos_by_row ON photos (table_key, row_id)',
+  'CREATE INDEX photos_by_name ON photos (table_key, name_key)',
+
+  // One undoable step on this phone.
+  `CREATE TABLE actions (
+    action_key INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    report_key INTEGER NOT NULL REFERENCES reports ON DELETE CASCADE,
+    kind TEXT NOT NULL,
+    visit_id TEXT,
+    is_undone INTEGER NOT NULL DEFAULT 0,
+    created_at TEXT NOT NULL
+  )`,
+  'CREATE INDEX actions_by_report ON actions (report_key)',
+
+  `CREATE TABLE changes (
+    change_key INTEGER PRIMARY KEY AUTOINCREMENT,
+    table_key INTEGER NOT NULL REFERENCES report_tables ON DELETE CASCADE,
+    id TEXT NOT NULL,
+    row_id TEXT NOT NULL,
+    field TEXT NOT NULL,
+    old_value TEXT NOT NULL,
+    new_value TEXT NOT NULL,
+    kind TEXT NOT NULL,
+    crew TEXT NOT NULL,
+    created_at TEXT NOT NULL,
+    action_id TEXT,
+    UNIQUE (table_key, row_id, id)
+  )`,
+  'CREATE INDEX changes_by_action ON changes (action_id)',
+
+  `CREATE TABLE export_records (
+    export_key INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    report_key INTEGER NOT NULL REFERENCES reports ON DELETE CASCADE,
+    kind TEXT NOT NULL,
+    path TEXT NOT NULL,
+    size_bytes INTEGER NOT NULL,
+    created_at TEXT NOT NULL
+  )`,
+
+  `CREATE TABLE staged_payloads (
+    payload_key INTEGER PRIMARY KEY,
+    payload TEXT NOT NULL
+  )`,
+
+  `CREATE TABLE file_moves (
+    move_key INTEGER PRIMARY KEY,
+    source TEXT NOT NULL,
+    destination TEXT NOT NULL
+  )`,
+];

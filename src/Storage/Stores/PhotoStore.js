@@ -1,0 +1,45 @@
+import { toComparisonKey } from '../../Core/Text';
+import { TABLE_KEY } from './SqlFragments';
+
+export const savePhotoRecords = (batch, table, photos) =>
+  batch.addBulkStatement(
+    `INSERT INTO photos (table_key, id, row_id, column_id, file_name, name_key,
+       uri, source, taken_at, width_px, height_px, size_bytes, crc32, removed_at)
+     SELECT ${TABLE_KEY}, value ->> 'id', value ->> 'rowId',
+       value ->> 'columnId', value ->> 'fileName', value ->> 'nameKey',
+       value ->> 'uri', value ->> 'source', value ->> 'takenAt',
+       value ->> 'widthPx', value ->> 'heightPx', value ->> 'sizeBytes',
+       value ->> 'crc32', value ->> 'removedAt'
+     FROM json_each(?) WHERE true
+     ON CONFLICT (table_key, id) DO UPDATE SET row_id = excluded.row_id,
+       column_id = excluded.column_id, file_name = excluded.file_name,
+       name_key = excluded.name_key, uri = excluded.uri,
+       removed_at = excluded.removed_at`,
+    [table.id],
+    photos.map(photo => ({
+      ...photo,
+      nameKey: toComparisonKey(photo.fileName),
+    })),
+  );
+
+export const createReader = database => ({
+  loadPhotoUrisRemovedBefore: async timestamp => {
+    const records = await database.query(
+      'SELECT uri FROM photos WHERE removed_at < ?',
+      [timestamp],
+    );
+    return records.map(record => record.uri);
+  },
+});
+
+export const createWriter = batch => ({
+  /** Permanently deletes the records and files of the photos at `uris`. */
+  deletePhotos: async uris => {
+    uris.forEach(uri => batch.deletePath(uri));
+    await batch.addBulkStatement(
+      'DELETE FROM photos WHERE uri IN (SELECT value FROM json_each(?))',
+      [],
+      uris,
+    );
+  },
+});

@@ -1,0 +1,149 @@
+import { AppError } from '../../Core/AppError';
+import { getCountedColumns } from '../../Core/Columns';
+import { getPathRange, isLeafPath, ROOT_PATH } from '../../Core/Hierarchy';
+import { foldForSearch } from '../../Core/Text';
+import { ROW_COLUMNS, toRow } from './RowRecords';
+import { IS_UNDER_NODE, TABLE_KEY } from './SqlFragments';
+
+export { createWriter } from './RowWriter';
+
+const CELLS_PER_PAGE = 4000;
+const MAX_ROWS_PER_PAGE = 250;
+
+/** The number of rows of `table` that can be processed in one JS block. */
+export const getPageSize = table =>
+  Math.min(MAX_ROWS_PER_PAGE, Math.ceil(CELLS_PER_PAGE / table.columns.length));
+
+const buildRowFilter = (
+  table,
+  { path = ROOT_PATH, after, before, incompleteOnly, includeDeleted },
+) => {
+  const conditions = [];
+  const params = [];
+  const addCondition = (sql, ...values) => {
+    conditions.push(sql);
+    params.push(...values);
+  };
+
+  addCondition(`table_key = ${TABLE_KEY}`, table.id);
+  const usesPathIndex = isLeafPath(table, path) && !includeDeleted;
+  if (usesPathIndex) {
+    addCondition('path = ?', path);
+  } else if (path !== ROOT_PATH) {
+    addCondition('path >= ? AND path < ?', ...getPathRange(path));
+  }
+  if (!includeDeleted) {
+    addCondition('is_deleted = 0');
+  }
+  if (incompleteOnly) {
+    addCondition('filled_count < ?', getCountedColumns(table).length);
+  }
+  if (after) {
+    addCondition('(position, id) > (?, ?)', after.order, after.id);
+  }
+  if (before) {
+    addCondition('(position, id) < (?, ?)', before.order, before.id);
+  }
+  // Either index yields rows in order, so a page never sorts the whole node.
+  const index = usesPathIndex ? 'rows_by_path' : 'rows_by_position';
+  return {
+    sql: `table_rows INDEXED BY ${index} WHERE ${conditions.join(' AND ')}`,
+    params,
+  };
+};
+
+// Either decimal mark matches both, because numbers are stored with a dot.
+const toGlobPattern = query =>
+  `*${foldForSearch(query.trim())
+    .replace(/[*?[]/g, '[$&]')
+    .replace(/(\d)[.,]/g, '$1[.,]')}*`;
+
+export const createReader = database => {
+  const queryRows = async (sql, params) =>
+    (await database.query(sql, params)).map(toRow);
+
+  /**
+   * One page of the rows under `path`, in file order. `after` and `before` take
+   * a row as an exclusive cursor; `isReversed` reads backwards.
+   */
+  const loadRows = (table, options = {}) => {
+    const { offset = 0, limit = getPageSize(table), isReversed } = options;
+    const filter = buildRowFilter(table, options);
+    const order = isReversed ? 'position DESC, id DESC' : 'position, id';
+    return queryRows(
+      `SELECT ${ROW_COLUMNS} FROM table_rows r WHERE row_key IN (
+         SELECT row_key FROM ${filter.sql} ORDER BY ${order} LIMIT ? OFFSET ?)
+       ORDER BY ${order}`,
+      [...filter.params, limit, offset],
+    );
+  };
+
+  /** Includes deleted rows, and omits unknown ids. */
+  const loadRowsById = (table, rowIds) =>
+    queryRows(
+      `SELECT ${ROW_COLUMNS} FROM json_each(?) ids
+       CROSS JOIN table_rows r ON r.table_key = ${TABLE_KEY} AND r.id = ids.value`,
+      [JSON.stringify(rowIds), table.id],
+    );
+
+  return {
+    loadRows,
+    loadRowsById,
+
+    loadRow: async (table, rowId) => {
+      const [row] = await loadRowsById(table, [rowId]);
+      if (row === undefined) {
+        throw new AppError('recordMissing', { rowId });
+      }
+      return row;
+    },
+
+    /** Awaits `onPage(rows)` for each page that `loadRows` gives for `options`. */
+    forEachRowPage: async (table, options, onPage) => {
+      let rows = await loadRows(table, options);
+      while (rows.length > 0) {
+        const after = rows[rows.length - 1];
+        await onPage(rows);
+        rows = await loadRows(table, { ...options, after });
+      }
+    },
+
+    /** One page of the rows under `path` that contain `query`, in file order. */
+    searchRows: (
+      table,
+      { query, path = ROOT_PATH, incompleteOnly, after, limit },
+    ) =>
+      queryRows(
+        `SELECT ${ROW_COLUMNS} FROM row_search s
+         CROSS JOIN table_rows r ON r.table_key = s.table_key AND r.id = s.row_id
+         WHERE s.table_key = ${TABLE_KEY} AND (s.position, s.row_id) > (?, ?)
+           AND s.folded_text GLOB ? AND r.is_deleted = 0
+           AND r.path >= ? AND r.path < ? AND r.filled_count < ?
+         ORDER BY s.position, s.row_id LIMIT ?`,
+        [
+          table.id,
+          after?.order ?? -1,
+          after?.id ?? '',
+          toGlobPattern(query),
+          ...getPathRange(path),
+          getCountedColumns(table).length + (incompleteOnly ? 0 : 1),
+          limit,
+        ],
+      ),
+
+    /** The orders between which rows added under `path` belong. */
+    loadInsertionGap: async (table, path) => {
+      const [gap] = await database.query(
+        `SELECT previousOrder,
+           (SELECT min(position) FROM table_rows
+            WHERE table_key = ${TABLE_KEY} AND position > previousOrder) AS nextOrder
+         FROM (SELECT coalesce(
+           (SELECT max(position) FROM live_rows WHERE ${IS_UNDER_NODE}),
+           (SELECT max(position) FROM table_rows WHERE table_key = ${TABLE_KEY}),
+           0) AS previousOrder)`,
+        [table.id, table.id, ...getPathRange(path), table.id],
+      );
+      return gap;
+    },
+  };
+};

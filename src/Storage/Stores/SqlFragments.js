@@ -1,0 +1,11 @@
+/** Binds a report id. */
+export const REPORT_KEY = '(SELECT report_key FROM reports WHERE id = ?)';
+
+/** Binds a table id. */
+export const TABLE_KEY = '(SELECT table_key FROM report_tables WHERE id = ?)';
+
+/** Binds a report id. */
+export const TABLE_KEYS_OF_REPORT = `(SELECT table_key FROM report_tables WHERE report_key = ${REPORT_KEY})`;
+
+/** Binds a table id and the two ends of `getPathRange`. */
+export const IS_UNDER_NODE = `table_key = ${TABLE_KEY} AND path >= ? AND path < ?`;

@@ -1,0 +1,103 @@
+import { getCountedColumns, getHierarchyColumns } from '../../Core/Columns';
+import {
+  getPathDepth,
+  getPathRange,
+  isLeafPath,
+  PATH_SEPARATOR,
+  ROOT_PATH,
+} from '../../Core/Hierarchy';
+import { IS_UNDER_NODE, TABLE_KEY } from './SqlFragments';
+
+const SEPARATOR = `char(${PATH_SEPARATOR.charCodeAt(0)})`;
+const NO_LIMIT = -1;
+
+const ROW_TOTALS = `
+  count(*) AS rowCount, total(filled_count) AS filledCount,
+  total(invalid_count) AS invalidCount,
+  total(out_of_range_count) AS outOfRangeCount,
+  count(*) FILTER (WHERE review_status = 'approved') AS approvedCount,
+  count(*) FILTER (WHERE review_status = 'redo') AS redoCount`;
+
+const selectFirstSegment = column =>
+  `substr(${column}, 1, instr(${column}, ${SEPARATOR}))`;
+
+// Grouping by the whole path follows the index, so only distinct paths are sorted.
+const SELECT_NODES = `
+  WITH leaves AS (
+    SELECT path, substr(path, length(?) + 1) AS suffix,
+      min(position) AS position, ${ROW_TOTALS}
+    FROM live_rows WHERE ${IS_UNDER_NODE} GROUP BY path
+  ), segments AS (
+    SELECT *, ${selectFirstSegment('suffix')} AS segment,
+      substr(suffix, instr(suffix, ${SEPARATOR}) + 1) AS remainder
+    FROM leaves
+  ), nodes AS (
+    SELECT segment, min(position) AS firstPosition, path AS firstPath,
+      count(DISTINCT ${selectFirstSegment('remainder')}) AS childNodeCount,
+      sum(rowCount) AS rowCount, sum(filledCount) AS filledCount,
+      sum(invalidCount) AS invalidCount, sum(outOfRangeCount) AS outOfRangeCount,
+      sum(approvedCount) AS approvedCount, sum(redoCount) AS redoCount
+    FROM segments GROUP BY segment
+    HAVING NOT ? OR sum(filledCount) < sum(rowCount) * ?
+    ORDER BY segment = ${SEPARATOR}, firstPosition, segment LIMIT ? OFFSET ?
+  )
+  SELECT *, (
+    SELECT cells ->> ? FROM live_rows
+    WHERE table_key = ${TABLE_KEY} AND path = firstPath AND position = firstPosition
+  ) AS firstValue
+  FROM nodes ORDER BY segment = ${SEPARATOR}, firstPosition, segment`;
+
+const toTotals = (record, countedColumnCount) => ({
+  rowCount: record.rowCount,
+  filledCount: record.filledCount,
+  countedCount: record.rowCount * countedColumnCount,
+  invalidCount: record.invalidCount,
+  outOfRangeCount: record.outOfRangeCount,
+  approvedCount: record.approvedCount,
+  redoCount: record.redoCount,
+});
+
+export const createReader = database => ({
+  /** The totals of the rows under `path`. */
+  loadTotals: async (table, path = ROOT_PATH) => {
+    const [record] = await database.query(
+      `SELECT ${ROW_TOTALS} FROM live_rows WHERE ${IS_UNDER_NODE}`,
+      [table.id, ...getPathRange(path)],
+    );
+    return toTotals(record, getCountedColumns(table).length);
+  },
+
+  /**
+   * The child nodes of `path` as `{ path, value, childCount, totals }`, in file
+   * order with the blank node last. Empty when `path` is a leaf.
+   */
+  loadNodes: async (
+    table,
+    { path = ROOT_PATH, incompleteOnly, offset = 0, limit = NO_LIMIT } = {},
+  ) => {
+    if (isLeafPath(table, path)) {
+      return [];
+    }
+    const hierarchyColumns = getHierarchyColumns(table);
+    const depth = getPathDepth(path);
+    const hasChildRows = depth === hierarchyColumns.length - 1;
+    const countedColumnCount = getCountedColumns(table).length;
+    const records = await database.query(SELECT_NODES, [
+      path,
+      table.id,
+      ...getPathRange(path),
+      incompleteOnly ? 1 : 0,
+      countedColumnCount,
+      limit,
+      offset,
+      `$[${hierarchyColumns[depth].slot}]`,
+      table.id,
+    ]);
+    return records.map(record => ({
+      path: path + record.segment,
+      value: (record.firstValue ?? '').trim(),
+      childCount: hasChildRows ? record.rowCount : record.childNodeCount,
+      totals: toTotals(record, countedColumnCount),
+    }));
+  },
+});

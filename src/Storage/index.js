@@ -1,0 +1,57 @@
+import { createDatabase } from './Database';
+import { createFileJournal } from './FileJournal';
+import { createFileStore } from './FileStore';
+import { recoverAtLaunch } from './Launch';
+import { MIGRATIONS } from './Migrations';
+import * as changeStore from './Stores/ChangeStore';
+import * as photoStore from './Stores/PhotoStore';
+import * as reportStore from './Stores/ReportStore';
+import * as rowStore from './Stores/RowStore';
+import * as tableStore from './Stores/TableStore';
+import * as treeStore from './Stores/TreeStore';
+import { createTransactionRunner } from './Transactions';
+
+// A store exports `createReader(database)`, whose functions become members of
+// the storage, and `createWriter(batch)`, whose functions become members of a
+// transaction. Either may be absent.
+const STORES = [
+  changeStore,
+  photoStore,
+  reportStore,
+  rowStore,
+  tableStore,
+  treeStore,
+];
+
+const mergeStores = createMembers =>
+  Object.assign({}, ...STORES.map(createMembers));
+
+/** The app's only access to the database and the documents directory. */
+export const createStorage = device => {
+  const database = createDatabase(device.sql, MIGRATIONS);
+  const fileStore = createFileStore(device.files);
+  const journal = createFileJournal(database, fileStore);
+
+  const storage = {
+    ...fileStore,
+    ...mergeStores(store => store.createReader?.(database)),
+    ...createTransactionRunner(database, journal, batch =>
+      mergeStores(store => store.createWriter?.(batch)),
+    ),
+
+    /**
+     * Runs `work(directory)`, then removes the directory. A transaction that
+     * moves files out of it must finish inside `work`.
+     */
+    withTempDirectory: journal.withTempDirectory,
+
+    saveReport: report =>
+      storage.runTransaction(transaction => transaction.saveReport(report)),
+
+    open: async () => {
+      await database.open();
+      await recoverAtLaunch({ database, journal, storage });
+    },
+  };
+  return storage;
+};
