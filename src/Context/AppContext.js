@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** Holds `{ device, controllers }`. */
+export default createContext(null);

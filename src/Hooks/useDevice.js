@@ -1,0 +1,6 @@
+import { useContext } from 'react';
+import AppContext from '../Context/AppContext';
+
+const useDevice = () => useContext(AppContext).device;
+
+export default useDevice;
