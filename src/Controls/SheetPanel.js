@@ -60,6 +60,13 @@ const SheetPanel = ({
     }
   };
 
+  // The second tap of a double tap lands on the backdrop of the opening sheet.
+  const handleBackdropPress = () => {
+    if (hasOpenedRef.current) {
+      handleDismiss();
+    }
+  };
+
   useHardwareBack(handleDismiss);
 
   useEffect(() => {
@@ -84,7 +91,7 @@ const SheetPanel = ({
       backdropProps={BACKDROP_PROPS}
       containerStyle={styles.sheet}
       indicatorStyle={styles.indicator}
-      onTouchBackdrop={handleDismiss}
+      onTouchBackdrop={handleBackdropPress}
       onRequestClose={handleRequestClose}
       onChange={handlePositionChange}
       onClose={handleHidden}
