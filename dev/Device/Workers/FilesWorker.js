@@ -55,7 +55,12 @@ const removePath = async path => {
 const createFile = async (path, blob) => {
   await assertMissing(path);
   const bytes = await blob.arrayBuffer();
-  await writeBytes(await getFileHandle(path, { create: true }), bytes);
+  try {
+    await writeBytes(await getFileHandle(path, { create: true }), bytes);
+  } catch (error) {
+    await removePath(path);
+    throw error;
+  }
 };
 
 const methods = {

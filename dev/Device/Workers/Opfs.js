@@ -3,12 +3,10 @@ import { AppError } from '../../../src/Core/AppError';
 
 const ROOT_DIRECTORY = 'files';
 const MAX_NAME_BYTES = 255;
-// Android's file library parses a path as a URI.
-const URI_SYNTAX = /[#?%:]/;
 
 const splitPath = path => {
-  if (!path.startsWith('/') || URI_SYNTAX.test(path)) {
-    throw new Error(`path must be absolute and free of # ? % and ":": ${path}`);
+  if (!path.startsWith('/')) {
+    throw new Error(`path must be absolute: ${path}`);
   }
   const names = path.split('/').filter(Boolean);
   const encoder = new TextEncoder();
@@ -47,7 +45,8 @@ export const findHandle = async path => {
     return await getFileHandle(path);
   } catch (error) {
     if (error.name === 'TypeMismatchError') {
-      return getDirectory(path);
+      // Either `path` is a directory, or one of its ancestors is a file.
+      return getDirectory(path).catch(() => null);
     }
     if (error.name === 'NotFoundError') {
       return null;
