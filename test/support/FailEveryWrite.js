@@ -1,0 +1,70 @@
+import { isDeepStrictEqual } from 'util';
+import { wrapWithFaults } from './FaultInjection';
+import { expectNoLeftovers, hashFiles, takeSnapshot } from './Snapshot';
+import { launchTestApp } from './TestApp';
+import { createTestDevice } from './TestDevice';
+
+const runWithFault = async ({ arrange, act }, mode, callNumber) => {
+  const device = createTestDevice();
+  const { faultyDevice, armFault, getCallCount } = wrapWithFaults(device);
+  const app = await launchTestApp(faultyDevice);
+  const fixture = await arrange(app);
+  const before = await takeSnapshot(app);
+  const hashesBefore = hashFiles(device);
+
+  armFault(mode, callNumber);
+  const error = await act(app, fixture).then(
+    () => null,
+    rejection => rejection,
+  );
+
+  const relaunchedApp = await launchTestApp(device);
+  await expectNoLeftovers(relaunchedApp);
+  const after = await takeSnapshot(relaunchedApp);
+  const isUnchanged =
+    isDeepStrictEqual(after, before) &&
+    isDeepStrictEqual(hashFiles(device), hashesBefore);
+  device.sql.close();
+  return { error, before, after, isUnchanged, callCount: getCallCount() };
+};
+
+/**
+ * Declares tests that fail each storage call of an operation in turn, as a full
+ * disk and as a killed process, and then relaunch. An operation that resolved
+ * must be whole, and one that rejected must be absent.
+ *
+ * `arrange(app)` resolves a fixture, and `act(app, fixture)` runs the operation.
+ */
+export const testEveryWriteFailure = (operationName, scenario) =>
+  test.each(['fullDisk', 'kill'])(
+    `${operationName} is whole or absent after %s at any storage call`,
+    async mode => {
+      const reference = await runWithFault(scenario, mode, Infinity);
+      expect(reference.error).toBeNull();
+      expect(reference.isUnchanged).toBe(false);
+
+      for (
+        let callNumber = 1;
+        callNumber <= reference.callCount;
+        callNumber++
+      ) {
+        const run = await runWithFault(scenario, mode, callNumber);
+        const hasFailed = run.error !== null;
+        expect({
+          callNumber,
+          snapshot: run.after,
+          isUnchanged: run.isUnchanged,
+        }).toEqual({
+          callNumber,
+          snapshot: hasFailed ? run.before : reference.after,
+          isUnchanged: hasFailed,
+        });
+        if (hasFailed && mode === 'fullDisk') {
+          expect({ callNumber, kind: run.error.kind }).toEqual({
+            callNumber,
+            kind: 'storageFull',
+          });
+        }
+      }
+    },
+  );
