@@ -18,6 +18,7 @@ const openDatabase = async (page, workerUrl) => {
   }, workerUrl);
   await callWorker(page, 'initialize');
   await callWorker(page, 'open');
+  await callWorker(page, 'query', 'PRAGMA journal_mode = WAL');
 };
 
 const callWorker = (page, ...args) =>

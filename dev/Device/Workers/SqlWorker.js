@@ -123,11 +123,9 @@ serveMethods({
   open: () => {
     database?.close();
     database = new pool.OpfsSAHPoolDb('/splicebook.sqlite');
-    // The pool never replays a rollback journal, so a reload during a batch
-    // would keep half of it. WAL recovers, and here needs exclusive locking.
+    // Without exclusive locking, the pool ignores the app's request for WAL.
+    // It never replays a rollback journal, so a reload could keep half a batch.
     runStatement('PRAGMA locking_mode = EXCLUSIVE');
-    runStatement('PRAGMA journal_mode = WAL');
-    runStatement('PRAGMA journal_size_limit = 0');
   },
   query: runStatement,
   batch: runBatch,
