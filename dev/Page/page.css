@@ -32,6 +32,12 @@ body {
   display: flex;
   overflow: hidden;
   -webkit-tap-highlight-color: transparent;
+  user-select: none;
+}
+
+/* A phone never scrolls a clipped view; a browser does, to reveal the focus. */
+#root [data-testid='overlay-layer'] {
+  overflow: clip;
 }
 
 .second-tab {

@@ -1,9 +1,9 @@
+import { Button as BaseButton } from '@rneui/base';
 import { ActivityIndicator } from 'react-native';
 import useStyles from '../Hooks/useStyles';
 import useTheme from '../Hooks/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
-import Touchable from './Touchable';
 
 const SOLID_VARIANTS = ['filled', 'danger'];
 
@@ -19,46 +19,48 @@ const Button = ({
   isLoading = false,
   isDisabled = false,
   style,
-  ...touchableProps
+  ...pressableProps
 }) => {
   const styles = useStyles(createStyles);
-  const { colors, tones } = useTheme();
+  const { colors, radius, tones } = useTheme();
   const color = SOLID_VARIANTS.includes(variant)
     ? colors.onPrimary
     : tones[tone].text;
 
   return (
-    <Touchable
+    <BaseButton
+      type="clear"
       aria-label={label}
       aria-busy={isLoading}
-      isDisabled={isDisabled || isLoading}
-      style={[styles.button, styles[variant], { borderColor: color }, style]}
-      {...touchableProps}
+      disabled={isDisabled || isLoading}
+      radius={radius.control}
+      containerStyle={style}
+      buttonStyle={[styles.button, styles[variant], { borderColor: color }]}
+      disabledStyle={!isLoading && styles.disabled}
+      titleStyle={{ color }}
+      {...pressableProps}
     >
       {isLoading ? <ActivityIndicator aria-hidden color={color} /> : null}
       {icon && !isLoading ? <Icon name={icon} size={22} color={color} /> : null}
       <AppText color={color} style={styles.label}>
         {label}
       </AppText>
-    </Touchable>
+    </BaseButton>
   );
 };
 
 const createStyles = ({ colors, radius, sizes, spacing }) => ({
   button: {
     minHeight: sizes.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
-    borderRadius: radius.control,
   },
   filled: { backgroundColor: colors.primary },
   danger: { backgroundColor: colors.dangerFill },
   outlined: { borderWidth: 1.5 },
   text: { minHeight: sizes.touchTarget },
+  disabled: { opacity: 0.4 },
   label: { flexShrink: 1, fontWeight: '700', textAlign: 'center' },
 });
 

@@ -130,6 +130,7 @@ const SheetPanel = ({
 const createStyles = ({ colors, radius, sizes, spacing }) => ({
   sheet: {
     maxWidth: sizes.maxSheetWidth,
+    boxShadow: `0 -1px 0 ${colors.border}`,
     backgroundColor: colors.card,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

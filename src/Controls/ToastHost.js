@@ -37,20 +37,6 @@ const MessageToast = ({ title, message, tone, action }) => {
   );
 };
 
-/** Drawn over the top bar's title, where no screen has an input or a button. */
-const SavedToast = () => {
-  const styles = useStyles(createStyles);
-
-  return (
-    <View role="status" style={styles.saved}>
-      <Icon name="check-circle" size={16} tone="success" />
-      <AppText variant="small" tone="success" maxFontSizeMultiplier={1.2}>
-        Saved
-      </AppText>
-    </View>
-  );
-};
-
 // The library only moves a hidden toast off screen, where screen readers would
 // still find it, so a hidden toast renders nothing.
 const TOAST_CONFIG = {
@@ -58,7 +44,6 @@ const TOAST_CONFIG = {
     isVisible ? (
       <MessageToast title={text1} message={text2} {...props} />
     ) : null,
-  saved: ({ isVisible }) => (isVisible ? <SavedToast /> : null),
 };
 
 const ToastHost = () => {
@@ -93,17 +78,6 @@ const createStyles = ({ colors, radius, shadows, sizes, spacing }) => ({
     pointerEvents: 'none',
   },
   texts: { flex: 1 },
-  saved: {
-    marginTop: 28,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.md,
-    paddingVertical: 2,
-    borderRadius: radius.pill,
-    backgroundColor: colors.card,
-    pointerEvents: 'none',
-  },
 });
 
 export default ToastHost;

@@ -9,6 +9,7 @@ import useStyles from '../Hooks/useStyles';
 import useTheme from '../Hooks/useTheme';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import SavedToast from './SavedToast';
 
 const MAX_FONT_SCALE = 1.4;
 
@@ -73,17 +74,19 @@ const TopBar = ({
           >
             {title}
           </AppText>
-          {subtitle ? (
-            <AppText
-              variant="small"
-              color={colors.onPrimaryMuted}
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-              style={styles.centered}
-            >
-              {subtitle}
-            </AppText>
-          ) : null}
+          <SavedToast>
+            {subtitle ? (
+              <AppText
+                variant="small"
+                color={colors.onPrimaryMuted}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                style={styles.centered}
+              >
+                {subtitle}
+              </AppText>
+            ) : null}
+          </SavedToast>
         </View>
         <View style={styles.side}>
           {actions.map(action => (

@@ -2,7 +2,6 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { describeError } from './ErrorMessages';
 
-const SAVED_DURATION_MS = 1500;
 const DEFAULT_DURATION_MS = 3500;
 const EXTENDED_DURATION_MS = 7000;
 
@@ -24,5 +23,14 @@ export const showToast = ({ title, message, tone = 'success', action }) => {
 export const showErrorToast = error =>
   showToast({ ...describeError(error), tone: 'danger' });
 
+const savedToastListeners = new Set();
+
+/** Returns a function that removes `listener`. */
+export const addSavedToastListener = listener => {
+  savedToastListeners.add(listener);
+  return () => savedToastListeners.delete(listener);
+};
+
+/** The focused TopBar draws this toast, so it never replaces an Undo toast. */
 export const showSavedToast = () =>
-  Toast.show({ type: 'saved', visibilityTime: SAVED_DURATION_MS });
+  savedToastListeners.forEach(listener => listener());
