@@ -1,7 +1,9 @@
 import { createStorage } from '../Storage';
 import { createEditController } from './EditController';
+import { createRouteController } from './RouteController';
 import { createSettingsController } from './SettingsController';
 import { createSummaryController } from './SummaryController';
+import { createUndoController } from './UndoController';
 
 /** Everything that the app can do, without its screens. */
 export const createControllers = (device, storage = createStorage(device)) => {
@@ -17,7 +19,9 @@ export const createControllers = (device, storage = createStorage(device)) => {
     subscribeToCommits: storage.subscribeToCommits,
 
     edits: createEditController(context),
+    route: createRouteController(context),
     settings,
     summaries: createSummaryController(context),
+    undo: createUndoController(context),
   };
 };

@@ -28,6 +28,15 @@ export const getPathDepth = path => path.split(PATH_SEPARATOR).length - 2;
 export const truncatePath = (path, depth) =>
   path.split(PATH_SEPARATOR, depth + 1).join(PATH_SEPARATOR) + PATH_SEPARATOR;
 
+/** The depth of the deepest node that holds both paths. */
+export const getCommonDepth = (firstPath, secondPath) => {
+  let depth = getPathDepth(firstPath);
+  while (!secondPath.startsWith(truncatePath(firstPath, depth))) {
+    depth--;
+  }
+  return depth;
+};
+
 /** The half-open range that holds `path` and all its descendants. */
 export const getPathRange = path => [
   path,

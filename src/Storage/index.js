@@ -9,6 +9,7 @@ import * as reportStore from './Stores/ReportStore';
 import * as rowStore from './Stores/RowStore';
 import * as tableStore from './Stores/TableStore';
 import * as treeStore from './Stores/TreeStore';
+import * as undoStore from './Stores/UndoStore';
 import { createTransactionRunner } from './Transactions';
 
 // A store exports `createReader(database)`, whose functions become members of
@@ -21,6 +22,7 @@ const STORES = [
   rowStore,
   tableStore,
   treeStore,
+  undoStore,
 ];
 
 const mergeStores = createMembers =>

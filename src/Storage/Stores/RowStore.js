@@ -1,7 +1,7 @@
 import { AppError } from '../../Core/AppError';
-import { getCountedColumns } from '../../Core/Columns';
 import { getPathRange, isLeafPath, ROOT_PATH } from '../../Core/Hierarchy';
 import { foldForSearch } from '../../Core/Text';
+import { buildCompletionCondition } from './RowConditions';
 import { ROW_COLUMNS, toRow } from './RowRecords';
 import { IS_UNDER_NODE, TABLE_KEY } from './SqlFragments';
 
@@ -14,10 +14,8 @@ const MAX_ROWS_PER_PAGE = 250;
 export const getPageSize = table =>
   Math.min(MAX_ROWS_PER_PAGE, Math.ceil(CELLS_PER_PAGE / table.columns.length));
 
-const buildRowFilter = (
-  table,
-  { path = ROOT_PATH, after, before, incompleteOnly, includeDeleted },
-) => {
+const buildRowFilter = (table, options) => {
+  const { path = ROOT_PATH, after, before, includeDeleted } = options;
   const conditions = [];
   const params = [];
   const addCondition = (sql, ...values) => {
@@ -35,9 +33,8 @@ const buildRowFilter = (
   if (!includeDeleted) {
     addCondition('is_deleted = 0');
   }
-  if (incompleteOnly) {
-    addCondition('filled_count < ?', getCountedColumns(table).length);
-  }
+  const completion = buildCompletionCondition(table, options);
+  addCondition(completion.sql, ...completion.params);
   if (after) {
     addCondition('(position, id) > (?, ?)', after.order, after.id);
   }
@@ -58,9 +55,37 @@ const toGlobPattern = query =>
     .replace(/[*?[]/g, '[$&]')
     .replace(/(\d)[.,]/g, '$1[.,]')}*`;
 
+const buildSearchFilter = (table, options) => {
+  const { query, path = ROOT_PATH, after } = options;
+  const completion = buildCompletionCondition(table, options);
+  return {
+    sql: `row_search s
+      CROSS JOIN table_rows r ON r.table_key = s.table_key AND r.id = s.row_id
+      WHERE s.table_key = ${TABLE_KEY} AND (s.position, s.row_id) > (?, ?)
+        AND s.folded_text GLOB ? AND r.is_deleted = 0
+        AND r.path >= ? AND r.path < ? AND ${completion.sql}`,
+    params: [
+      table.id,
+      after?.order ?? -1,
+      after?.id ?? '',
+      toGlobPattern(query),
+      ...getPathRange(path),
+      ...completion.params,
+    ],
+  };
+};
+
 export const createReader = database => {
   const queryRows = async (sql, params) =>
     (await database.query(sql, params)).map(toRow);
+
+  const queryCount = async ({ sql, params }) => {
+    const [{ count }] = await database.query(
+      `SELECT count(*) AS count FROM ${sql}`,
+      params,
+    );
+    return count;
+  };
 
   /**
    * One page of the rows under `path`, in file order. `after` and `before` take
@@ -109,27 +134,20 @@ export const createReader = database => {
     },
 
     /** One page of the rows under `path` that contain `query`, in file order. */
-    searchRows: (
-      table,
-      { query, path = ROOT_PATH, incompleteOnly, after, limit },
-    ) =>
-      queryRows(
-        `SELECT ${ROW_COLUMNS} FROM row_search s
-         CROSS JOIN table_rows r ON r.table_key = s.table_key AND r.id = s.row_id
-         WHERE s.table_key = ${TABLE_KEY} AND (s.position, s.row_id) > (?, ?)
-           AND s.folded_text GLOB ? AND r.is_deleted = 0
-           AND r.path >= ? AND r.path < ? AND r.filled_count < ?
-         ORDER BY s.position, s.row_id LIMIT ?`,
-        [
-          table.id,
-          after?.order ?? -1,
-          after?.id ?? '',
-          toGlobPattern(query),
-          ...getPathRange(path),
-          getCountedColumns(table).length + (incompleteOnly ? 0 : 1),
-          limit,
-        ],
-      ),
+    searchRows: (table, options) => {
+      const filter = buildSearchFilter(table, options);
+      return queryRows(
+        `SELECT ${ROW_COLUMNS} FROM ${filter.sql}
+         ORDER BY s.position, s.row_id LIMIT ? OFFSET ?`,
+        [...filter.params, options.limit, options.offset ?? 0],
+      );
+    },
+
+    countSearchHits: (table, options) =>
+      queryCount(buildSearchFilter(table, options)),
+
+    /** The number of rows in all the pages of `loadRows`. */
+    countRows: (table, options) => queryCount(buildRowFilter(table, options)),
 
     /** The orders between which rows added under `path` belong. */
     loadInsertionGap: async (table, path) => {

@@ -2,13 +2,19 @@ import { getCountedColumns, getHierarchyColumns } from '../../Core/Columns';
 import {
   getPathDepth,
   getPathRange,
+  getRowPath,
   isLeafPath,
   PATH_SEPARATOR,
   ROOT_PATH,
 } from '../../Core/Hierarchy';
+import {
+  buildBlankCellCondition,
+  buildCompletionCondition,
+} from './RowConditions';
 import { IS_UNDER_NODE, TABLE_KEY } from './SqlFragments';
 
 const SEPARATOR = `char(${PATH_SEPARATOR.charCodeAt(0)})`;
+const NODE_ORDER = `segment = ${SEPARATOR}, firstPosition, segment`;
 const NO_LIMIT = -1;
 
 const ROW_TOTALS = `
@@ -39,13 +45,13 @@ const SELECT_NODES = `
       sum(approvedCount) AS approvedCount, sum(redoCount) AS redoCount
     FROM segments GROUP BY segment
     HAVING NOT ? OR sum(filledCount) < sum(rowCount) * ?
-    ORDER BY segment = ${SEPARATOR}, firstPosition, segment LIMIT ? OFFSET ?
+    ORDER BY ${NODE_ORDER} LIMIT ? OFFSET ?
   )
   SELECT *, (
     SELECT cells ->> ? FROM live_rows
     WHERE table_key = ${TABLE_KEY} AND path = firstPath AND position = firstPosition
   ) AS firstValue
-  FROM nodes ORDER BY segment = ${SEPARATOR}, firstPosition, segment`;
+  FROM nodes ORDER BY ${NODE_ORDER}`;
 
 const toTotals = (record, countedColumnCount) => ({
   rowCount: record.rowCount,
@@ -65,6 +71,64 @@ export const createReader = database => ({
       [table.id, ...getPathRange(path)],
     );
     return toTotals(record, getCountedColumns(table).length);
+  },
+
+  countBlankCells: async (table, { path, column }) => {
+    const blankCell = buildBlankCellCondition(column);
+    const [counts] = await database.query(
+      `SELECT count(*) AS rowCount,
+         count(*) FILTER (WHERE ${blankCell.sql}) AS blankCount
+       FROM live_rows WHERE ${IS_UNDER_NODE}`,
+      [...blankCell.params, table.id, ...getPathRange(path)],
+    );
+    return counts;
+  },
+
+  /** For each of `paths`, the value of `column` if its rows agree, or ''. */
+  loadSharedValues: async (table, { paths, column }) => {
+    const records = await database.query(
+      `SELECT (
+         SELECT iif(count(DISTINCT lower(cell)) = 1, min(cell), '') FROM (
+           SELECT nullif(trim(cells ->> ?), '') AS cell FROM live_rows r
+           WHERE table_key = ${TABLE_KEY}
+             AND r.path >= ranges.value ->> 0 AND r.path < ranges.value ->> 1)
+       ) AS sharedValue
+       FROM json_each(?) ranges ORDER BY ranges.key`,
+      [`$[${column.slot}]`, table.id, JSON.stringify(paths.map(getPathRange))],
+    );
+    return records.map(record => record.sharedValue);
+  },
+
+  /**
+   * The last path segment of each child node of `options.path`, in the order of
+   * `loadNodes`. The node of the row `options.cursor` is always included.
+   */
+  loadChildSegments: async (table, options) => {
+    const { path, cursor } = options;
+    const completion = buildCompletionCondition(table, options);
+    const [{ segments }] = await database.query(
+      `WITH leaves AS (
+         SELECT path, min(position) AS position, max(${completion.sql}) AS isMatch
+         FROM live_rows WHERE ${IS_UNDER_NODE} GROUP BY path
+         UNION ALL SELECT ?, ?, true
+       ), nodes AS (
+         SELECT ${selectFirstSegment('suffix')} AS segment,
+           min(position) AS firstPosition
+         FROM (SELECT *, substr(path, length(?) + 1) AS suffix FROM leaves)
+         WHERE path IS NOT NULL GROUP BY segment HAVING max(isMatch)
+       )
+       SELECT json_group_array(segment ORDER BY ${NODE_ORDER}) AS segments
+       FROM nodes`,
+      [
+        ...completion.params,
+        table.id,
+        ...getPathRange(path),
+        cursor ? getRowPath(table, cursor) : null,
+        cursor?.order ?? null,
+        path,
+      ],
+    );
+    return JSON.parse(segments);
   },
 
   /**

@@ -1,9 +1,11 @@
 import editMessages from './EditMessages';
 import storageMessages from './StorageMessages';
+import treeMessages from './TreeMessages';
 
 const MESSAGES_BY_KIND = {
   ...editMessages,
   ...storageMessages,
+  ...treeMessages,
 };
 
 /** Returns the user-facing `{ title, message }` for any thrown error. */

@@ -1,0 +1,115 @@
+import { AppError, throwIfCancelled } from '../Core/AppError';
+import { findColumn } from '../Core/Columns';
+import {
+  getCommonDepth,
+  getHierarchyValues,
+  getRowLabel,
+} from '../Core/Hierarchy';
+import { createInverseEdits } from '../Core/Undo';
+import { createActionRecorder } from './Shared/ActionRecorder';
+
+const sumRowCounts = scopes =>
+  scopes.reduce((sum, scope) => sum + scope.rowCount, 0);
+
+export const createUndoController = ({ storage, settings }) => {
+  const forEachChangePage = async (table, actionId, onPage) => {
+    let changes = await storage.loadActionChanges(table, { actionId });
+    while (changes.length > 0) {
+      await onPage(changes);
+      const afterKey = changes[changes.length - 1].changeKey;
+      changes = await storage.loadActionChanges(table, { actionId, afterKey });
+    }
+  };
+
+  const revertRowChanges = async ({ action, recorder, signal, onProgress }) => {
+    const scopes = await storage.loadActionScopes(action.id);
+    const rowCount = sumRowCounts(scopes);
+    let visitedRowCount = 0;
+    let revertedRowCount = 0;
+
+    for (const { tableId } of scopes) {
+      const table = await storage.loadTable(tableId);
+      await forEachChangePage(table, action.id, async changes => {
+        const rowIds = [...new Set(changes.map(change => change.rowId))];
+        const rows = await storage.loadRowsById(table, rowIds);
+        const edits = createInverseEdits(table, rows, changes);
+        revertedRowCount += (await recorder.editRows(table, edits)).length;
+        visitedRowCount += rows.length;
+        onProgress?.(visitedRowCount / rowCount);
+        throwIfCancelled(signal);
+      });
+    }
+    return { revertedRowCount, keptRowCount: rowCount - revertedRowCount };
+  };
+
+  // An action kind that changes more than rows needs a reverter of its own here.
+  const revertersByKind = {
+    edit: revertRowChanges,
+    fill: revertRowChanges,
+    addRows: revertRowChanges,
+    deleteRow: revertRowChanges,
+  };
+
+  return {
+    canUndo: async reportId =>
+      (await storage.loadUndoableAction(reportId)) !== null,
+
+    /**
+     * Describes the action that undo would revert, or resolves null. `change`,
+     * `column` and `rowLabel` are of its first row, and `hierarchyValues` name
+     * the deepest node that holds all its rows.
+     */
+    loadLastAction: async reportId => {
+      const action = await storage.loadUndoableAction(reportId);
+      if (action === null) {
+        return null;
+      }
+      const scopes = await storage.loadActionScopes(action.id);
+      const [{ tableId, minPath, maxPath }] = scopes;
+      const table = await storage.loadTable(tableId);
+      const [change] = await storage.loadActionChanges(table, {
+        actionId: action.id,
+        limit: 1,
+      });
+      const row = await storage.loadRow(table, change.rowId);
+      const depth = getCommonDepth(minPath, maxPath);
+      return {
+        ...action,
+        tableId,
+        tableName: table.name,
+        hierarchyValues: getHierarchyValues(table, row).slice(0, depth),
+        rowCount: sumRowCounts(scopes),
+        rowLabel: getRowLabel(table, row),
+        column: findColumn(table, change.field),
+        change,
+      };
+    },
+
+    /**
+     * Records the inverse of `actionId`, which must still be the report's last
+     * action. Resolves `{ revertedRowCount, keptRowCount }`.
+     */
+    undoAction: ({ reportId, actionId }, { signal, onProgress } = {}) =>
+      storage.runTransaction(async transaction => {
+        const action = await storage.loadUndoableAction(reportId);
+        if (action === null || action.id !== actionId) {
+          throw new AppError('undoOutdated', { actionId });
+        }
+        const recorder = createActionRecorder(transaction, {
+          reportId,
+          kind: 'undo',
+          changeKind: 'undone',
+          crew: settings.getSettings().crewName,
+        });
+        const revertAction = revertersByKind[action.kind] ?? revertRowChanges;
+        transaction.markActionUndone(actionId);
+        return revertAction({
+          action,
+          transaction,
+          recorder,
+          signal,
+          onProgress,
+        });
+      }),
+  };
+};

@@ -1,0 +1,64 @@
+import { getNodeLabel } from '../Core/Hierarchy';
+import { splitPhotoNames } from '../Core/Photos';
+import { isBlank, normalizeName } from '../Core/Text';
+import { formatCount } from './Format';
+
+const MAX_QUOTED_LENGTH = 60;
+
+export const formatNodePath = hierarchyValues =>
+  hierarchyValues.map(getNodeLabel).join(' › ');
+
+const quoteValue = value => {
+  const ellipsis = value.length > MAX_QUOTED_LENGTH ? '…' : '';
+  return isBlank(value)
+    ? 'empty'
+    : `“${normalizeName(value, MAX_QUOTED_LENGTH)}${ellipsis}”`;
+};
+
+const describePhotoChange = ({ column, change }) => {
+  const oldCount = splitPhotoNames(column, change.oldValue).length;
+  const newCount = splitPhotoNames(column, change.newValue).length;
+  return {
+    name: `photo change in ${column.name}`,
+    effect: `${column.name} goes from ${formatCount(newCount, 'photo')} back to ${oldCount}.`,
+  };
+};
+
+const describeOtherAction = ({ column, rowCount }) => ({
+  name: column ? `change to ${column.name}` : 'last change',
+  effect: `The change to ${formatCount(rowCount, 'row')} is taken back.`,
+});
+
+const DESCRIBERS_BY_KIND = {
+  edit: ({ column, change }) => ({
+    name: `edit of ${column.name}`,
+    effect: `${column.name} goes from ${quoteValue(change.newValue)} back to ${quoteValue(change.oldValue)}.`,
+  }),
+  fill: ({ column, change, rowCount }) => ({
+    name: `fill of ${column.name}`,
+    effect: `${quoteValue(change.newValue)} is taken out of ${formatCount(rowCount, 'row')}, and any earlier values come back.`,
+  }),
+  addRows: ({ rowCount }) => ({
+    name: `adding ${formatCount(rowCount, 'row')}`,
+    effect: `The added ${rowCount === 1 ? 'row is' : 'rows are'} removed.`,
+  }),
+  deleteRow: () => ({
+    name: 'deleting a row',
+    effect: 'The row comes back with its values and photos.',
+  }),
+};
+
+/** Words for `controllers.undo.loadLastAction`: `{ name, effect, location }`. */
+export const describeUndo = action => {
+  const describeAction =
+    DESCRIBERS_BY_KIND[action.kind] ??
+    (action.column?.type === 'photo'
+      ? describePhotoChange
+      : describeOtherAction);
+  const location = formatNodePath([
+    action.tableName,
+    ...action.hierarchyValues,
+    ...(action.rowCount === 1 ? [action.rowLabel] : []),
+  ]);
+  return { ...describeAction(action), location };
+};
