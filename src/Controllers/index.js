@@ -1,6 +1,7 @@
 import { createStorage } from '../Storage';
 import { createEditController } from './EditController';
 import { createRouteController } from './RouteController';
+import { createLocationController } from './LocationController';
 import { createSettingsController } from './SettingsController';
 import { createSummaryController } from './SummaryController';
 import { createUndoController } from './UndoController';
@@ -20,6 +21,7 @@ export const createControllers = (device, storage = createStorage(device)) => {
 
     edits: createEditController(context),
     route: createRouteController(context),
+    locations: createLocationController(context),
     settings,
     summaries: createSummaryController(context),
     undo: createUndoController(context),

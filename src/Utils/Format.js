@@ -51,3 +51,14 @@ export const formatRelativeTime = (timestamp, now = Date.now()) => {
   }
   return formatDate(timestamp);
 };
+
+/** "-27 to -8 dBm" or "at most 0.3 dB". The column must have a range. */
+export const formatRange = ({ rangeMin, rangeMax, unit }) => {
+  const suffix = unit ? ` ${unit}` : '';
+  if (rangeMin === null) {
+    return `at most ${rangeMax}${suffix}`;
+  }
+  return rangeMax === null
+    ? `at least ${rangeMin}${suffix}`
+    : `${rangeMin} to ${rangeMax}${suffix}`;
+};

@@ -1,8 +1,10 @@
+import columnMessages from './ColumnMessages';
 import editMessages from './EditMessages';
 import storageMessages from './StorageMessages';
 import treeMessages from './TreeMessages';
 
 const MESSAGES_BY_KIND = {
+  ...columnMessages,
   ...editMessages,
   ...storageMessages,
   ...treeMessages,

@@ -1,0 +1,136 @@
+import { FlashList } from '@shopify/flash-list';
+import { isValidElement, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { findColumnErrors } from '../../Core/ColumnValidation';
+import { MAX_COLUMNS_PER_TABLE } from '../../Core/Limits';
+import { foldForSearch } from '../../Core/Text';
+import { SPACING } from '../../Themes/Metrics';
+import { formatCount } from '../../Utils/Format';
+import AppText from '../AppText';
+import Button from '../Button';
+import FormScrollView from '../FormScrollView';
+import SearchField from '../SearchField';
+import SectionTitle from '../SectionTitle';
+import ColumnCard from './ColumnCard';
+import { describeHierarchy } from './ColumnLabels';
+import ColumnSheet from './ColumnSheet';
+import useColumnActions from './useColumnActions';
+
+const MIN_COLUMNS_FOR_SEARCH = 6;
+
+const renderSlot = Slot => (!Slot || isValidElement(Slot) ? Slot : <Slot />);
+
+const filterColumns = (columns, query) => {
+  const foldedQuery = foldForSearch(query.trim());
+  return columns.filter(({ name }) =>
+    foldForSearch(name).includes(foldedQuery),
+  );
+};
+
+/**
+ * A controlled list of draft `columns`. `getFillRatio(column)` returns 0 to 1,
+ * or nothing when unknown. `loadDistinctValues(column)` resolves strings, from
+ * which choices and date conversions are offered. Both are optional.
+ */
+const ColumnEditor = ({
+  columns,
+  onChange,
+  getFillRatio,
+  loadDistinctValues,
+  ListHeaderComponent,
+  ListFooterComponent,
+}) => {
+  const listRef = useRef(null);
+  const [query, setQuery] = useState('');
+  const errorsById = useMemo(() => findColumnErrors(columns), [columns]);
+  const { actions, openColumn } = useColumnActions({
+    columns,
+    onChange,
+    getFillRatio,
+    loadDistinctValues,
+    onAdded: () => listRef.current?.scrollToEnd(),
+  });
+
+  const handleAdd = () => {
+    setQuery('');
+    actions.addColumn();
+  };
+
+  const renderColumn = ({ item: column }) => {
+    const errors = errorsById.get(column.id);
+    return (
+      <ColumnCard
+        column={column}
+        fillRatio={getFillRatio?.(column)}
+        errorKind={errors?.nameError ?? errors?.settingsError}
+        actions={actions}
+      />
+    );
+  };
+
+  const header = (
+    <View style={styles.header}>
+      {renderSlot(ListHeaderComponent)}
+      <View>
+        <SectionTitle
+          title={formatCount(columns.length, 'column')}
+          trailing={
+            <Button
+              label="Add column"
+              icon="plus"
+              variant="text"
+              isDisabled={columns.length >= MAX_COLUMNS_PER_TABLE}
+              onPress={handleAdd}
+            />
+          }
+        />
+        <AppText variant="caption">
+          {columns.length === 0
+            ? 'Add a column for each thing that the crew records.'
+            : describeHierarchy(columns)}
+        </AppText>
+      </View>
+      {columns.length >= MIN_COLUMNS_FOR_SEARCH || query !== '' ? (
+        <SearchField
+          label="Find a column"
+          value={query}
+          onChangeText={setQuery}
+        />
+      ) : null}
+    </View>
+  );
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={filterColumns(columns, query)}
+        keyExtractor={column => column.id}
+        renderItem={renderColumn}
+        renderScrollComponent={FormScrollView}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          query === '' ? null : (
+            <AppText tone="neutral">No column has that name.</AppText>
+          )
+        }
+        ListFooterComponent={ListFooterComponent}
+      />
+      <ColumnSheet
+        column={openColumn}
+        columns={columns}
+        errors={errorsById.get(openColumn?.id)}
+        actions={actions}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { gap: 0 },
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
+});
+
+export default ColumnEditor;

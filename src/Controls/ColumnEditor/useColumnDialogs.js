@@ -1,0 +1,76 @@
+import { COLUMN_TYPES } from '../../Core/Columns';
+import { DATE_ORDERS, findConversionExample } from '../../Core/DateConversion';
+import useDialogs from '../../Hooks/useDialogs';
+import useTask from '../../Hooks/useTask';
+import { formatDate } from '../../Utils/Format';
+import { COLUMN_TYPE_OPTIONS } from '../ColumnTypes';
+import {
+  DATE_ORDER_LABELS,
+  describeFillRatio,
+  getColumnLabel,
+} from './ColumnLabels';
+
+const KEEP_DATES_OPTION = {
+  value: { dateOrder: null },
+  label: 'Keep as they are',
+  hint: 'They count as unfilled until corrected.',
+};
+
+const createDateOrderOption = (values, dateOrder) => {
+  const example = findConversionExample(values, dateOrder);
+  return {
+    value: { dateOrder },
+    label: DATE_ORDER_LABELS[dateOrder],
+    hint:
+      example === null
+        ? 'No value fits this order.'
+        : `${example.value} is ${formatDate(example.date)}`,
+    isDisabled: example === null,
+  };
+};
+
+const useColumnDialogs = () => {
+  const { chooseOption, confirmAction } = useDialogs();
+  const runTask = useTask();
+
+  return {
+    chooseType: column =>
+      chooseOption({
+        title: `Type of ${getColumnLabel(column)}`,
+        options: COLUMN_TYPES.map(type => ({
+          value: type,
+          ...COLUMN_TYPE_OPTIONS[type],
+        })),
+      }),
+
+    /** Resolves `{ dateOrder }`, or null if dismissed or nothing converts. */
+    chooseDateConversion: async loadValues => {
+      const { result: values = [] } = await runTask(
+        { title: 'Reading the column', isCancellable: false },
+        loadValues,
+      );
+      const options = DATE_ORDERS.map(dateOrder =>
+        createDateOrderOption(values, dateOrder),
+      );
+      if (options.every(option => option.isDisabled)) {
+        return null;
+      }
+      return chooseOption({
+        title: 'Convert dates?',
+        message:
+          'Dates are kept as YYYY-MM-DD. How are the others in this column written?',
+        options: [...options, KEEP_DATES_OPTION],
+      });
+    },
+
+    confirmDeletion: (column, fillRatio) =>
+      confirmAction({
+        title: `Delete ${getColumnLabel(column)}?`,
+        message: `It is ${describeFillRatio(fillRatio).toLowerCase()}. Its values will be left out when you save.`,
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      }),
+  };
+};
+
+export default useColumnDialogs;
