@@ -119,3 +119,8 @@ body {
   font-size: 17px;
   text-align: center;
 }
+
+/* A multiline TextInput grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -1,0 +1,21 @@
+import { useRef } from 'react';
+
+const DOUBLE_TAP_INTERVAL_MS = 250;
+
+/**
+ * Returns an `onPress` that ignores the second tap of a double tap. For a
+ * button whose action has already finished when the second tap arrives.
+ */
+const useDoubleTapGuard = onPress => {
+  const acceptedAtRef = useRef(-Infinity);
+
+  return event => {
+    const intervalMs = Math.abs(event.timeStamp - acceptedAtRef.current);
+    if (intervalMs >= DOUBLE_TAP_INTERVAL_MS) {
+      acceptedAtRef.current = event.timeStamp;
+      onPress();
+    }
+  };
+};
+
+export default useDoubleTapGuard;
