@@ -1,5 +1,7 @@
 import { createStorage } from '../Storage';
 import { createEditController } from './EditController';
+import { createExportController } from './ExportController';
+import { createFilesController } from './FilesController';
 import { createRouteController } from './RouteController';
 import { createLocationController } from './LocationController';
 import { createSettingsController } from './SettingsController';
@@ -20,6 +22,8 @@ export const createControllers = (device, storage = createStorage(device)) => {
     subscribeToCommits: storage.subscribeToCommits,
 
     edits: createEditController(context),
+    exports: createExportController(context),
+    files: createFilesController(context),
     route: createRouteController(context),
     locations: createLocationController(context),
     settings,

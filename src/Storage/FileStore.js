@@ -57,6 +57,13 @@ export const createFileStore = files => {
     appendFile: (path, binary) =>
       files.append(getAbsolutePath(path), btoa(binary)),
 
+    /** Appends a byte range of `source` to `path`, without decoding it. */
+    appendFileRange: async (path, source, position, length) =>
+      files.append(
+        getAbsolutePath(path),
+        await files.read(getAbsolutePath(source), position, length),
+      ),
+
     copyFile: (source, destination) =>
       files.copy(getAbsolutePath(source), getAbsolutePath(destination)),
 

@@ -4,6 +4,7 @@ import { createFileStore } from './FileStore';
 import { recoverAtLaunch } from './Launch';
 import { MIGRATIONS } from './Migrations';
 import * as changeStore from './Stores/ChangeStore';
+import * as exportStore from './Stores/ExportStore';
 import * as photoStore from './Stores/PhotoStore';
 import * as reportStore from './Stores/ReportStore';
 import * as rowStore from './Stores/RowStore';
@@ -17,6 +18,7 @@ import { createTransactionRunner } from './Transactions';
 // transaction. Either may be absent.
 const STORES = [
   changeStore,
+  exportStore,
   photoStore,
   reportStore,
   rowStore,

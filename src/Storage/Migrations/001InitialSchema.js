@@ -132,6 +132,8 @@ export default [
     report_key INTEGER NOT NULL REFERENCES reports ON DELETE CASCADE,
     kind TEXT NOT NULL,
     path TEXT NOT NULL,
+    -- The name that the report's next export defaults to, if this one sets it.
+    default_name TEXT,
     size_bytes INTEGER NOT NULL,
     created_at TEXT NOT NULL
   )`,

@@ -14,7 +14,7 @@ const MAX_ROWS_PER_PAGE = 250;
 export const getPageSize = table =>
   Math.min(MAX_ROWS_PER_PAGE, Math.ceil(CELLS_PER_PAGE / table.columns.length));
 
-const buildRowFilter = (table, options) => {
+export const buildRowFilter = (table, options) => {
   const { path = ROOT_PATH, after, before, includeDeleted } = options;
   const conditions = [];
   const params = [];

@@ -1,11 +1,13 @@
 import columnMessages from './ColumnMessages';
 import editMessages from './EditMessages';
+import exportMessages from './ExportMessages';
 import storageMessages from './StorageMessages';
 import treeMessages from './TreeMessages';
 
 const MESSAGES_BY_KIND = {
   ...columnMessages,
   ...editMessages,
+  ...exportMessages,
   ...storageMessages,
   ...treeMessages,
 };

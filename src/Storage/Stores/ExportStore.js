@@ -1,0 +1,133 @@
+import { getPathRange } from '../../Core/Hierarchy';
+import { buildRowFilter, getPageSize } from './RowStore';
+import { IS_UNDER_NODE, REPORT_KEY, TABLE_KEY } from './SqlFragments';
+
+const MAX_PAGE_BYTES = 128 * 1024;
+const PHOTOS_PER_PAGE = 500;
+
+/** Binds a table id and the two ends of `getPathRange`. */
+const ATTACHED_PHOTOS_UNDER_NODE = `
+  photos p CROSS JOIN table_rows r ON r.table_key = p.table_key AND r.id = p.row_id
+  WHERE p.table_key = ${TABLE_KEY} AND p.removed_at IS NULL
+    AND r.path >= ? AND r.path < ?`;
+
+const isPhotoColumn = column => column.type === 'photo';
+
+export const createReader = database => {
+  // A page is bounded in bytes as well, because one row may hold a megabyte.
+  const loadCellsPage = (table, options) => {
+    const filter = buildRowFilter(table, options);
+    return database.query(
+      `SELECT position AS "order", id, cells FROM (
+         SELECT position, id, cells, sum(octet_length(cells))
+           OVER (ORDER BY position, id ROWS UNBOUNDED PRECEDING) AS endOffset
+         FROM ${filter.sql} ORDER BY position, id LIMIT ?)
+       WHERE endOffset - octet_length(cells) < ? ORDER BY position, id`,
+      [...filter.params, getPageSize(table), MAX_PAGE_BYTES],
+    );
+  };
+
+  const loadColumnPage = (table, column, options) => {
+    const filter = buildRowFilter(table, options);
+    return database.query(
+      `SELECT position AS "order", id, cells ->> ? AS value
+       FROM ${filter.sql} AND value <> '' ORDER BY position, id LIMIT ?`,
+      [`$[${column.slot}]`, ...filter.params, PHOTOS_PER_PAGE],
+    );
+  };
+
+  return {
+    /** The count of the rows under `path`, and about their size as CSV. */
+    measureRows: async (table, path) => {
+      const [size] = await database.query(
+        `SELECT count(*) AS rowCount, total(octet_length(cells)) AS byteCount
+         FROM live_rows WHERE ${IS_UNDER_NODE}`,
+        [table.id, ...getPathRange(path)],
+      );
+      return size;
+    },
+
+    /** Awaits `onPage(valueLists)` for the rows under `path`, in file order. */
+    forEachValuePage: async (table, path, onPage) => {
+      let records = await loadCellsPage(table, { path });
+      while (records.length > 0) {
+        const after = records[records.length - 1];
+        await onPage(records.map(record => JSON.parse(record.cells)));
+        records = await loadCellsPage(table, { path, after });
+      }
+    },
+
+    /** Calls `onCell(column, value)` for each non-empty photo cell under `path`. */
+    forEachPhotoCell: async (table, path, onCell) => {
+      for (const column of table.columns.filter(isPhotoColumn)) {
+        let records = await loadColumnPage(table, column, { path });
+        while (records.length > 0) {
+          const after = records[records.length - 1];
+          records.forEach(record => onCell(column, record.value));
+          records = await loadColumnPage(table, column, { path, after });
+        }
+      }
+    },
+
+    /** The count and recorded size of the attached photos under `path`. */
+    measurePhotos: async (table, path) => {
+      const [size] = await database.query(
+        `SELECT count(*) AS photoCount, total(p.size_bytes) AS byteCount
+         FROM ${ATTACHED_PHOTOS_UNDER_NODE}`,
+        [table.id, ...getPathRange(path)],
+      );
+      return size;
+    },
+
+    /** The file details of the attached photos of the rows under `path`. */
+    loadPhotoFiles: async (table, path) => {
+      const photos = [];
+      let page;
+      do {
+        page = await database.query(
+          `SELECT p.id, p.file_name AS fileName, p.uri, p.taken_at AS takenAt,
+             p.size_bytes AS sizeBytes, p.crc32
+           FROM ${ATTACHED_PHOTOS_UNDER_NODE} AND p.id > ?
+           ORDER BY p.id LIMIT ?`,
+          [
+            table.id,
+            ...getPathRange(path),
+            photos[photos.length - 1]?.id ?? '',
+            PHOTOS_PER_PAGE,
+          ],
+        );
+        photos.push(...page);
+      } while (page.length === PHOTOS_PER_PAGE);
+      return photos;
+    },
+
+    /** Newest first. A record outlives its file. */
+    listExportRecords: reportId =>
+      database.query(
+        `SELECT id, ? AS reportId, kind, path, default_name AS defaultName,
+           size_bytes AS sizeBytes, created_at AS createdAt
+         FROM export_records WHERE report_key = ${REPORT_KEY}
+         ORDER BY export_key DESC`,
+        [reportId, reportId],
+      ),
+  };
+};
+
+export const createWriter = batch => ({
+  saveExportRecord: record => {
+    batch.addStatement(
+      `INSERT INTO export_records (id, report_key, kind, path, default_name,
+         size_bytes, created_at)
+       VALUES (?, ${REPORT_KEY}, ?, ?, ?, ?, ?)`,
+      [
+        record.id,
+        record.reportId,
+        record.kind,
+        record.path,
+        record.defaultName ?? null,
+        record.sizeBytes,
+        record.createdAt,
+      ],
+    );
+  },
+});
