@@ -1,0 +1,69 @@
+import '../support/ComponentSetup';
+import { configureStore } from '@reduxjs/toolkit';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+import { Provider } from 'react-redux';
+import AppProvider from '../../src/Context/AppProvider';
+import AutosaveBanner from '../../src/Controls/AutosaveBanner';
+import ErrorBoundary from '../../src/Controls/ErrorBoundary';
+import LaunchGate from '../../src/Controls/LaunchGate';
+import { createTestDevice } from '../support/TestDevice';
+
+const findText = text => screen.findByText(text, {}, { timeout: 30000 });
+
+test('LaunchGate retries after the database fails to open', async () => {
+  const device = createTestDevice();
+  jest
+    .spyOn(device.sql, 'query')
+    .mockRejectedValueOnce(new Error('disk I/O error'));
+  render(
+    <AppProvider device={device}>
+      <LaunchGate>
+        <Text>Reports</Text>
+      </LaunchGate>
+    </AppProvider>,
+  );
+
+  fireEvent.press(await findText('Try again'));
+
+  expect(await findText('Reports')).toBeOnTheScreen();
+});
+
+test('ErrorBoundary remounts its children after a render error', () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  let shouldThrow = true;
+  const Child = () => {
+    if (shouldThrow) {
+      throw new Error('render failed');
+    }
+    return <Text>Reports</Text>;
+  };
+  render(
+    <ErrorBoundary>
+      <Child />
+    </ErrorBoundary>,
+  );
+  consoleError.mockRestore();
+
+  shouldThrow = false;
+  fireEvent.press(screen.getByText('Back to reports'));
+
+  expect(screen.getByText('Reports')).toBeOnTheScreen();
+});
+
+test.each([
+  [{ kind: 'storageFull' }, 1],
+  [null, 0],
+])('autosave error %j renders %d banners', (error, expectedCount) => {
+  const store = configureStore({ reducer: () => ({ autosave: { error } }) });
+
+  render(
+    <Provider store={store}>
+      <AutosaveBanner />
+    </Provider>,
+  );
+
+  expect(screen.queryAllByText('Changes not saved yet')).toHaveLength(
+    expectedCount,
+  );
+});
