@@ -1,6 +1,6 @@
-import { useEffect, useRef } from 'react';
-import { Keyboard, View } from 'react-native';
-import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
+import ActionSheet from 'react-native-actions-sheet';
 import useHardwareBack from '../Hooks/useHardwareBack';
 import useLatestCallback from '../Hooks/useLatestCallback';
 import useStyles from '../Hooks/useStyles';
@@ -28,6 +28,12 @@ const SheetPanel = ({
   const styles = useStyles(createStyles);
   const sheetRef = useRef(null);
   const hasOpenedRef = useRef(false);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  // The drag gesture would take touches from the ScrollView, so only one of the
+  // two is enabled. The 1-point tolerance absorbs layout rounding.
+  const isOverflowing = contentHeight > viewportHeight + 1;
+  const isGestureEnabled = isDraggable && !isOverflowing;
 
   const handleDismiss = () => {
     if (visible) {
@@ -82,7 +88,8 @@ const SheetPanel = ({
     <ActionSheet
       ref={sheetRef}
       isModal={false}
-      gestureEnabled={isDraggable}
+      gestureEnabled={isGestureEnabled}
+      headerAlwaysVisible
       closeOnPressBack={false}
       closeOnTouchBackdrop={false}
       defaultOverlayOpacity={0.6}
@@ -90,7 +97,7 @@ const SheetPanel = ({
       overdrawEnabled={false}
       backdropProps={BACKDROP_PROPS}
       containerStyle={styles.sheet}
-      indicatorStyle={styles.indicator}
+      indicatorStyle={[styles.indicator, !isGestureEnabled && styles.hidden]}
       onTouchBackdrop={handleBackdropPress}
       onRequestClose={handleRequestClose}
       onChange={handlePositionChange}
@@ -115,10 +122,17 @@ const SheetPanel = ({
           keyboardShouldPersistTaps="handled"
           style={styles.scrollView}
           contentContainerStyle={styles.content}
+          scrollEnabled={isOverflowing}
+          onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
         >
           {children}
         </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, isOverflowing && styles.divided]}>
+            {footer}
+          </View>
+        ) : null}
         {visible ? null : (
           <View collapsable={false} style={styles.touchBlocker} />
         )}
@@ -142,6 +156,7 @@ const createStyles = ({ colors, radius, sizes, spacing }) => ({
     marginBottom: 0,
     backgroundColor: colors.outline,
   },
+  hidden: { opacity: 0 },
   dialog: { flexShrink: 1 },
   header: {
     flexDirection: 'row',
@@ -153,6 +168,7 @@ const createStyles = ({ colors, radius, sizes, spacing }) => ({
   scrollView: { flexGrow: 0 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
   footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
+  divided: { boxShadow: `0 -1px 0 ${colors.border}` },
   touchBlocker: { position: 'absolute', width: '100%', height: '100%' },
 });
 
