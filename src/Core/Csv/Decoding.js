@@ -1,0 +1,29 @@
+import iconv from 'iconv-lite';
+import { decodeUtf8 } from '../Bytes';
+
+// A binary string already is ISO 8859-1 text, and Windows-1252 differs from
+// that only in these bytes.
+const WINDOWS_1252_BYTES = /[\x80-\x9f]+/g;
+
+const decodeWindows1252 = binary =>
+  binary.replace(WINDOWS_1252_BYTES, bytes =>
+    iconv.decode(
+      Uint8Array.from(bytes, byte => byte.charCodeAt(0)),
+      'windows1252',
+    ),
+  );
+
+/** Returns null when `binary` is invalid in `encoding` ('utf8' or 'latin1'). */
+export const decodeText = (binary, encoding) => {
+  if (encoding === 'latin1') {
+    return decodeWindows1252(binary);
+  }
+  try {
+    return decodeUtf8(binary);
+  } catch {
+    return null;
+  }
+};
+
+export const removeByteOrderMark = binary =>
+  binary.replace(/^(\xef\xbb\xbf)+/, '');

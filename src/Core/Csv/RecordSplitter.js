@@ -1,0 +1,116 @@
+import { removeByteOrderMark } from './Decoding';
+
+export const LINE_BREAKS = /\r\n?|\n/g;
+const QUOTE = '"';
+
+/**
+ * Returns a memoized `indexOf` for non-decreasing start indexes. It returns
+ * `text.length` when there is no further `character`.
+ */
+const createFinder = (text, character) => {
+  let foundIndex = -1;
+  return startIndex => {
+    if (foundIndex < startIndex) {
+      const index = text.indexOf(character, startIndex);
+      foundIndex = index === -1 ? text.length : index;
+    }
+    return foundIndex;
+  };
+};
+
+/** Returns a function that finds the end of each consecutive record in `buffer`. */
+const createRecordScanner = (buffer, delimiter) => {
+  const findQuote = createFinder(buffer, QUOTE);
+  const findLineFeed = createFinder(buffer, '\n');
+  const findCarriageReturn = createFinder(buffer, '\r');
+  const findLineEnd = index =>
+    Math.min(findLineFeed(index), findCarriageReturn(index));
+
+  return (start, isQuotingEnabled) => {
+    let end = findLineEnd(start);
+    let isMultiline = false;
+    let errorKind = null;
+    let index = isQuotingEnabled ? findQuote(start) : end;
+
+    while (index < end) {
+      const opensField = index === start || buffer[index - 1] === delimiter;
+      if (opensField) {
+        do {
+          index = buffer.indexOf(QUOTE, index + 1) + 1;
+        } while (index > 0 && buffer[index] === QUOTE);
+        if (index === 0) {
+          return { end: buffer.length, errorKind: 'csvUnclosedQuote' };
+        }
+        if (index > end) {
+          end = findLineEnd(index);
+          isMultiline = true;
+        }
+        while (buffer[index] === ' ') {
+          index++;
+        }
+        if (index < end && buffer[index] !== delimiter) {
+          errorKind = 'csvTextAfterQuote';
+        }
+      }
+      index = buffer[index + 1] === QUOTE ? index + 1 : findQuote(index + 1);
+    }
+    return { end, isMultiline, errorKind };
+  };
+};
+
+/**
+ * Splits chunks of bytes into records, which end at CR, LF or CRLF outside
+ * quotes. These are ASCII in both encodings, so no character is ever cut.
+ * Above `headerLine`, each physical line is one record.
+ */
+export const createRecordSplitter = ({
+  delimiter,
+  headerLine = 1,
+  maxRecordBytes = Infinity,
+}) => {
+  let buffer = '';
+  let position = 0;
+  let nextLine = 1;
+  let hasLastChunk = false;
+  let scanRecord;
+
+  return {
+    appendChunk: (binary, isLastChunk) => {
+      buffer = buffer.slice(position) + binary;
+      if (nextLine === 1) {
+        buffer = removeByteOrderMark(buffer);
+      }
+      position = 0;
+      hasLastChunk = isLastChunk;
+      scanRecord = createRecordScanner(buffer, delimiter);
+    },
+
+    /**
+     * Returns `{ binary, line, errorKind }`, where `line` is the physical line
+     * on which the record starts. After null, call `appendChunk` first.
+     */
+    readRecord: () => {
+      if (position >= buffer.length) {
+        return null;
+      }
+      const line = nextLine;
+      const { end, isMultiline, errorKind } = scanRecord(
+        position,
+        line >= headerLine,
+      );
+      const isTooLong = end - position > maxRecordBytes;
+      // The buffer's last byte may be the first half of a CRLF.
+      if (end >= buffer.length - 1 && !hasLastChunk && !isTooLong) {
+        return null;
+      }
+      const binary = buffer.slice(position, end);
+      position = end + (buffer.startsWith('\r\n', end) ? 2 : 1);
+      nextLine += isMultiline ? binary.match(LINE_BREAKS).length + 1 : 1;
+      return {
+        binary,
+        line,
+        errorKind: isTooLong ? 'csvRecordTooLong' : errorKind,
+      };
+    },
+  };
+};
