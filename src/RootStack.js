@@ -6,6 +6,7 @@ import {
 import { useMemo } from 'react';
 import useTheme from './Hooks/useTheme';
 import HomeScreen from './Screens/Home/HomeScreen';
+import ImportScreen from './Screens/Import/ImportScreen';
 
 const Stack = createStackNavigator();
 
@@ -35,6 +36,7 @@ const RootStack = () => {
     >
       <Stack.Navigator initialRouteName="Home" screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -4,6 +4,7 @@ import { createExportController } from './ExportController';
 import { createFilesController } from './FilesController';
 import { createRouteController } from './RouteController';
 import { createLocationController } from './LocationController';
+import { createImportController } from './ImportController';
 import { createSettingsController } from './SettingsController';
 import { createSummaryController } from './SummaryController';
 import { createUndoController } from './UndoController';
@@ -24,6 +25,7 @@ export const createControllers = (device, storage = createStorage(device)) => {
     edits: createEditController(context),
     exports: createExportController(context),
     files: createFilesController(context),
+    imports: createImportController(context),
     route: createRouteController(context),
     locations: createLocationController(context),
     settings,

@@ -41,13 +41,20 @@ export const createFileStore = files => {
     readFile: async (path, maxBytes = Infinity) =>
       readRange(path, 0, Math.min(maxBytes, await getFileSize(path))),
 
-    /** Awaits `onChunk(binary, fractionRead)` for each consecutive chunk. */
+    /**
+     * Awaits `onChunk(binary, fractionRead, stopReading)` for each consecutive
+     * chunk, until the file ends or `stopReading` is called.
+     */
     readFileInChunks: async (path, onChunk, chunkBytes = CHUNK_BYTES) => {
       const size = await getFileSize(path);
-      for (let position = 0; position < size; position += chunkBytes) {
+      let end = size;
+      const stopReading = () => {
+        end = 0;
+      };
+      for (let position = 0; position < end; position += chunkBytes) {
         const length = Math.min(chunkBytes, size - position);
         const binary = await readRange(path, position, length);
-        await onChunk(binary, (position + length) / size);
+        await onChunk(binary, (position + length) / size, stopReading);
       }
     },
 

@@ -5,6 +5,7 @@ import { recoverAtLaunch } from './Launch';
 import { MIGRATIONS } from './Migrations';
 import * as changeStore from './Stores/ChangeStore';
 import * as exportStore from './Stores/ExportStore';
+import * as headerStore from './Stores/HeaderStore';
 import * as photoStore from './Stores/PhotoStore';
 import * as reportStore from './Stores/ReportStore';
 import * as rowStore from './Stores/RowStore';
@@ -19,6 +20,7 @@ import { createTransactionRunner } from './Transactions';
 const STORES = [
   changeStore,
   exportStore,
+  headerStore,
   photoStore,
   reportStore,
   rowStore,

@@ -1,29 +1,11 @@
 import { AppError } from '../AppError';
-import {
-  MAX_COLUMNS_PER_TABLE,
-  MAX_IMPORT_BYTES,
-  MAX_IMPORT_ROWS,
-  MAX_RECORD_BYTES,
-} from '../Limits';
 import { decodeText } from './Decoding';
 import { getUsedWidth, parseFields } from './FieldParser';
+import { IMPORT_LIMITS } from './ImportLimits';
 import { createRecordSplitter } from './RecordSplitter';
-
-export const IMPORT_LIMITS = {
-  maxFileBytes: MAX_IMPORT_BYTES,
-  maxRecordBytes: MAX_RECORD_BYTES,
-  maxRowCount: MAX_IMPORT_ROWS,
-  maxColumnCount: MAX_COLUMNS_PER_TABLE,
-};
 
 const RECORDS_PER_BATCH = 250;
 const PDF_SIGNATURE = '%PDF-';
-
-export const requireFileSize = (size, { maxFileBytes } = IMPORT_LIMITS) => {
-  if (size > maxFileBytes) {
-    throw new AppError('csvTooLarge', { size, limit: maxFileBytes });
-  }
-};
 
 /**
  * A streaming reader: after each `appendChunk`, call `readRows` until it
@@ -138,7 +120,8 @@ export const createCsvReader = (
     readRows: () => {
       readHeader();
       if (headerFields === null && hasLastChunk) {
-        throw new AppError('csvEmpty', { headerLine });
+        const kind = headerLine === 1 ? 'csvEmpty' : 'csvHeaderMissing';
+        throw new AppError(kind, { line: headerLine });
       }
       const records = readRecords(RECORDS_PER_BATCH);
       return records.length > 0 ? parseRows(records) : null;

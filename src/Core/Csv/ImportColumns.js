@@ -109,3 +109,11 @@ export const findFreeName = (name, columns) =>
     columns.map(column => column.name),
     MAX_COLUMN_NAME_LENGTH,
   );
+
+/** Returns edited `columns` for the same header read in another encoding. */
+export const updateSourceNames = (columns, oldNames, newNames) =>
+  columns.map(column =>
+    column.name === oldNames[column.sourceIndex]
+      ? { ...column, name: newNames[column.sourceIndex] }
+      : column,
+  );

@@ -39,7 +39,9 @@ const readSampleRecords = (head, delimiter, headerLine) => {
 
 /** A delimiter before a space may be punctuation, so it weighs less. */
 const getDelimiterFrequency = fields =>
-  fields.slice(1).reduce((sum, field) => sum + (field[0] === ' ' ? 0.25 : 1), 0);
+  fields
+    .slice(1)
+    .reduce((sum, field) => sum + (field[0] === ' ' ? 0.25 : 1), 0);
 
 const evaluateDelimiter = (head, delimiter, { firstLine, isHeaderChosen }) => {
   const records = readSampleRecords(head, delimiter, firstLine);

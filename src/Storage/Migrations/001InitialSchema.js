@@ -138,6 +138,13 @@ export default [
     created_at TEXT NOT NULL
   )`,
 
+  `CREATE TABLE remembered_headers (
+    recency INTEGER PRIMARY KEY,
+    header_key TEXT NOT NULL UNIQUE,
+    -- JSON: the column settings that this CSV header was last imported with.
+    settings TEXT NOT NULL
+  )`,
+
   `CREATE TABLE staged_payloads (
     payload_key INTEGER PRIMARY KEY,
     payload TEXT NOT NULL

@@ -1,6 +1,7 @@
 import columnMessages from './ColumnMessages';
 import editMessages from './EditMessages';
 import exportMessages from './ExportMessages';
+import importMessages from './ImportMessages';
 import storageMessages from './StorageMessages';
 import treeMessages from './TreeMessages';
 
@@ -8,6 +9,7 @@ const MESSAGES_BY_KIND = {
   ...columnMessages,
   ...editMessages,
   ...exportMessages,
+  ...importMessages,
   ...storageMessages,
   ...treeMessages,
 };

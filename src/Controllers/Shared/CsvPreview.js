@@ -1,0 +1,63 @@
+import { requireValidColumns } from '../../Core/ColumnValidation';
+import {
+  getHeaderKey,
+  restoreColumns,
+  suggestColumns,
+  toColumnSettings,
+} from '../../Core/Csv/ImportColumns';
+import { removeExtension } from '../../Core/FileNames';
+import { MAX_TABLE_NAME_LENGTH } from '../../Core/Limits';
+import { normalizeName } from '../../Core/Text';
+import { PREVIEW_ROW_COUNT, sampleCsvFile } from './CsvSampling';
+
+const getTableName = fileName =>
+  normalizeName(removeExtension(fileName), MAX_TABLE_NAME_LENGTH) || 'Untitled';
+
+/**
+ * Resolves `{ file, tableName, options, firstLines, error }` for the CSV `file`.
+ * Without an error, it also has `columnNames` as in the header, the default
+ * import `columns`, `isRemembered`, `firstRows`, `sampleRowCount` and
+ * `hasAllRows`, and can be imported as it is.
+ */
+export const previewCsvFile = async (
+  storage,
+  file,
+  { ignoresRemembered = false, ...chosenOptions } = {},
+) => {
+  const { sample, ...outcome } = await sampleCsvFile(
+    storage,
+    file.path,
+    chosenOptions,
+  );
+  const preview = { ...outcome, file, tableName: getTableName(file.name) };
+  if (sample === null) {
+    return preview;
+  }
+
+  const { columnNames, rows, hasAllRows } = sample;
+  const settings = await storage.loadHeaderSettings(getHeaderKey(columnNames));
+  const isRemembered = settings !== null && !ignoresRemembered;
+  return {
+    ...preview,
+    columnNames,
+    columns: isRemembered
+      ? restoreColumns(settings, columnNames, rows)
+      : suggestColumns(columnNames, rows),
+    isRemembered,
+    firstRows: rows
+      .slice(0, PREVIEW_ROW_COUNT)
+      .map(fields => columnNames.map((_, index) => fields[index] ?? '')),
+    sampleRowCount: rows.length,
+    hasAllRows,
+  };
+};
+
+/** Remembers `columns` for the file's header, and for the header they export. */
+export const rememberColumns = (transaction, { columnNames, columns }) => {
+  const settingsList = requireValidColumns(columns).map(toColumnSettings);
+  transaction.saveHeaderSettings(
+    getHeaderKey(settingsList.map(settings => settings.name)),
+    settingsList.map((settings, sourceIndex) => ({ ...settings, sourceIndex })),
+  );
+  transaction.saveHeaderSettings(getHeaderKey(columnNames), settingsList);
+};

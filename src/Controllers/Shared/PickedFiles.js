@@ -1,0 +1,31 @@
+import { createId } from '../../Core/Ids';
+import { TEMP_DIRECTORY } from '../../Core/Paths';
+import { ignoreCleanupError } from '../../Storage/FileJournal';
+
+/** Deletes the copy that `stageFile` made, if it made one. */
+export const releaseFile = async (storage, { path, isTemporary }) => {
+  if (isTemporary) {
+    await storage.removePath(path).catch(ignoreCleanupError);
+  }
+};
+
+/**
+ * Makes a picked `{ uri, name }` or a stored `{ storedPath, name }` readable.
+ * Resolves `{ path, name, isTemporary }`, which the caller must release.
+ */
+export const stageFile = async ({ device, storage }, file) => {
+  const name = file.name ?? 'Untitled';
+  if (file.storedPath !== undefined) {
+    return { path: file.storedPath, name, isTemporary: false };
+  }
+  const path = `${TEMP_DIRECTORY}/${createId()}`;
+  const stagedFile = { path, name, isTemporary: true };
+  try {
+    await storage.makeDirectory(TEMP_DIRECTORY);
+    await device.documents.copyFile(file.uri, storage.getAbsolutePath(path));
+  } catch (error) {
+    await releaseFile(storage, stagedFile);
+    throw error;
+  }
+  return stagedFile;
+};

@@ -1,0 +1,81 @@
+import { StyleSheet, View } from 'react-native';
+import useDialogs from '../../Hooks/useDialogs';
+import { SPACING } from '../../Themes/Metrics';
+import SelectField from '../SelectField';
+
+const DELIMITER_OPTIONS = [
+  { value: ',', label: 'Comma ,' },
+  { value: ';', label: 'Semicolon ;' },
+  { value: '\t', label: 'Tab' },
+];
+const ENCODING_OPTIONS = [
+  { value: 'utf8', label: 'UTF-8' },
+  { value: 'latin1', label: 'Latin-1' },
+];
+const OTHER_LINE_OPTION = { value: 'other', label: 'Another line…' };
+
+const toLineOption = ({ line, text }) => ({
+  value: line,
+  label: text === '' ? `Line ${line}` : `Line ${line}: ${text}`,
+});
+
+/**
+ * The pickers for a CSV's `options`. `firstLines` comes from its preview, and
+ * `onChange` gets an object with the one option that changed.
+ */
+const ReadingOptions = ({ options, firstLines, onChange }) => {
+  const { promptText } = useDialogs();
+
+  const promptForLine = () =>
+    promptText({
+      title: 'Header line',
+      label: 'Line number',
+      maxLength: 6,
+      confirmLabel: 'Use this line',
+      validate: text =>
+        /^[1-9]\d*$/.test(text) ? undefined : 'Type a whole number from 1.',
+    });
+
+  const handleLineChange = async value => {
+    const line =
+      value === OTHER_LINE_OPTION.value ? await promptForLine() : value;
+    if (line !== null) {
+      onChange({ headerLine: Number(line) });
+    }
+  };
+
+  return (
+    <View style={styles.fields}>
+      <SelectField
+        label="Delimiter"
+        options={DELIMITER_OPTIONS}
+        value={options.delimiter}
+        style={styles.halfWidth}
+        onChange={delimiter => onChange({ delimiter })}
+      />
+      <SelectField
+        label="Encoding"
+        options={ENCODING_OPTIONS}
+        value={options.encoding}
+        style={styles.halfWidth}
+        onChange={encoding => onChange({ encoding })}
+      />
+      <SelectField
+        label="Header line"
+        options={[...firstLines.map(toLineOption), OTHER_LINE_OPTION]}
+        value={options.headerLine}
+        placeholder={`Line ${options.headerLine}`}
+        style={styles.fullWidth}
+        onChange={handleLineChange}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  halfWidth: { flexGrow: 1, flexBasis: 150 },
+  fullWidth: { width: '100%' },
+});
+
+export default ReadingOptions;
