@@ -68,7 +68,8 @@ const ImportScreen = ({ navigation, route }) => {
     const failedSource = sources[error?.details?.tableIndex];
     if (report) {
       allowLeave();
-      navigation.popTo('Report', { reportId: report.id });
+      const openScreen = reportId ? navigation.popTo : navigation.replace;
+      openScreen('Report', { reportId: report.id });
     } else if (failedSource) {
       setSelectedKey(failedSource.key);
       if (isCsvError(error)) {
