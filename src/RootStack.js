@@ -5,6 +5,8 @@ import {
 } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import useTheme from './Hooks/useTheme';
+import ExportScreen from './Screens/Export/ExportScreen';
+import FilesScreen from './Screens/Files/FilesScreen';
 import HomeScreen from './Screens/Home/HomeScreen';
 import ImportScreen from './Screens/Import/ImportScreen';
 
@@ -35,6 +37,8 @@ const RootStack = () => {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator initialRouteName="Home" screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="Files" component={FilesScreen} />
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
       </Stack.Navigator>

@@ -101,11 +101,11 @@ export const createFilesController = ({ device, storage }) => {
 
     requireDeletable,
 
-    /** Resolves the `fileCount` and `size` of `directory`, at any depth. */
+    /** Resolves the total size of the files in `directory`, at any depth. */
     measureDirectory: async directory => {
       const children = await listEntries(storage, directory);
-      const files = (await expandEntries(storage, children)).filter(isFile);
-      return { fileCount: files.length, size: sumBy(files, file => file.size) };
+      const entries = await expandEntries(storage, children);
+      return sumBy(entries, entry => entry.size);
     },
 
     /**

@@ -1,0 +1,104 @@
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import Button from '../../Controls/Button';
+import FormScrollView from '../../Controls/FormScrollView';
+import OutputSheet from '../../Controls/OutputSheet';
+import Screen from '../../Controls/Screen';
+import TextField from '../../Controls/TextField';
+import {
+  getOutputFileNames,
+  MAX_OUTPUT_NAME_LENGTH,
+} from '../../Core/OutputNames';
+import { isBlank } from '../../Core/Text';
+import useControllers from '../../Hooks/useControllers';
+import useFileOutput from '../../Hooks/useFileOutput';
+import { EXPORT_KINDS } from './ExportKinds';
+import FormatSection from './Sections/FormatSection';
+import KindSection from './Sections/KindSection';
+import ScopeSection from './Sections/ScopeSection';
+
+const describeFileNames = (name, suffixes) => {
+  const [firstName, ...otherNames] = getOutputFileNames({ name, suffixes });
+  return otherNames.length === 0
+    ? `Saves as ${firstName}`
+    : `Saves as ${firstName} and ${otherNames.length} more`;
+};
+
+/** `description` is the result of `describeExport(target)`. */
+const ExportForm = ({
+  description,
+  initialKind,
+  initialTarget,
+  target,
+  onTargetChange,
+}) => {
+  const controllers = useControllers();
+  const { writeOutput, outputSheetProps } = useFileOutput();
+  const [kind, setKind] = useState(initialKind);
+  // Holds only what the user has set, so that the rest follows the target.
+  const [overrides, setOverrides] = useState({});
+  const nameInputRef = useRef(null);
+  const { name, delimiter, decimalMark } = { ...description, ...overrides };
+  const { actionLabel, getSuffixes, runExport } = EXPORT_KINDS[kind];
+  const hasName = !isBlank(name);
+
+  const handleChange = changes =>
+    setOverrides(previous => ({ ...previous, ...changes }));
+
+  const handleExport = () => {
+    if (!hasName) {
+      nameInputRef.current.focus();
+      return;
+    }
+    Keyboard.dismiss();
+    writeOutput('Exporting', options =>
+      runExport(controllers, { ...target, ...overrides }, options),
+    );
+  };
+
+  return (
+    <Screen
+      title="Export"
+      subtitle={description.scope.report.name}
+      footer={
+        <Button
+          label={actionLabel}
+          icon="export-variant"
+          onPress={handleExport}
+        />
+      }
+    >
+      <FormScrollView>
+        <KindSection description={description} kind={kind} onChange={setKind} />
+        <ScopeSection
+          description={description}
+          initialTarget={initialTarget}
+          target={target}
+          onChange={onTargetChange}
+        />
+        <TextField
+          ref={nameInputRef}
+          label="File name"
+          value={name}
+          hint={
+            hasName ? describeFileNames(name, getSuffixes(description)) : null
+          }
+          error={hasName ? null : 'Type a file name.'}
+          maxLength={MAX_OUTPUT_NAME_LENGTH}
+          autoCapitalize="none"
+          enterKeyHint="done"
+          onChangeText={text => handleChange({ name: text })}
+        />
+        <FormatSection
+          description={description}
+          delimiter={delimiter}
+          decimalMark={decimalMark}
+          onChange={handleChange}
+        />
+      </FormScrollView>
+      <OutputSheet {...outputSheetProps} />
+    </Screen>
+  );
+};
+
+export default ExportForm;

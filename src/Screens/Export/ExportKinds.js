@@ -1,0 +1,30 @@
+import { getCsvSuffixes, ZIP_SUFFIXES } from '../../Core/ExportOptions';
+import { formatBytes, formatCount } from '../../Utils/Format';
+
+/** The Export screen's choices, by the route's `kind`. */
+export const EXPORT_KINDS = {
+  csv: {
+    title: 'CSV only',
+    icon: 'file-table-outline',
+    actionLabel: 'Export CSV',
+    getHint: ({ scope }) =>
+      `${formatCount(scope.tables.length, 'file', 'files, one for each table')}, without photos`,
+    getSuffixes: ({ scope }) => getCsvSuffixes(scope.tables),
+    runExport: (controllers, request, options) =>
+      controllers.exports.exportCsv(request, options),
+  },
+  zip: {
+    title: 'ZIP with photos',
+    icon: 'zip-box-outline',
+    actionLabel: 'Export ZIP',
+    getHint: ({ scope, photoCount, photoBytes }) => {
+      const files = formatCount(scope.tables.length, 'CSV file');
+      return photoCount === 0
+        ? `${files}, no photos yet`
+        : `${files} and ${formatCount(photoCount, 'photo')} (${formatBytes(photoBytes)})`;
+    },
+    getSuffixes: () => ZIP_SUFFIXES,
+    runExport: (controllers, request, options) =>
+      controllers.exports.exportZip(request, options),
+  },
+};

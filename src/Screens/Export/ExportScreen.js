@@ -1,0 +1,44 @@
+import { useCallback, useState } from 'react';
+import ErrorState from '../../Controls/ErrorState';
+import LoadingState from '../../Controls/LoadingState';
+import Screen from '../../Controls/Screen';
+import useControllers from '../../Hooks/useControllers';
+import useStoredData from '../../Hooks/useStoredData';
+import ExportForm from './ExportForm';
+
+const ExportScreen = ({ route }) => {
+  const { reportId, kind, tableId, hierarchyValues = [] } = route.params;
+  const controllers = useControllers();
+  const initialTarget = { reportId, tableId, hierarchyValues };
+  const [target, setTarget] = useState(initialTarget);
+  const loadDescription = useCallback(
+    () => controllers.exports.describeExport(target),
+    [controllers, target],
+  );
+  const { data, error, reload } = useStoredData(loadDescription, {
+    keepsPreviousData: true,
+  });
+
+  if (data === undefined) {
+    return (
+      <Screen title="Export">
+        {error ? (
+          <ErrorState error={error} onRetry={reload} />
+        ) : (
+          <LoadingState />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <ExportForm
+      description={data}
+      initialKind={kind}
+      initialTarget={initialTarget}
+      target={target}
+      onTargetChange={setTarget}
+    />
+  );
+};
+
+export default ExportScreen;
