@@ -7,8 +7,12 @@ import { useMemo } from 'react';
 import useTheme from './Hooks/useTheme';
 import ExportScreen from './Screens/Export/ExportScreen';
 import FilesScreen from './Screens/Files/FilesScreen';
+import ColumnsScreen from './Screens/Columns/ColumnsScreen';
 import HomeScreen from './Screens/Home/HomeScreen';
 import ImportScreen from './Screens/Import/ImportScreen';
+import NewReportScreen from './Screens/NewReport/NewReportScreen';
+import ReportScreen from './Screens/Report/ReportScreen';
+import SettingsScreen from './Screens/Settings/SettingsScreen';
 
 const Stack = createStackNavigator();
 
@@ -41,6 +45,10 @@ const RootStack = () => {
         <Stack.Screen name="Files" component={FilesScreen} />
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="NewReport" component={NewReportScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen name="Columns" component={ColumnsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

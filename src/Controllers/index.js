@@ -2,12 +2,15 @@ import { createStorage } from '../Storage';
 import { createEditController } from './EditController';
 import { createExportController } from './ExportController';
 import { createFilesController } from './FilesController';
-import { createRouteController } from './RouteController';
 import { createLocationController } from './LocationController';
 import { createImportController } from './ImportController';
+import { createReportController } from './ReportController';
+import { createRouteController } from './RouteController';
 import { createSettingsController } from './SettingsController';
 import { createSummaryController } from './SummaryController';
+import { createTableController } from './TableController';
 import { createUndoController } from './UndoController';
+import { createUsageController } from './UsageController';
 
 /** Everything that the app can do, without its screens. */
 export const createControllers = (device, storage = createStorage(device)) => {
@@ -26,10 +29,13 @@ export const createControllers = (device, storage = createStorage(device)) => {
     exports: createExportController(context),
     files: createFilesController(context),
     imports: createImportController(context),
-    route: createRouteController(context),
     locations: createLocationController(context),
+    reports: createReportController(context),
+    route: createRouteController(context),
     settings,
     summaries: createSummaryController(context),
+    tables: createTableController(context),
     undo: createUndoController(context),
+    usage: createUsageController(context),
   };
 };

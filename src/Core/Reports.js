@@ -46,6 +46,16 @@ export const createReport = (fields, takenDirectoryNames) => {
   };
 };
 
+const COPY_SUFFIX = ' (copy)';
+
+export const getCopyName = (name, takenNames) =>
+  findUniqueName(
+    normalizeName(name, MAX_REPORT_NAME_LENGTH - COPY_SUFFIX.length) +
+      COPY_SUFFIX,
+    takenNames,
+    MAX_REPORT_NAME_LENGTH,
+  );
+
 /** Returns an unfinished table: one that belongs to no report yet. */
 export const createTable = ({ columns, ...fields }) =>
   setColumns(

@@ -5,6 +5,7 @@ import {
   TRASH_DIRECTORY,
 } from '../Core/Paths';
 import { DELETE_STAGED_PAYLOADS } from './StatementBatch';
+import { purgeUnfinishedTables } from './TablePurge';
 
 const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
 
@@ -25,10 +26,8 @@ export const recoverAtLaunch = async ({ database, journal, storage }) => {
     for (const path of [REPORTS_DIRECTORY, TEMP_DIRECTORY, TRASH_DIRECTORY]) {
       await storage.makeDirectory(path);
     }
-    await database.batch([
-      DELETE_STAGED_PAYLOADS,
-      { sql: 'DELETE FROM report_tables WHERE report_key IS NULL' },
-    ]);
+    await database.batch([DELETE_STAGED_PAYLOADS]);
+    await purgeUnfinishedTables(database);
     await deleteExpiredPhotos(storage);
   } catch (error) {
     // Reports must stay readable on a full phone. The next launch retries.

@@ -1,9 +1,11 @@
 import { createDatabase } from './Database';
-import { createFileJournal } from './FileJournal';
+import { createFileJournal, ignoreCleanupError } from './FileJournal';
 import { createFileStore } from './FileStore';
 import { recoverAtLaunch } from './Launch';
 import { MIGRATIONS } from './Migrations';
 import * as changeStore from './Stores/ChangeStore';
+import * as columnStore from './Stores/ColumnStore';
+import * as copyStore from './Stores/CopyStore';
 import * as exportStore from './Stores/ExportStore';
 import * as headerStore from './Stores/HeaderStore';
 import * as photoStore from './Stores/PhotoStore';
@@ -12,6 +14,8 @@ import * as rowStore from './Stores/RowStore';
 import * as tableStore from './Stores/TableStore';
 import * as treeStore from './Stores/TreeStore';
 import * as undoStore from './Stores/UndoStore';
+import * as usageStore from './Stores/UsageStore';
+import { purgeTables } from './TablePurge';
 import { createTransactionRunner } from './Transactions';
 
 // A store exports `createReader(database)`, whose functions become members of
@@ -19,6 +23,8 @@ import { createTransactionRunner } from './Transactions';
 // transaction. Either may be absent.
 const STORES = [
   changeStore,
+  columnStore,
+  copyStore,
   exportStore,
   headerStore,
   photoStore,
@@ -27,6 +33,7 @@ const STORES = [
   tableStore,
   treeStore,
   undoStore,
+  usageStore,
 ];
 
 const mergeStores = createMembers =>
@@ -53,6 +60,13 @@ export const createStorage = device => {
 
     saveReport: report =>
       storage.runTransaction(transaction => transaction.saveReport(report)),
+
+    /**
+     * Deletes unfinished or detached tables. It never rejects: the next launch
+     * deletes whatever is left.
+     */
+    purgeTables: tableIds =>
+      purgeTables(database, tableIds).catch(ignoreCleanupError),
 
     open: async () => {
       await database.open();

@@ -38,6 +38,10 @@ const DESCRIBERS_BY_KIND = {
     name: `fill of ${column.name}`,
     effect: `${quoteValue(change.newValue)} is taken out of ${formatCount(rowCount, 'row')}, and any earlier values come back.`,
   }),
+  convert: ({ rowCount }) => ({
+    name: 'date conversion',
+    effect: `The dates in ${formatCount(rowCount, 'row')} go back to their earlier spelling.`,
+  }),
   addRows: ({ rowCount }) => ({
     name: `adding ${formatCount(rowCount, 'row')}`,
     effect: `The added ${rowCount === 1 ? 'row is' : 'rows are'} removed.`,

@@ -62,3 +62,14 @@ export const formatRange = ({ rangeMin, rangeMax, unit }) => {
     ? `at least ${rangeMin}${suffix}`
     : `${rangeMin} to ${rangeMax}${suffix}`;
 };
+
+/** "12 rows, 40 values and 3 photos". Omits absent counts and zero photos. */
+export const formatContents = ({ rowCount, valueCount, photoCount }) => {
+  const parts = [
+    rowCount !== undefined && formatCount(rowCount, 'row'),
+    valueCount !== undefined && formatCount(valueCount, 'value'),
+    photoCount > 0 && formatCount(photoCount, 'photo'),
+  ].filter(Boolean);
+  const lastPart = parts.pop();
+  return parts.length === 0 ? lastPart : `${parts.join(', ')} and ${lastPart}`;
+};

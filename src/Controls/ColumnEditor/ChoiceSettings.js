@@ -5,7 +5,7 @@ import Button from '../Button';
 import Chip from '../Chip';
 import IconButton from '../IconButton';
 import TextField from '../TextField';
-import ChipGroup from './ChipGroup';
+import ChipGroup from '../ChipGroup';
 import useDistinctValues from './useDistinctValues';
 
 const MAX_SUGGESTIONS = 30;

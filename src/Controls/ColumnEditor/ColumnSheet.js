@@ -10,7 +10,7 @@ import Divider from '../Divider';
 import Sheet from '../Sheet';
 import SwitchRow from '../SwitchRow';
 import TextField from '../TextField';
-import ChipGroup from './ChipGroup';
+import ChipGroup from '../ChipGroup';
 import ChoiceSettings from './ChoiceSettings';
 import { getErrorText } from './ColumnLabels';
 import DateSettings from './DateSettings';

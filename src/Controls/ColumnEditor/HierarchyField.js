@@ -1,6 +1,6 @@
 import { getHierarchyColumns } from '../../Core/Columns';
 import Chip from '../Chip';
-import ChipGroup from './ChipGroup';
+import ChipGroup from '../ChipGroup';
 import { describeHierarchy } from './ColumnLabels';
 
 const HierarchyField = ({ column, columns, onChange }) => {

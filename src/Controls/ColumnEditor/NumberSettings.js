@@ -3,8 +3,8 @@ import { isNumber, parseNumber } from '../../Core/Cells';
 import { isBlank } from '../../Core/Text';
 import { SPACING } from '../../Themes/Metrics';
 import FieldFrame from '../FieldFrame';
-import IconButton from '../IconButton';
 import TextField from '../TextField';
+import NumberInput from '../ValueInput/NumberInput';
 
 const MAX_UNIT_LENGTH = 12;
 // The draft keeps each bound's typed text under `textKey`, so that partial
@@ -22,33 +22,17 @@ const parseBound = text => {
   return isNumber(text) ? parseNumber(text) : NaN;
 };
 
-const toggleSign = text =>
-  /^[-\u2212]/.test(text) ? text.slice(1) : `-${text}`;
-
 const NumberSettings = ({ column, error, onChange }) => {
-  const renderBound = ({ key, textKey, label }) => {
-    const text = column[textKey] ?? String(column[key] ?? '');
-    const handleChange = newText =>
-      onChange({ [textKey]: newText, [key]: parseBound(newText) });
-    return (
-      <TextField
-        key={key}
-        label={label}
-        value={text}
-        inputMode="decimal"
-        style={styles.bound}
-        onChangeText={handleChange}
-        trailing={
-          <IconButton
-            icon="plus-minus-variant"
-            label={`Change sign of ${label}`}
-            tone="primary"
-            onPress={() => handleChange(toggleSign(text))}
-          />
-        }
-      />
-    );
-  };
+  const renderBound = ({ key, textKey, label }) => (
+    <NumberInput
+      key={key}
+      column={column}
+      label={label}
+      placeholder="No limit"
+      value={column[textKey] ?? String(column[key] ?? '')}
+      onChange={text => onChange({ [textKey]: text, [key]: parseBound(text) })}
+    />
+  );
 
   return (
     <>
@@ -71,8 +55,7 @@ const NumberSettings = ({ column, error, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-  bounds: { flexDirection: 'row', gap: SPACING.sm },
-  bound: { flex: 1 },
+  bounds: { gap: SPACING.md },
 });
 
 export default NumberSettings;

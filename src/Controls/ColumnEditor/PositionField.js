@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { RADIUS, SIZES } from '../../Themes/Metrics';
 import IconButton from '../IconButton';
-import ChipGroup from './ChipGroup';
+import ChipGroup from '../ChipGroup';
 import { getColumnLabel } from './ColumnLabels';
 
 /** The buttons stay still while the column moves, so taps can be repeated. */

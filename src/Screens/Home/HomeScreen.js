@@ -1,14 +1,142 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../Controls/Button';
+import ButtonRow from '../../Controls/ButtonRow';
 import EmptyState from '../../Controls/EmptyState';
+import ErrorState from '../../Controls/ErrorState';
+import LoadingState from '../../Controls/LoadingState';
 import Screen from '../../Controls/Screen';
+import SectionTitle from '../../Controls/SectionTitle';
+import useControllers from '../../Hooks/useControllers';
+import useCsvImport from '../../Hooks/useCsvImport';
+import useStoredData from '../../Hooks/useStoredData';
+import { SPACING } from '../../Themes/Metrics';
+import { formatCount } from '../../Utils/Format';
+import ReportItem from './Items/ReportItem';
+import ContinueCard from './Sections/ContinueCard';
+import useReportMenu from './useReportMenu';
 
-const HomeScreen = () => (
-  <Screen title="Splicebook">
-    <EmptyState
-      icon="clipboard-text-outline"
-      title="No reports yet"
-      hint="Import a CSV from the office, or start a report of your own."
+const HomeScreen = ({ navigation }) => {
+  const { locations, summaries } = useControllers();
+  const startImport = useCsvImport();
+  const openReportMenu = useReportMenu();
+  const { data, error, reload } = useStoredData(
+    useCallback(
+      async () => ({
+        reports: await summaries.listReportSummaries(),
+        location: await locations.loadLocation(),
+      }),
+      [locations, summaries],
+    ),
+  );
+  const hasReports = data?.reports.length > 0;
+
+  const importButton = (
+    <Button
+      label="Import CSV"
+      icon="file-import-outline"
+      onPress={() => startImport({})}
     />
-  </Screen>
-);
+  );
+  const newReportButton = (
+    <Button
+      label="New report"
+      icon="plus"
+      variant="outlined"
+      onPress={() => navigation.navigate('NewReport', {})}
+    />
+  );
+  const fileBrowserButton = (
+    <Button
+      label="File browser"
+      icon="folder-outline"
+      variant="text"
+      onPress={() => navigation.navigate('Files', {})}
+    />
+  );
+
+  const renderReport = ({ item: report }) => (
+    <ReportItem
+      report={report}
+      onPress={() => navigation.navigate('Report', { reportId: report.id })}
+      onOpenMenu={() => openReportMenu(report)}
+    />
+  );
+
+  const renderContent = () => {
+    if (error) {
+      return (
+        <ErrorState error={error} onRetry={reload}>
+          {fileBrowserButton}
+        </ErrorState>
+      );
+    }
+    if (data === undefined) {
+      return <LoadingState />;
+    }
+    if (!hasReports) {
+      return (
+        <EmptyState
+          icon="clipboard-text-outline"
+          title="No reports yet"
+          hint="Import a CSV from the office, or start a report of your own."
+        >
+          {importButton}
+          {newReportButton}
+          {fileBrowserButton}
+        </EmptyState>
+      );
+    }
+    return (
+      <FlashList
+        data={data.reports}
+        keyExtractor={report => report.id}
+        renderItem={renderReport}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {data.location ? (
+              <ContinueCard location={data.location} reports={data.reports} />
+            ) : null}
+            <SectionTitle
+              title={formatCount(data.reports.length, 'report')}
+              trailing={fileBrowserButton}
+            />
+          </View>
+        }
+      />
+    );
+  };
+
+  return (
+    <Screen
+      title="Splicebook"
+      actions={[
+        {
+          icon: 'cog-outline',
+          label: 'Settings',
+          onPress: () => navigation.navigate('Settings'),
+        },
+      ]}
+      footer={
+        hasReports ? (
+          <ButtonRow>
+            {newReportButton}
+            {importButton}
+          </ButtonRow>
+        ) : null
+      }
+    >
+      {renderContent()}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SPACING.md },
+  header: { paddingBottom: SPACING.xs },
+});
 
 export default HomeScreen;

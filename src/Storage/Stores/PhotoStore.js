@@ -1,5 +1,5 @@
 import { toComparisonKey } from '../../Core/Text';
-import { TABLE_KEY } from './SqlFragments';
+import { TABLE_KEY, TABLE_KEYS_OF_REPORT } from './SqlFragments';
 
 export const savePhotoRecords = (batch, table, photos) =>
   batch.addBulkStatement(
@@ -23,6 +23,24 @@ export const savePhotoRecords = (batch, table, photos) =>
   );
 
 export const createReader = database => ({
+  /** Every photo of `table`, removed ones included. */
+  listPhotoFiles: table =>
+    database.query(
+      `SELECT file_name AS fileName, uri, size_bytes AS sizeBytes,
+         removed_at AS removedAt
+       FROM photos WHERE table_key = ${TABLE_KEY} ORDER BY photo_key`,
+      [table.id],
+    ),
+
+  countReportPhotos: async reportId => {
+    const [{ photoCount }] = await database.query(
+      `SELECT count(*) AS photoCount FROM photos
+       WHERE table_key IN ${TABLE_KEYS_OF_REPORT} AND removed_at IS NULL`,
+      [reportId],
+    );
+    return photoCount;
+  },
+
   loadPhotoUrisRemovedBefore: async timestamp => {
     const records = await database.query(
       'SELECT uri FROM photos WHERE removed_at < ?',

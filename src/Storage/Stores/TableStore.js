@@ -103,6 +103,14 @@ export const createWriter = batch => ({
     );
   },
 
+  /** Hides the table until `storage.purgeTables` deletes it. */
+  detachTable: tableId => {
+    batch.addStatement(
+      'UPDATE report_tables SET report_key = NULL WHERE id = ?',
+      [tableId],
+    );
+  },
+
   /** Deletes the table's records. The caller deletes its photo files. */
   deleteTable: tableId => {
     batch.addStatement('DELETE FROM report_tables WHERE id = ?', [tableId]);

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../Themes/Metrics';
-import FieldFrame from '../FieldFrame';
+import { SPACING } from '../Themes/Metrics';
+import FieldFrame from './FieldFrame';
 
 /** Wrapping chips in a FieldFrame. */
 const ChipGroup = ({ role = 'group', children, ...frameProps }) => (

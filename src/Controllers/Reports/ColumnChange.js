@@ -1,0 +1,83 @@
+import { throwIfCancelled } from '../../Core/AppError';
+import {
+  clearCells,
+  createConversionEdit,
+  createDecimalMarkCounter,
+  getColumnsBecomingNumbers,
+  getConversions,
+  getRemovedColumns,
+  requiresIndexRebuild,
+} from '../../Core/ColumnChanges';
+import { setColumns } from '../../Core/Columns';
+import { scaleProgress } from '../Output/ProgressTracker';
+import { createActionRecorder } from '../Shared/ActionRecorder';
+
+// The share of the progress that reading the decimal marks takes.
+const MARK_SCAN_FRACTION = 0.2;
+
+/** Visits every row, deleted ones too, since undo can restore them. */
+const scanRows = async (storage, table, { signal, onProgress }, onPage) => {
+  const { rowCount } = await storage.loadTotals(table);
+  let visitedCount = 0;
+  await storage.forEachRowPage(table, { includeDeleted: true }, async rows => {
+    await onPage(rows);
+    visitedCount += rows.length;
+    onProgress(Math.min(visitedCount / rowCount, 1));
+    throwIfCancelled(signal);
+  });
+};
+
+/** Adds to `transaction` everything that gives `table` the valid `drafts`. */
+export const applyColumnChange = async (
+  { storage, transaction, table, drafts, crew },
+  task,
+) => {
+  const numberColumns = getColumnsBecomingNumbers(table, drafts);
+  const markCounter = createDecimalMarkCounter(numberColumns);
+  const rewriteStart = numberColumns.length > 0 ? MARK_SCAN_FRACTION : 0;
+  if (numberColumns.length > 0) {
+    const subtask = scaleProgress(task, 0, rewriteStart);
+    await scanRows(storage, table, subtask, markCounter.addRows);
+  }
+
+  const changedTable = setColumns(
+    table,
+    drafts.map(markCounter.applyDecimalMark),
+  );
+  await transaction.saveTable(changedTable);
+  transaction.markReportUpdated(table.reportId);
+
+  const conversions = getConversions(table, drafts);
+  const removedColumns = getRemovedColumns(table, drafts);
+  const rebuildsIndex = requiresIndexRebuild(table, changedTable);
+  const recorder = createActionRecorder(transaction, {
+    reportId: table.reportId,
+    kind: 'convert',
+    changeKind: 'converted',
+    crew,
+  });
+
+  const rewriteRows = async storedRows => {
+    const rows = storedRows.map(row => clearCells(row, removedColumns));
+    const convertedRows = await recorder.editRows(
+      changedTable,
+      rows.map(row => createConversionEdit(row, conversions)),
+    );
+    if (rebuildsIndex) {
+      const savedIds = new Set(convertedRows.map(row => row.id));
+      const unsavedRows = rows.filter(row => !savedIds.has(row.id));
+      await transaction.saveRows(changedTable, unsavedRows);
+    }
+  };
+
+  if (rebuildsIndex || conversions.length > 0) {
+    const subtask = scaleProgress(task, rewriteStart, 1);
+    await scanRows(storage, table, subtask, rewriteRows);
+  }
+  // Undo restores values but not types, so it would leave the wrong decimal
+  // mark. Changing the type back is what reverses such a conversion.
+  if (conversions.some(conversion => conversion.changesMark)) {
+    transaction.markActionUndone(recorder.actionId);
+  }
+  return changedTable;
+};

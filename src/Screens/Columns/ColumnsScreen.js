@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import Button from '../../Controls/Button';
+import ColumnEditor from '../../Controls/ColumnEditor/ColumnEditor';
+import ErrorState from '../../Controls/ErrorState';
+import LoadingState from '../../Controls/LoadingState';
+import Screen from '../../Controls/Screen';
+import { hasColumnChanges } from '../../Core/ColumnChanges';
+import useControllers from '../../Hooks/useControllers';
+import useDiscardGuard from '../../Hooks/useDiscardGuard';
+import useExclusiveCallback from '../../Hooks/useExclusiveCallback';
+import useTable from '../../Hooks/useTable';
+import useSaveColumns from './useSaveColumns';
+
+const ColumnsScreen = ({ navigation, route }) => {
+  const { tableId } = route.params;
+  const { tables } = useControllers();
+  const { table, error, reload } = useTable(route.params);
+  const [drafts, setDrafts] = useState(null);
+  const isDirty = drafts !== null && hasColumnChanges(table, drafts);
+  const allowLeave = useDiscardGuard(isDirty);
+  const saveColumns = useSaveColumns(tableId);
+
+  const handleSave = useExclusiveCallback(async () => {
+    if (navigation.isFocused() && (!isDirty || (await saveColumns(drafts)))) {
+      allowLeave();
+      navigation.goBack();
+    }
+  });
+
+  if (table === undefined) {
+    return (
+      <Screen title="Columns">
+        {error ? (
+          <ErrorState error={error} onRetry={reload} />
+        ) : (
+          <LoadingState />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title="Columns"
+      subtitle={table.name}
+      footer={<Button label="Save" onPress={handleSave} />}
+    >
+      <ColumnEditor
+        columns={drafts ?? table.columns}
+        onChange={setDrafts}
+        loadDistinctValues={column =>
+          tables.loadDistinctValues({ tableId, columnId: column.id })
+        }
+      />
+    </Screen>
+  );
+};
+
+export default ColumnsScreen;

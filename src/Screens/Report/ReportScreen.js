@@ -1,0 +1,77 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import Button from '../../Controls/Button';
+import ErrorState from '../../Controls/ErrorState';
+import LoadingState from '../../Controls/LoadingState';
+import Screen from '../../Controls/Screen';
+import useNextMissing from '../../Hooks/useNextMissing';
+import useRenameReport from '../../Hooks/useRenameReport';
+import useReport from '../../Hooks/useReport';
+import useUndo from '../../Hooks/useUndo';
+import { SPACING } from '../../Themes/Metrics';
+import ExportSection from './Sections/ExportSection';
+import SummarySection from './Sections/SummarySection';
+import TablesSection from './Sections/TablesSection';
+
+const TITLE = 'Report overview';
+
+const ReportScreen = ({ route }) => {
+  const { reportId } = route.params;
+  const { report, error, reload } = useReport(reportId);
+  const { openNextMissing } = useNextMissing();
+  const { canUndo, undoLastAction } = useUndo(reportId);
+  const renameReport = useRenameReport();
+
+  if (error || report === undefined) {
+    return (
+      <Screen title={TITLE}>
+        {error ? (
+          <ErrorState error={error} onRetry={reload} />
+        ) : (
+          <LoadingState />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={TITLE}
+      actions={[
+        {
+          icon: 'undo',
+          label: 'Undo',
+          isDisabled: !canUndo,
+          onPress: undoLastAction,
+        },
+        {
+          icon: 'pencil-outline',
+          label: 'Rename',
+          onPress: () => renameReport(report),
+        },
+      ]}
+      footer={
+        report.totals.rowCount > 0 ? (
+          <Button
+            label="Next missing"
+            icon="skip-next"
+            onPress={() => openNextMissing({ reportId })}
+          />
+        ) : null
+      }
+    >
+      <ScrollView contentContainerStyle={styles.content}>
+        <SummarySection report={report} />
+        <TablesSection report={report} />
+        {report.tables.length > 0 ? (
+          <ExportSection reportId={reportId} />
+        ) : null}
+      </ScrollView>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, padding: SPACING.md, paddingBottom: SPACING.xl },
+});
+
+export default ReportScreen;

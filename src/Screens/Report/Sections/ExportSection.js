@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import Button from '../../../Controls/Button';
+import ButtonRow from '../../../Controls/ButtonRow';
+import SectionTitle from '../../../Controls/SectionTitle';
+
+const ExportSection = ({ reportId }) => {
+  const navigation = useNavigation();
+  const openExport = kind => navigation.navigate('Export', { reportId, kind });
+
+  return (
+    <>
+      <SectionTitle title="Send" hint="A ZIP holds the photos too." />
+      <ButtonRow>
+        <Button
+          label="Export CSV"
+          icon="file-delimited-outline"
+          variant="outlined"
+          onPress={() => openExport('csv')}
+        />
+        <Button
+          label="Export ZIP"
+          icon="folder-zip-outline"
+          variant="outlined"
+          onPress={() => openExport('zip')}
+        />
+      </ButtonRow>
+    </>
+  );
+};
+
+export default ExportSection;

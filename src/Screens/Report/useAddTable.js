@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { requireTableCapacity } from '../../Core/Reports';
+import useCsvImport from '../../Hooks/useCsvImport';
+import useDialogs from '../../Hooks/useDialogs';
+import useExclusiveCallback from '../../Hooks/useExclusiveCallback';
+import { showErrorToast } from '../../Utils/Toasts';
+
+const SOURCE_OPTIONS = [
+  {
+    value: 'new',
+    label: 'From scratch',
+    hint: 'A template, or columns of your own',
+    icon: 'table-plus',
+  },
+  {
+    value: 'imported',
+    label: 'From CSV',
+    hint: 'Each file becomes a table',
+    icon: 'file-import-outline',
+  },
+];
+
+const useAddTable = report => {
+  const navigation = useNavigation();
+  const { chooseOption } = useDialogs();
+  const startImport = useCsvImport();
+
+  return useExclusiveCallback(async () => {
+    try {
+      requireTableCapacity(report.tables.length + 1);
+    } catch (error) {
+      showErrorToast(error);
+      return;
+    }
+    const source = await chooseOption({
+      title: 'Add table',
+      options: SOURCE_OPTIONS,
+    });
+    if (source === 'new') {
+      navigation.navigate('NewReport', { reportId: report.id });
+    } else if (source === 'imported') {
+      await startImport({ reportId: report.id });
+    }
+  });
+};
+
+export default useAddTable;
