@@ -8,6 +8,8 @@ import useTheme from './Hooks/useTheme';
 import ExportScreen from './Screens/Export/ExportScreen';
 import FilesScreen from './Screens/Files/FilesScreen';
 import ColumnsScreen from './Screens/Columns/ColumnsScreen';
+import AddFibersScreen from './Screens/AddFibers/AddFibersScreen';
+import HierarchyScreen from './Screens/Hierarchy/HierarchyScreen';
 import HomeScreen from './Screens/Home/HomeScreen';
 import ImportScreen from './Screens/Import/ImportScreen';
 import NewReportScreen from './Screens/NewReport/NewReportScreen';
@@ -49,6 +51,8 @@ const RootStack = () => {
         <Stack.Screen name="NewReport" component={NewReportScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="Columns" component={ColumnsScreen} />
+        <Stack.Screen name="Hierarchy" component={HierarchyScreen} />
+        <Stack.Screen name="AddFibers" component={AddFibersScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

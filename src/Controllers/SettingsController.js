@@ -3,6 +3,7 @@ const STORAGE_KEY = 'settings';
 export const DEFAULT_SETTINGS = {
   appearance: 'system',
   crewName: '',
+  lastCable: { fiberCount: 144, fibersPerTube: 12, schemeId: 'tia598' },
   lastDelimiter: ',',
 };
 

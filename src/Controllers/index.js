@@ -1,14 +1,17 @@
 import { createStorage } from '../Storage';
 import { createEditController } from './EditController';
 import { createExportController } from './ExportController';
+import { createFiberController } from './FiberController';
 import { createFilesController } from './FilesController';
+import { createFillController } from './FillController';
+import { createRouteController } from './RouteController';
 import { createLocationController } from './LocationController';
 import { createImportController } from './ImportController';
 import { createReportController } from './ReportController';
-import { createRouteController } from './RouteController';
 import { createSettingsController } from './SettingsController';
 import { createSummaryController } from './SummaryController';
 import { createTableController } from './TableController';
+import { createTreeController } from './TreeController';
 import { createUndoController } from './UndoController';
 import { createUsageController } from './UsageController';
 
@@ -27,14 +30,17 @@ export const createControllers = (device, storage = createStorage(device)) => {
 
     edits: createEditController(context),
     exports: createExportController(context),
+    fibers: createFiberController(context),
     files: createFilesController(context),
     imports: createImportController(context),
+    fills: createFillController(context),
+    route: createRouteController(context),
     locations: createLocationController(context),
     reports: createReportController(context),
-    route: createRouteController(context),
     settings,
     summaries: createSummaryController(context),
     tables: createTableController(context),
+    tree: createTreeController(context),
     undo: createUndoController(context),
     usage: createUsageController(context),
   };

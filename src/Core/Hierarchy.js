@@ -66,9 +66,10 @@ export const getLabelColumns = (table, row) =>
     )
     .slice(0, LABEL_VALUE_COUNT);
 
+export const getLabelValue = (row, column) =>
+  normalizeName(getCellValue(row, column), MAX_LABEL_VALUE_LENGTH);
+
 export const getRowLabel = (table, row) =>
   getLabelColumns(table, row)
-    .map(column =>
-      normalizeName(getCellValue(row, column), MAX_LABEL_VALUE_LENGTH),
-    )
+    .map(column => getLabelValue(row, column))
     .join(' · ') || 'Empty row';

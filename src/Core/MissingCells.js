@@ -6,11 +6,9 @@ import { getCellValue } from './Rows';
 export const getEditableCountedColumns = table =>
   getCountedColumns(table).filter(column => !column.isLocked);
 
-/** The first of `columns` whose cell in `row` is empty or invalid, if any. */
+/** Whether the cell is empty or invalid. */
+export const isCellMissing = (row, column) =>
+  !isFilledStatus(getCellStatus(column, getCellValue(row, column), row.photos));
+
 export const findMissingColumn = (columns, row) =>
-  columns.find(
-    column =>
-      !isFilledStatus(
-        getCellStatus(column, getCellValue(row, column), row.photos),
-      ),
-  );
+  columns.find(column => isCellMissing(row, column));

@@ -1,0 +1,24 @@
+// An outline places a partly expanded tree in one list without its items. It is
+// an array of spans, `{ parentValues, offset, count }`: `count` consecutive
+// children of the node that `parentValues` names, from its child `offset`.
+
+export const countOutlineItems = spans =>
+  spans.reduce((sum, span) => sum + span.count, 0);
+
+/** `{ index, parentValues, childIndex }` for the list indexes in the half-open range. */
+export const locateOutlineItems = (spans, startIndex, endIndex) => {
+  const locations = [];
+  let spanStart = 0;
+  for (const { parentValues, offset, count } of spans) {
+    const end = Math.min(endIndex, spanStart + count);
+    for (let index = Math.max(startIndex, spanStart); index < end; index++) {
+      locations.push({
+        index,
+        parentValues,
+        childIndex: offset + index - spanStart,
+      });
+    }
+    spanStart += count;
+  }
+  return locations;
+};

@@ -1,0 +1,49 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+// FlashList lays out every index that it is given, in one JS block.
+const INDEX_BATCH_SIZE = 2000;
+const END_THRESHOLD_SCREENS = 10;
+const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
+// Keys are indexes, so FlashList cannot follow an item that moves.
+const POSITION_TRACKING = { disabled: true };
+
+/** A FlashList of `itemCount` indexes, whose owner loads the visible items. */
+const WindowedList = ({
+  itemCount,
+  onFirstVisibleIndexChange,
+  ...listProps
+}) => {
+  const [indexLimit, setIndexLimit] = useState(INDEX_BATCH_SIZE);
+  const keyboardHeight = useKeyboardState(state => state.height);
+  const length = Math.min(itemCount, indexLimit);
+  const indexes = useMemo(
+    () => Array.from({ length }, (_, index) => index),
+    [length],
+  );
+
+  const handleViewableItemsChanged = ({ viewableItems }) => {
+    if (viewableItems.length > 0) {
+      onFirstVisibleIndexChange(viewableItems[0].index);
+    }
+  };
+
+  return (
+    <FlashList
+      data={indexes}
+      keyExtractor={String}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={POSITION_TRACKING}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={handleViewableItemsChanged}
+      onEndReachedThreshold={END_THRESHOLD_SCREENS}
+      onEndReached={() => setIndexLimit(length + INDEX_BATCH_SIZE)}
+      ListFooterComponent={<View style={{ height: keyboardHeight }} />}
+      {...listProps}
+    />
+  );
+};
+
+export default WindowedList;

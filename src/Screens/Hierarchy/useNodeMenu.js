@@ -1,0 +1,48 @@
+import { getFillableColumns } from '../../Core/Fill';
+import useDialogs from '../../Hooks/useDialogs';
+import useLatestCallback from '../../Hooks/useLatestCallback';
+import { formatNodePath } from '../../Utils/ActionDescriptions';
+
+/** Returns `openNodeMenu({ hierarchyValues, totals })`. */
+const useNodeMenu = ({ table, openRoute, onFill }) => {
+  const { chooseOption } = useDialogs();
+
+  return useLatestCallback(async ({ hierarchyValues, totals }) => {
+    const isEmpty = totals?.rowCount === 0;
+    const runAction = await chooseOption({
+      title: formatNodePath(hierarchyValues) || table.name,
+      options: [
+        {
+          label: 'Fill a column',
+          hint: 'One value for all the rows here',
+          icon: 'format-color-fill',
+          isDisabled: isEmpty || getFillableColumns(table).length === 0,
+          value: () => onFill(hierarchyValues),
+        },
+        {
+          label: 'Add fibers',
+          hint: 'A cable’s rows, with tubes and colours',
+          icon: 'playlist-plus',
+          value: () => openRoute('AddFibers', { hierarchyValues }),
+        },
+        {
+          label: 'Columns',
+          icon: 'table-cog',
+          value: () => openRoute('Columns'),
+        },
+        {
+          label:
+            hierarchyValues.length > 0
+              ? 'Export this part'
+              : 'Export this table',
+          icon: 'export-variant',
+          isDisabled: isEmpty && hierarchyValues.length > 0,
+          value: () => openRoute('Export', { kind: 'zip', hierarchyValues }),
+        },
+      ],
+    });
+    runAction?.();
+  });
+};
+
+export default useNodeMenu;
