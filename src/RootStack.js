@@ -15,6 +15,9 @@ import ImportScreen from './Screens/Import/ImportScreen';
 import NewReportScreen from './Screens/NewReport/NewReportScreen';
 import ReportScreen from './Screens/Report/ReportScreen';
 import SettingsScreen from './Screens/Settings/SettingsScreen';
+import CameraScreen from './Screens/Camera/CameraScreen';
+import PhotoViewerScreen from './Screens/PhotoViewer/PhotoViewerScreen';
+import RowEditorScreen from './Screens/RowEditor/RowEditorScreen';
 
 const Stack = createStackNavigator();
 
@@ -25,6 +28,9 @@ const SCREEN_OPTIONS = {
   // Bounds each screen to the window, so that its lists scroll inside it.
   cardStyle: { flex: 1 },
 };
+
+// A swipe must not discard a capture, and in the viewer it changes the photo.
+const MEDIA_SCREEN_OPTIONS = { gestureEnabled: false };
 
 const RootStack = () => {
   const { colors, isDark } = useTheme();
@@ -53,6 +59,17 @@ const RootStack = () => {
         <Stack.Screen name="Columns" component={ColumnsScreen} />
         <Stack.Screen name="Hierarchy" component={HierarchyScreen} />
         <Stack.Screen name="AddFibers" component={AddFibersScreen} />
+        <Stack.Screen name="RowEditor" component={RowEditorScreen} />
+        <Stack.Screen
+          name="Camera"
+          component={CameraScreen}
+          options={MEDIA_SCREEN_OPTIONS}
+        />
+        <Stack.Screen
+          name="PhotoViewer"
+          component={PhotoViewerScreen}
+          options={MEDIA_SCREEN_OPTIONS}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -13,7 +13,7 @@ const getTotalsDelta = (table, previousRow, row) =>
   row.isDeleted
     ? EMPTY_TOTALS
     : subtractTotals(
-        getRowTotals(table, reconcilePhotos(table, row)),
+        getRowTotals(table, row),
         getRowTotals(table, previousRow),
       );
 
@@ -26,7 +26,7 @@ export const createEditController = ({ storage, settings }) => {
       ...action,
     });
     const [editedRow = edit.row] = await recorder.editRows(table, [edit]);
-    return editedRow;
+    return { row: editedRow, actionId: recorder.actionId };
   };
 
   /** Withdraws what `visitId` has saved so far, and returns the earlier row. */
@@ -65,7 +65,7 @@ export const createEditController = ({ storage, settings }) => {
           visitId,
         );
         const valuesByField = { [columnId]: toStoredValue(column, value) };
-        const row = await editRow(
+        const { row } = await editRow(
           transaction,
           table,
           { row: baseRow, valuesByField },
@@ -75,13 +75,15 @@ export const createEditController = ({ storage, settings }) => {
         if (isBackAtOriginalValue) {
           await transaction.saveRows(table, [row]);
         }
+        const savedRow = reconcilePhotos(table, row);
         transaction.setCommitEvent({
           type: 'cell',
           reportId: table.reportId,
           tableId,
-          totalsDelta: getTotalsDelta(table, storedRow, row),
+          row: savedRow,
+          totalsDelta: getTotalsDelta(table, storedRow, savedRow),
         });
-        return row;
+        return savedRow;
       }),
 
     /** Adds a row at the end of the node that `hierarchyValues` names. */
@@ -98,16 +100,22 @@ export const createEditController = ({ storage, settings }) => {
           order,
           hierarchyValues,
         });
-        return editRow(transaction, table, edit, { kind: 'addRows' });
+        const { row } = await editRow(transaction, table, edit, {
+          kind: 'addRows',
+        });
+        return row;
       }),
 
-    /** The row stays stored, marked as deleted, for undo and merge. */
+    /** Marks the row as deleted, for undo and merge. Resolves the action's id. */
     deleteRow: ({ tableId, rowId }) =>
       storage.runTransaction(async transaction => {
         const table = await storage.loadTable(tableId);
         const row = await storage.loadRow(table, rowId);
         const edit = { row, valuesByField: { [EXISTS_FIELD]: '' } };
-        await editRow(transaction, table, edit, { kind: 'deleteRow' });
+        const { actionId } = await editRow(transaction, table, edit, {
+          kind: 'deleteRow',
+        });
+        return actionId;
       }),
   };
 };

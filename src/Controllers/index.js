@@ -8,7 +8,10 @@ import { createRouteController } from './RouteController';
 import { createLocationController } from './LocationController';
 import { createImportController } from './ImportController';
 import { createReportController } from './ReportController';
+import { createRouteController } from './RouteController';
+import { createPhotoController } from './PhotoController';
 import { createSettingsController } from './SettingsController';
+import { createSiblingController } from './SiblingController';
 import { createSummaryController } from './SummaryController';
 import { createTableController } from './TableController';
 import { createTreeController } from './TreeController';
@@ -37,7 +40,10 @@ export const createControllers = (device, storage = createStorage(device)) => {
     route: createRouteController(context),
     locations: createLocationController(context),
     reports: createReportController(context),
+    route: createRouteController(context),
+    photos: createPhotoController(context),
     settings,
+    siblings: createSiblingController(context),
     summaries: createSummaryController(context),
     tables: createTableController(context),
     tree: createTreeController(context),

@@ -5,11 +5,11 @@ import useTheme from '../Hooks/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
 
-const SOLID_VARIANTS = ['filled', 'danger'];
+const WHITE_LABEL_VARIANTS = ['filled', 'danger', 'media'];
 
 /**
- * `variant` is 'filled', 'outlined', 'text' or 'danger'. `tone` sets the color
- * of the outlined and text variants.
+ * `variant` is 'filled', 'outlined', 'text', 'danger' or 'media' (over a photo).
+ * `tone` sets the color of the outlined and text variants.
  */
 const Button = ({
   label,
@@ -23,7 +23,7 @@ const Button = ({
 }) => {
   const styles = useStyles(createStyles);
   const { colors, radius, tones } = useTheme();
-  const color = SOLID_VARIANTS.includes(variant)
+  const color = WHITE_LABEL_VARIANTS.includes(variant)
     ? colors.onPrimary
     : tones[tone].text;
 
@@ -59,6 +59,7 @@ const createStyles = ({ colors, radius, sizes, spacing }) => ({
   filled: { backgroundColor: colors.primary },
   danger: { backgroundColor: colors.dangerFill },
   outlined: { borderWidth: 1.5 },
+  media: { borderWidth: 1.5 },
   text: { minHeight: sizes.touchTarget },
   disabled: { opacity: 0.4 },
   label: { flexShrink: 1, fontWeight: '700', textAlign: 'center' },

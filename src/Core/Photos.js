@@ -1,5 +1,6 @@
-import { isNotApplicable } from './Cells';
+import { getAttachedPhotos, isNotApplicable } from './Cells';
 import { findColumn } from './Columns';
+import { MAX_PHOTOS_PER_CELL } from './Limits';
 import { getPhotosDirectory, getTrashDirectory } from './Paths';
 import { getCellValue } from './Rows';
 import { createTimestamp } from './Timestamps';
@@ -16,6 +17,26 @@ export const splitPhotoNames = (column, value) =>
         .filter(name => name !== '');
 
 export const joinPhotoNames = names => names.join(NAME_SEPARATOR);
+
+/** A cell's photos in its order. A name without a file has a null `uri`. */
+export const listCellPhotos = (row, column) => {
+  const photos = getAttachedPhotos(column, row.photos);
+  const names = new Set(splitPhotoNames(column, getCellValue(row, column)));
+  return [...names].map(
+    fileName =>
+      photos.find(photo => photo.fileName === fileName) ?? {
+        fileName,
+        uri: null,
+      },
+  );
+};
+
+/** The number of photos that can still be attached to a cell. */
+export const getPhotoCapacity = (row, column) =>
+  Math.max(
+    0,
+    MAX_PHOTOS_PER_CELL - getAttachedPhotos(column, row.photos).length,
+  );
 
 const isListedInCell = (table, row, photo) => {
   const column = findColumn(table, photo.columnId);

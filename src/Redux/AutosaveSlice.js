@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { AppError } from '../Core/AppError';
+import { getCellValue } from '../Core/Rows';
 
 const AUTOSAVE_DELAY_MS = 500;
 const RETRY_DELAY_MS = 5000;
@@ -38,8 +39,18 @@ const { editSettled, saveFailed } = slice.actions;
 export const { editQueued } = slice.actions;
 export const selectAutosaveError = state => state.autosave.error;
 export const selectSavedCount = state => state.autosave.savedCount;
-export const selectQueuedValue = (state, cell) =>
-  state.autosave.editsByCell[getCellKey(cell)]?.value;
+
+/** The cell's queued value, or else its value in `row`. */
+export const selectCellValue = (state, { table, row, column }) => {
+  const cellKey = getCellKey({
+    tableId: table.id,
+    rowId: row.id,
+    columnId: column.id,
+  });
+  return (
+    state.autosave.editsByCell[cellKey]?.value ?? getCellValue(row, column)
+  );
+};
 
 const selectOldestEdit = state => Object.values(state.autosave.editsByCell)[0];
 

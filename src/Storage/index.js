@@ -11,6 +11,7 @@ import * as headerStore from './Stores/HeaderStore';
 import * as photoStore from './Stores/PhotoStore';
 import * as reportStore from './Stores/ReportStore';
 import * as rowStore from './Stores/RowStore';
+import * as siblingStore from './Stores/SiblingStore';
 import * as tableStore from './Stores/TableStore';
 import * as treeStore from './Stores/TreeStore';
 import * as undoStore from './Stores/UndoStore';
@@ -30,6 +31,7 @@ const STORES = [
   photoStore,
   reportStore,
   rowStore,
+  siblingStore,
   tableStore,
   treeStore,
   undoStore,

@@ -1,4 +1,5 @@
-import { toComparisonKey } from '../../Core/Text';
+import { splitPhotoNames } from '../../Core/Photos';
+import { foldForSearch, toComparisonKey } from '../../Core/Text';
 import { TABLE_KEY, TABLE_KEYS_OF_REPORT } from './SqlFragments';
 
 export const savePhotoRecords = (batch, table, photos) =>
@@ -39,6 +40,27 @@ export const createReader = database => ({
       [reportId],
     );
     return photoCount;
+  },
+
+  /** The names of the report's photos, removed or not, that start with `prefix`. */
+  loadStoredPhotoNames: async (reportId, prefix) => {
+    const records = await database.query(
+      `SELECT file_name AS fileName FROM photos
+       WHERE table_key IN ${TABLE_KEYS_OF_REPORT} AND instr(name_key, ?) = 1`,
+      [reportId, toComparisonKey(prefix)],
+    );
+    return records.map(record => record.fileName);
+  },
+
+  /** The names that `column` lists in rows, deleted or not, that contain `text`. */
+  loadListedPhotoNames: async (table, column, text) => {
+    const records = await database.query(
+      `SELECT coalesce(r.cells ->> ?, '') AS value FROM row_search s
+       CROSS JOIN table_rows r ON r.table_key = s.table_key AND r.id = s.row_id
+       WHERE s.table_key = ${TABLE_KEY} AND instr(s.folded_text, ?) > 0`,
+      [`$[${column.slot}]`, table.id, foldForSearch(text)],
+    );
+    return records.flatMap(record => splitPhotoNames(column, record.value));
   },
 
   loadPhotoUrisRemovedBefore: async timestamp => {

@@ -2,6 +2,7 @@ import columnMessages from './ColumnMessages';
 import editMessages from './EditMessages';
 import exportMessages from './ExportMessages';
 import importMessages from './ImportMessages';
+import photoMessages from './PhotoMessages';
 import storageMessages from './StorageMessages';
 import treeMessages from './TreeMessages';
 
@@ -10,6 +11,7 @@ const MESSAGES_BY_KIND = {
   ...editMessages,
   ...exportMessages,
   ...importMessages,
+  ...photoMessages,
   ...storageMessages,
   ...treeMessages,
 };

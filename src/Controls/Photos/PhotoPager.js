@@ -1,0 +1,127 @@
+import { useCallback, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { fitContainer, Gallery } from 'react-native-zoom-toolkit';
+import useTheme from '../../Hooks/useTheme';
+import { SPACING } from '../../Themes/Metrics';
+import { formatDateTime, formatInteger } from '../../Utils/Format';
+import AppText from '../AppText';
+import Button from '../Button';
+import ButtonRow from '../ButtonRow';
+import IconButton from '../IconButton';
+import MediaFrame from './MediaFrame';
+import PhotoImage from './PhotoImage';
+
+// The current photo and one on each side.
+const MOUNTED_PHOTO_COUNT = 3;
+const DEFAULT_ASPECT_RATIO = 3 / 4;
+const SOURCE_LABELS = { camera: 'Camera', gallery: 'Gallery' };
+
+const describeOrigin = ({ takenAt, source }) =>
+  `${formatDateTime(takenAt)} · ${SOURCE_LABELS[source] ?? 'Imported'}`;
+
+const getAspectRatio = ({ widthPx, heightPx }) =>
+  widthPx && heightPx ? widthPx / heightPx : DEFAULT_ASPECT_RATIO;
+
+/**
+ * A full-screen viewer with swipe and zoom. `photos` must not be empty.
+ * `getActions(photo)` returns the Button props of the current photo's actions.
+ */
+const PhotoPager = ({
+  photos,
+  initialIndex = 0,
+  subtitle,
+  getActions,
+  onClose,
+}) => {
+  const { colors } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const galleryRef = useRef(null);
+  const [requestedIndex, setRequestedIndex] = useState(initialIndex);
+  const index = Math.min(requestedIndex, photos.length - 1);
+  const photo = photos[index];
+
+  const renderPhoto = useCallback(
+    item => (
+      <PhotoImage
+        photo={item}
+        resizeMode="contain"
+        // Decodes at full resolution on Android, so that zoom shows the detail.
+        resizeMethod="scale"
+        style={fitContainer(getAspectRatio(item), { width, height })}
+      />
+    ),
+    [width, height],
+  );
+
+  const renderArrow = (icon, label, targetIndex) =>
+    photos.length > 1 ? (
+      <IconButton
+        icon={icon}
+        label={label}
+        variant="media"
+        isDisabled={photos[targetIndex] === undefined}
+        onPress={() => galleryRef.current.setIndex(targetIndex)}
+      />
+    ) : null;
+
+  return (
+    <MediaFrame
+      title={`Photo ${formatInteger(index + 1)} of ${formatInteger(photos.length)}`}
+      subtitle={subtitle}
+      footer={
+        <>
+          <View style={styles.captionRow}>
+            {renderArrow('arrow-left', 'Previous photo', index - 1)}
+            <View style={styles.caption}>
+              <AppText
+                variant="label"
+                color={colors.onMedia}
+                style={styles.centered}
+              >
+                {photo.fileName}
+              </AppText>
+              {photo.takenAt ? (
+                <AppText
+                  variant="caption"
+                  color={colors.onMedia}
+                  style={styles.centered}
+                >
+                  {describeOrigin(photo)}
+                </AppText>
+              ) : null}
+            </View>
+            {renderArrow('arrow-right', 'Next photo', index + 1)}
+          </View>
+          <ButtonRow>
+            {getActions(photo).map(action => (
+              <Button key={action.label} variant="media" {...action} />
+            ))}
+          </ButtonRow>
+        </>
+      }
+      onBack={onClose}
+    >
+      <Gallery
+        // Gallery does not clamp its index when `data` shrinks.
+        key={photos.length}
+        ref={galleryRef}
+        data={photos}
+        initialIndex={index}
+        windowSize={MOUNTED_PHOTO_COUNT}
+        gap={SPACING.lg}
+        tapOnEdgeToItem={false}
+        keyExtractor={item => item.id ?? item.fileName}
+        renderItem={renderPhoto}
+        onIndexChange={setRequestedIndex}
+      />
+    </MediaFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  captionRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  caption: { flex: 1 },
+  centered: { textAlign: 'center' },
+});
+
+export default PhotoPager;

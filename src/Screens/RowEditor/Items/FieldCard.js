@@ -1,0 +1,81 @@
+import { View } from 'react-native';
+import AppText from '../../../Controls/AppText';
+import Card from '../../../Controls/Card';
+import ColorSwatch from '../../../Controls/ColorSwatch';
+import { COLUMN_TYPE_OPTIONS } from '../../../Controls/ColumnTypes';
+import Icon from '../../../Controls/Icon';
+import IconDisc from '../../../Controls/IconDisc';
+import StatusTag from '../../../Controls/StatusTag';
+import useStyles from '../../../Hooks/useStyles';
+import useTheme from '../../../Hooks/useTheme';
+
+const OUTLINE_TONES = {
+  missing: 'danger',
+  invalid: 'danger',
+  outOfRange: 'warning',
+};
+
+const StatusIcon = ({ label, ...iconProps }) => (
+  <View accessible role="img" aria-label={label}>
+    <Icon {...iconProps} />
+  </View>
+);
+
+/** `status` is the result of `getCellStatus`. */
+const FieldCard = ({ column, value, status, isHighlighted, children }) => {
+  const styles = useStyles(createStyles);
+  const { tones } = useTheme();
+  const isMissing = column.required && status === 'empty';
+  const tone = OUTLINE_TONES[isMissing ? 'missing' : status];
+
+  return (
+    <Card
+      testID={`field-${column.name}`}
+      tone={tone}
+      style={[
+        tone && { boxShadow: `0 0 0 1px ${tones[tone].text}` },
+        isHighlighted && styles.highlighted,
+      ]}
+    >
+      <View style={styles.header}>
+        <IconDisc icon={COLUMN_TYPE_OPTIONS[column.type].icon} size={28} />
+        <View style={styles.title}>
+          <AppText variant="label" style={styles.name}>
+            {column.name}
+            {column.required ? (
+              <AppText variant="label" tone="danger">
+                {'\u00a0*'}
+              </AppText>
+            ) : null}
+          </AppText>
+          <ColorSwatch column={column} value={value} size={22} />
+        </View>
+        {column.isLocked ? (
+          <StatusIcon label="Locked" name="lock" tone="neutral" />
+        ) : null}
+        {isMissing ? <StatusTag label="Required" tone="danger" /> : null}
+        {status === 'outOfRange' ? (
+          <StatusTag label="Out of range" icon="alert" tone="warning" />
+        ) : null}
+        {status === 'filled' ? (
+          <StatusIcon label="Filled" name="check-circle" tone="success" />
+        ) : null}
+      </View>
+      {children}
+    </Card>
+  );
+};
+
+const createStyles = ({ colors, spacing }) => ({
+  highlighted: { backgroundColor: colors.primaryTint },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  name: { flexShrink: 1 },
+});
+
+export default FieldCard;

@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import AppText from '../../../Controls/AppText';
+import Chip from '../../../Controls/Chip';
+import { NOT_APPLICABLE } from '../../../Core/Cells';
+import { isBlank, normalizeName } from '../../../Core/Text';
+import useStyles from '../../../Hooks/useStyles';
+import { selectCellValue } from '../../../Redux/AutosaveSlice';
+
+const MAX_PREVIEW_LENGTH = 80;
+
+/** A field's one-tap values: the previous row's, and N/A. */
+const FieldShortcuts = ({ table, column, previousRow, onChoose }) => {
+  const styles = useStyles(createStyles);
+  const previousValue = useSelector(state =>
+    previousRow === null
+      ? ''
+      : selectCellValue(state, { table, row: previousRow, column }),
+  );
+  const preview = normalizeName(previousValue, MAX_PREVIEW_LENGTH);
+
+  if (isBlank(previousValue) && !column.allowsNotApplicable) {
+    return null;
+  }
+  return (
+    <View style={styles.shortcuts}>
+      {isBlank(previousValue) ? null : (
+        <Chip
+          aria-label={`Same as previous: ${preview}`}
+          leading={<AppText variant="caption">Same as previous</AppText>}
+          label={preview}
+          onPress={() => onChoose(previousValue)}
+        />
+      )}
+      {column.allowsNotApplicable ? (
+        <Chip label={NOT_APPLICABLE} onPress={() => onChoose(NOT_APPLICABLE)} />
+      ) : null}
+    </View>
+  );
+};
+
+const createStyles = ({ spacing }) => ({
+  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});
+
+export default FieldShortcuts;

@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import AppText from '../../../Controls/AppText';
+import ValueInput from '../../../Controls/ValueInput/ValueInput';
+import { getCellStatus, hasRange, isFilledStatus } from '../../../Core/Cells';
+import { isNumberPrefix } from '../../../Core/ValueEntry';
+import { formatRange } from '../../../Utils/Format';
+import useFieldValue from '../useFieldValue';
+import FieldCard from './FieldCard';
+import FieldShortcuts from './FieldShortcuts';
+
+const TYPED_COLUMN_TYPES = ['text', 'number'];
+
+/** The field of a text, number, date or choice column. */
+const ValueField = ({
+  table,
+  row,
+  previousRow,
+  column,
+  isHighlighted,
+  onInputRef,
+  onVisit,
+}) => {
+  const { value, typeValue, chooseValue, endVisit } = useFieldValue({
+    table,
+    row,
+    column,
+  });
+  const [isFocused, setIsFocused] = useState(false);
+  const [visitedRowId, setVisitedRowId] = useState(null);
+  const status = getCellStatus(column, value, row.photos);
+  const isUnfinishedNumber =
+    isFocused && status === 'invalid' && isNumberPrefix(value);
+  // They stay after an edit, so that the fields below don't move under a finger.
+  const showsShortcuts =
+    !column.isLocked && (!isFilledStatus(status) || visitedRowId === row.id);
+
+  const markVisited = () => {
+    setVisitedRowId(row.id);
+    onVisit({ rowId: row.id, columnId: column.id });
+  };
+
+  const handleType = text => {
+    markVisited();
+    typeValue(text);
+  };
+
+  const handleChoose = chosenValue => {
+    markVisited();
+    chooseValue(chosenValue);
+  };
+
+  const handleFocus = () => {
+    markVisited();
+    setIsFocused(true);
+  };
+
+  const handleBlur = () => {
+    setIsFocused(false);
+    endVisit();
+  };
+
+  return (
+    <FieldCard
+      column={column}
+      value={value}
+      status={isUnfinishedNumber ? 'empty' : status}
+      isHighlighted={isHighlighted}
+    >
+      <ValueInput
+        ref={input => onInputRef(column.id, input)}
+        isLabelHidden
+        column={column}
+        value={value}
+        isDisabled={column.isLocked}
+        onChange={
+          TYPED_COLUMN_TYPES.includes(column.type) ? handleType : handleChoose
+        }
+        onFocus={handleFocus}
+        onBlur={handleBlur}
+      />
+      {hasRange(column) ? (
+        <AppText
+          variant="caption"
+          tone={status === 'outOfRange' ? 'warning' : undefined}
+        >
+          Pass range: {formatRange(column)}
+        </AppText>
+      ) : null}
+      {showsShortcuts ? (
+        <FieldShortcuts
+          table={table}
+          column={column}
+          previousRow={previousRow}
+          onChoose={handleChoose}
+        />
+      ) : null}
+    </FieldCard>
+  );
+};
+
+export default ValueField;

@@ -1,0 +1,120 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useRef } from 'react';
+import EmptyState from '../../Controls/EmptyState';
+import ErrorState from '../../Controls/ErrorState';
+import LoadingState from '../../Controls/LoadingState';
+import Screen from '../../Controls/Screen';
+import { getRowLabel } from '../../Core/Hierarchy';
+import useAutosave from '../../Hooks/useAutosave';
+import useNextMissing from '../../Hooks/useNextMissing';
+import useRememberLocation from '../../Hooks/useRememberLocation';
+import useSaveToasts from '../../Hooks/useSaveToasts';
+import useUndo from '../../Hooks/useUndo';
+import { formatInteger } from '../../Utils/Format';
+import FieldList from './Sections/FieldList';
+import RowFooter from './Sections/RowFooter';
+import RowHeader from './Sections/RowHeader';
+import useOpenRow from './useOpenRow';
+import useRowDeletion from './useRowDeletion';
+
+const formatPosition = ({ rowIndex, siblingCount }) =>
+  `Row ${formatInteger(rowIndex + 1)} of ${formatInteger(siblingCount)}`;
+
+const RowEditorScreen = ({ navigation, route }) => {
+  const { reportId, tableId, rowId, columnId } = route.params;
+  const { openRow, error, reload } = useOpenRow({ reportId, tableId, rowId });
+  const { flushEdits } = useAutosave();
+  const { findNextMissing } = useNextMissing();
+  const { canUndo, undoLastAction, undoAction } = useUndo(reportId);
+  const deleteRow = useRowDeletion(undoAction);
+  // The `{ rowId, columnId }` after which Next missing searches.
+  const cursorRef = useRef(null);
+  const label = openRow && getRowLabel(openRow.table, openRow.row);
+
+  const handleVisit = useCallback(cursor => {
+    cursorRef.current = cursor;
+  }, []);
+
+  const handleOpenRow = siblingId =>
+    navigation.setParams({
+      tableId: openRow.table.id,
+      rowId: siblingId,
+      columnId: undefined,
+    });
+
+  const handleNextMissing = async () => {
+    const after = cursorRef.current;
+    const cellIds = await findNextMissing({ reportId, tableId, after });
+    if (cellIds !== null) {
+      navigation.setParams(cellIds);
+    }
+  };
+
+  useSaveToasts();
+  useRememberLocation('RowEditor', { reportId, tableId, rowId }, label);
+  useFocusEffect(useCallback(() => () => flushEdits(), [flushEdits]));
+  useEffect(() => {
+    cursorRef.current = { rowId, columnId };
+    flushEdits();
+  }, [rowId, columnId, flushEdits]);
+
+  if (error || openRow === null) {
+    return (
+      <Screen title="Row">
+        {error ? (
+          <ErrorState error={error} onRetry={reload} />
+        ) : (
+          <LoadingState />
+        )}
+      </Screen>
+    );
+  }
+  if (openRow.row.isDeleted) {
+    return (
+      <Screen title={label}>
+        <EmptyState
+          icon="table-row-remove"
+          title="This row is no longer in the table"
+          hint="Go back and choose another."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={label}
+      subtitle={formatPosition(openRow)}
+      actions={[
+        {
+          icon: 'undo',
+          label: 'Undo last change',
+          isDisabled: !canUndo,
+          onPress: undoLastAction,
+        },
+        {
+          icon: 'delete-outline',
+          label: 'Delete row',
+          onPress: () => deleteRow(openRow),
+        },
+      ]}
+      footer={
+        <RowFooter
+          previousRowId={openRow.previousRow?.id}
+          nextRowId={openRow.nextRowId}
+          onOpenRow={handleOpenRow}
+          onNextMissing={handleNextMissing}
+        />
+      }
+    >
+      <RowHeader table={openRow.table} row={openRow.row} />
+      <FieldList
+        key={openRow.table.id}
+        openRow={openRow}
+        target={route.params}
+        onVisit={handleVisit}
+      />
+    </Screen>
+  );
+};
+
+export default RowEditorScreen;

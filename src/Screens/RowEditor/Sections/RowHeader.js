@@ -1,0 +1,45 @@
+import { View } from 'react-native';
+import AppText from '../../../Controls/AppText';
+import CompletionBadge from '../../../Controls/CompletionBadge';
+import CompletionBar from '../../../Controls/CompletionBar';
+import { getHierarchyValues } from '../../../Core/Hierarchy';
+import { getRowTotals } from '../../../Core/RowIndex';
+import useStyles from '../../../Hooks/useStyles';
+import { formatNodePath } from '../../../Utils/ActionDescriptions';
+
+/** The row's path and completion. It stays in view while the fields scroll. */
+const RowHeader = ({ table, row }) => {
+  const styles = useStyles(createStyles);
+  const totals = getRowTotals(table, row);
+
+  return (
+    <View testID="row-header" style={styles.header}>
+      <View style={styles.line}>
+        <AppText
+          variant="label"
+          numberOfLines={2}
+          ellipsizeMode="head"
+          style={styles.path}
+        >
+          {formatNodePath(getHierarchyValues(table, row)) || table.name}
+        </AppText>
+        <CompletionBadge totals={totals} />
+      </View>
+      <CompletionBar totals={totals} label="Row completion" />
+    </View>
+  );
+};
+
+const createStyles = ({ colors, spacing }) => ({
+  header: {
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  path: { flex: 1 },
+});
+
+export default RowHeader;
