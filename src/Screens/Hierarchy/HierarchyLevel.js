@@ -8,6 +8,7 @@ import useRememberLocation from '../../Hooks/useRememberLocation';
 import useStoredData from '../../Hooks/useStoredData';
 import useTask from '../../Hooks/useTask';
 import useUndo from '../../Hooks/useUndo';
+import { formatNodePath } from '../../Utils/ActionDescriptions';
 import BackSwipeArea from './Sections/BackSwipeArea';
 import FillSheet from './Sections/FillSheet';
 import LevelFooter from './Sections/LevelFooter';
@@ -48,7 +49,7 @@ const HierarchyLevel = ({
   useRememberLocation(
     'Hierarchy',
     { reportId, tableId, hierarchyValues },
-    table.name,
+    formatNodePath([table.name, ...hierarchyValues]),
   );
 
   const query = searchText.trim();

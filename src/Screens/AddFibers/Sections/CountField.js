@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Chip from '../../../Controls/Chip';
-import ChipGroup from '../../../Controls/ColumnEditor/ChipGroup';
+import ChipGroup from '../../../Controls/ChipGroup';
 import TextField from '../../../Controls/TextField';
 import { findFiberCountError, parseFiberCount } from '../../../Core/Fibers';
 import { SPACING } from '../../../Themes/Metrics';

@@ -1,6 +1,6 @@
 import { Fragment, useCallback, useRef } from 'react';
 import Chip from '../../../Controls/Chip';
-import ChipGroup from '../../../Controls/ColumnEditor/ChipGroup';
+import ChipGroup from '../../../Controls/ChipGroup';
 import TextField from '../../../Controls/TextField';
 import { getHierarchyColumns } from '../../../Core/Columns';
 import { buildPath } from '../../../Core/Hierarchy';

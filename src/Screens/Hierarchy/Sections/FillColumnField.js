@@ -1,5 +1,5 @@
 import Chip from '../../../Controls/Chip';
-import ChipGroup from '../../../Controls/ColumnEditor/ChipGroup';
+import ChipGroup from '../../../Controls/ChipGroup';
 import SelectField from '../../../Controls/SelectField';
 import { getFillableColumns } from '../../../Core/Fill';
 
