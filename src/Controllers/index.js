@@ -4,12 +4,11 @@ import { createExportController } from './ExportController';
 import { createFiberController } from './FiberController';
 import { createFilesController } from './FilesController';
 import { createFillController } from './FillController';
-import { createRouteController } from './RouteController';
-import { createLocationController } from './LocationController';
 import { createImportController } from './ImportController';
+import { createLocationController } from './LocationController';
+import { createPhotoController } from './PhotoController';
 import { createReportController } from './ReportController';
 import { createRouteController } from './RouteController';
-import { createPhotoController } from './PhotoController';
 import { createSettingsController } from './SettingsController';
 import { createSiblingController } from './SiblingController';
 import { createSummaryController } from './SummaryController';
@@ -40,7 +39,6 @@ export const createControllers = (device, storage = createStorage(device)) => {
     route: createRouteController(context),
     locations: createLocationController(context),
     reports: createReportController(context),
-    route: createRouteController(context),
     photos: createPhotoController(context),
     settings,
     siblings: createSiblingController(context),
