@@ -75,19 +75,33 @@ export const convertValue = (draftColumn, value) =>
     ? convertDate(value, draftColumn.dateOrder)
     : toStoredValue(draftColumn, value);
 
-/**
- * Returns `{ value, date }` for one of `values` that `dateOrder` converts, or
- * null. It prefers a value that the other order converts differently.
- */
-export const findConversionExample = (values, dateOrder) => {
-  const convertibleValues = values.filter(
-    value => !isDate(value) && convertDate(value, dateOrder) !== value,
+/** The `values` that are dates in another spelling, in either order. */
+export const findConvertibleDates = values =>
+  values.filter(
+    value =>
+      !isDate(value) &&
+      DATE_ORDERS.some(order => convertDate(value, order) !== value),
   );
+
+/**
+ * Returns `{ value, date, convertsAll }` for the result of
+ * `findConvertibleDates`, or null when `dateOrder` converts none. `value` is
+ * preferably one whose `date` depends on the order.
+ */
+export const previewDateOrder = (convertibleValues, dateOrder) => {
+  const values = convertibleValues.filter(
+    value => convertDate(value, dateOrder) !== value,
+  );
+  if (values.length === 0) {
+    return null;
+  }
   const value =
-    convertibleValues.find(
+    values.find(
       text => convertDate(text, 'dayFirst') !== convertDate(text, 'monthFirst'),
-    ) ?? convertibleValues[0];
-  return value === undefined
-    ? null
-    : { value, date: convertDate(value, dateOrder) };
+    ) ?? values[0];
+  return {
+    value,
+    date: convertDate(value, dateOrder),
+    convertsAll: values.length === convertibleValues.length,
+  };
 };

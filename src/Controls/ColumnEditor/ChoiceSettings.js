@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { findNewChoices } from '../../Core/ColumnDrafts';
 import { isBlank } from '../../Core/Text';
+import useDoubleTapGuard from '../../Hooks/useDoubleTapGuard';
 import Button from '../Button';
 import Chip from '../Chip';
 import IconButton from '../IconButton';
@@ -31,10 +32,13 @@ const ChoiceSettings = ({
     onChangeText('');
   };
 
-  const handleRemove = removedChoice =>
+  // A pressed chip leaves its list, and the next one moves under the finger.
+  const handleAdd = useDoubleTapGuard(value => onAdd([value]));
+  const handleRemove = useDoubleTapGuard(removedChoice =>
     actions.updateColumn(column, {
       choices: column.choices.filter(choice => choice !== removedChoice),
-    });
+    }),
+  );
 
   return (
     <>
@@ -46,7 +50,7 @@ const ChoiceSettings = ({
               aria-label={`Remove ${choice}`}
               label={choice}
               icon="close"
-              onPress={() => handleRemove(choice)}
+              onPress={event => handleRemove(event, choice)}
             />
           ))}
         </ChipGroup>
@@ -80,7 +84,7 @@ const ChoiceSettings = ({
               aria-label={`Add ${value}`}
               label={value}
               icon="plus"
-              onPress={() => onAdd([value])}
+              onPress={event => handleAdd(event, value)}
             />
           ))}
           {isTruncated ? null : (

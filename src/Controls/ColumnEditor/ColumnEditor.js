@@ -16,7 +16,8 @@ import { describeHierarchy } from './ColumnLabels';
 import ColumnSheet from './ColumnSheet';
 import useColumnActions from './useColumnActions';
 
-const MIN_COLUMNS_FOR_SEARCH = 6;
+// A list this long gets a search field, and a second add button at its end.
+const LONG_LIST_LENGTH = 4;
 
 const renderSlot = Slot => (!Slot || isValidElement(Slot) ? Slot : <Slot />);
 
@@ -50,6 +51,8 @@ const ColumnEditor = ({
     loadDistinctValues,
     onAdded: () => listRef.current?.scrollToEnd(),
   });
+  const isLongList = columns.length >= LONG_LIST_LENGTH;
+  const isAtLimit = columns.length >= MAX_COLUMNS_PER_TABLE;
 
   const handleAdd = () => {
     setQuery('');
@@ -79,7 +82,7 @@ const ColumnEditor = ({
               label="Add column"
               icon="plus"
               variant="text"
-              isDisabled={columns.length >= MAX_COLUMNS_PER_TABLE}
+              isDisabled={isAtLimit}
               onPress={handleAdd}
             />
           }
@@ -90,13 +93,27 @@ const ColumnEditor = ({
             : describeHierarchy(columns)}
         </AppText>
       </View>
-      {columns.length >= MIN_COLUMNS_FOR_SEARCH || query !== '' ? (
+      {isLongList || query !== '' ? (
         <SearchField
           label="Find a column"
           value={query}
           onChangeText={setQuery}
         />
       ) : null}
+    </View>
+  );
+
+  const footer = (
+    <View style={styles.footer}>
+      {isLongList && !isAtLimit ? (
+        <Button
+          label="Add another column"
+          icon="plus"
+          variant="outlined"
+          onPress={handleAdd}
+        />
+      ) : null}
+      {renderSlot(ListFooterComponent)}
     </View>
   );
 
@@ -116,7 +133,7 @@ const ColumnEditor = ({
             <AppText tone="neutral">No column has that name.</AppText>
           )
         }
-        ListFooterComponent={ListFooterComponent}
+        ListFooterComponent={footer}
       />
       <ColumnSheet
         column={openColumn}
@@ -131,6 +148,7 @@ const ColumnEditor = ({
 const styles = StyleSheet.create({
   content: { gap: 0 },
   header: { gap: SPACING.md, paddingBottom: SPACING.md },
+  footer: { gap: SPACING.md, paddingTop: SPACING.sm },
 });
 
 export default ColumnEditor;

@@ -1,7 +1,9 @@
 import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { canJoinHierarchy, findNewChoices } from '../../Core/ColumnDrafts';
 import { COLUMN_TYPES } from '../../Core/Columns';
 import { MAX_COLUMN_NAME_LENGTH } from '../../Core/Limits';
+import { SPACING } from '../../Themes/Metrics';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import Chip from '../Chip';
@@ -12,7 +14,7 @@ import SwitchRow from '../SwitchRow';
 import TextField from '../TextField';
 import ChipGroup from '../ChipGroup';
 import ChoiceSettings from './ChoiceSettings';
-import { getErrorText } from './ColumnLabels';
+import { getColumnLabel, getErrorText } from './ColumnLabels';
 import DateSettings from './DateSettings';
 import HierarchyField from './HierarchyField';
 import NumberSettings from './NumberSettings';
@@ -71,6 +73,7 @@ const ColumnSheet = ({ column, columns, errors, actions }) => {
             role="radio"
             label={COLUMN_TYPE_OPTIONS[type].label}
             isSelected={type === column.type}
+            style={styles.typeChip}
             onPress={() => actions.changeType(column, type)}
           />
         ))}
@@ -125,6 +128,7 @@ const ColumnSheet = ({ column, columns, errors, actions }) => {
     <Sheet
       visible={column !== undefined}
       title="Column settings"
+      subtitle={column && getColumnLabel(column)}
       isDraggable={false}
       onClose={handleClose}
       onOpened={() => column?.name === '' && nameInputRef.current?.focus()}
@@ -145,5 +149,9 @@ const ColumnSheet = ({ column, columns, errors, actions }) => {
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({
+  typeChip: { flexGrow: 1, maxWidth: '32%', paddingHorizontal: SPACING.sm },
+});
 
 export default ColumnSheet;

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { DATE_ORDERS, findConversionExample } from '../../Core/DateConversion';
+import { findConvertibleDates } from '../../Core/DateConversion';
 import Banner from '../Banner';
 import { DATE_ORDER_LABELS } from './ColumnLabels';
 import useDistinctValues from './useDistinctValues';
@@ -8,7 +8,7 @@ import useDistinctValues from './useDistinctValues';
 const DateSettings = ({ column, actions }) => {
   const values = useDistinctValues(column, actions.loadValues);
   const hasConvertibleValues = useMemo(
-    () => DATE_ORDERS.some(order => findConversionExample(values, order)),
+    () => findConvertibleDates(values).length > 0,
     [values],
   );
   if (!hasConvertibleValues) {

@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { RADIUS, SIZES } from '../../Themes/Metrics';
-import IconButton from '../IconButton';
+import AppText from '../AppText';
 import ChipGroup from '../ChipGroup';
+import IconButton from '../IconButton';
 import { getColumnLabel } from './ColumnLabels';
 
 /** The buttons stay still while the column moves, so taps can be repeated. */
@@ -24,14 +25,7 @@ const PositionField = ({ column, columns, onChange }) => {
   ];
 
   return (
-    <ChipGroup
-      label={`Position: ${index + 1} of ${columns.length}`}
-      hint={
-        index === 0
-          ? 'The first column'
-          : `After ${getColumnLabel(columns[index - 1])}`
-      }
-    >
+    <ChipGroup label={`Position: ${index + 1} of ${columns.length}`}>
       {moves.map(({ label, icon, targetIndex }) => (
         <IconButton
           key={label}
@@ -43,12 +37,18 @@ const PositionField = ({ column, columns, onChange }) => {
           onPress={() => onChange(targetIndex)}
         />
       ))}
+      <AppText variant="caption" numberOfLines={1} style={styles.neighbor}>
+        {index === 0
+          ? 'The first column'
+          : `After ${getColumnLabel(columns[index - 1])}`}
+      </AppText>
     </ChipGroup>
   );
 };
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1, height: SIZES.control, borderRadius: RADIUS.control },
+  neighbor: { width: '100%' },
 });
 
 export default PositionField;

@@ -1,5 +1,9 @@
 import { COLUMN_TYPES } from '../../Core/Columns';
-import { DATE_ORDERS, findConversionExample } from '../../Core/DateConversion';
+import {
+  DATE_ORDERS,
+  findConvertibleDates,
+  previewDateOrder,
+} from '../../Core/DateConversion';
 import useDialogs from '../../Hooks/useDialogs';
 import useTask from '../../Hooks/useTask';
 import { formatDate } from '../../Utils/Format';
@@ -13,19 +17,22 @@ import {
 const KEEP_DATES_OPTION = {
   value: { dateOrder: null },
   label: 'Keep as they are',
+  icon: 'calendar-remove',
   hint: 'They count as unfilled until corrected.',
 };
 
+const describePreview = ({ value, date, convertsAll }) =>
+  `${value} is ${formatDate(date)}.${convertsAll ? '' : ' Some dates don’t fit this order.'}`;
+
 const createDateOrderOption = (values, dateOrder) => {
-  const example = findConversionExample(values, dateOrder);
+  const preview = previewDateOrder(values, dateOrder);
   return {
     value: { dateOrder },
     label: DATE_ORDER_LABELS[dateOrder],
+    icon: dateOrder === 'dayFirst' ? 'calendar-today' : 'calendar-month',
     hint:
-      example === null
-        ? 'No value fits this order.'
-        : `${example.value} is ${formatDate(example.date)}`,
-    isDisabled: example === null,
+      preview === null ? 'No date fits this order.' : describePreview(preview),
+    isDisabled: preview === null,
   };
 };
 
@@ -49,12 +56,13 @@ const useColumnDialogs = () => {
         { title: 'Reading the column', isCancellable: false },
         loadValues,
       );
-      const options = DATE_ORDERS.map(dateOrder =>
-        createDateOrderOption(values, dateOrder),
-      );
-      if (options.every(option => option.isDisabled)) {
+      const convertibleValues = findConvertibleDates(values);
+      if (convertibleValues.length === 0) {
         return null;
       }
+      const options = DATE_ORDERS.map(dateOrder =>
+        createDateOrderOption(convertibleValues, dateOrder),
+      );
       return chooseOption({
         title: 'Convert dates?',
         message:

@@ -1,8 +1,10 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { View } from 'react-native';
+import AppText from '../../../Controls/AppText';
 import Card from '../../../Controls/Card';
 import Icon from '../../../Controls/Icon';
-import ListItem from '../../../Controls/ListItem';
 import useStyles from '../../../Hooks/useStyles';
+import { formatNodePath } from '../../../Utils/ActionDescriptions';
 
 /** The screens above Home, so that Back passes the tree and the overview. */
 const buildRoutes = ({ routeName, params, hierarchyValues }) => {
@@ -13,6 +15,14 @@ const buildRoutes = ({ routeName, params, hierarchyValues }) => {
     ...(routeName === 'Hierarchy' ? [] : [{ name: routeName, params }]),
   ];
 };
+
+/** The tree's label names its table, and any other label something in a node. */
+const describeLocation = ({ routeName, label, hierarchyValues }) =>
+  formatNodePath(
+    routeName === 'Hierarchy'
+      ? [label, ...hierarchyValues]
+      : [...hierarchyValues, label],
+  );
 
 const ContinueCard = ({ location, reports }) => {
   const styles = useStyles(createStyles);
@@ -28,13 +38,15 @@ const ContinueCard = ({ location, reports }) => {
   };
 
   return (
-    <Card tone="primary" isPadded={false} style={styles.card}>
-      <ListItem
-        title="Continue where you stopped"
-        subtitle={`${report.name}\n${location.label}`}
-        trailing={<Icon name="arrow-right-circle" tone="primary" size={36} />}
-        onPress={handlePress}
-      />
+    <Card tone="primary" style={styles.card} onPress={handlePress}>
+      <View style={styles.texts}>
+        <AppText variant="title">Continue where you stopped</AppText>
+        <AppText numberOfLines={3}>{describeLocation(location)}</AppText>
+        <AppText variant="caption" numberOfLines={1}>
+          {report.name}
+        </AppText>
+      </View>
+      <Icon name="arrow-right-circle" tone="primary" size={36} />
     </Card>
   );
 };
@@ -42,9 +54,11 @@ const ContinueCard = ({ location, reports }) => {
 const createStyles = ({ colors, spacing }) => ({
   card: {
     marginTop: spacing.md,
-    paddingVertical: spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
     backgroundColor: colors.primaryTint,
   },
+  texts: { flex: 1, gap: 2 },
 });
 
 export default ContinueCard;
