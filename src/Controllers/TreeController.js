@@ -1,10 +1,12 @@
 import { getHierarchyColumns } from '../Core/Columns';
 import { findColorColumnOf } from '../Core/FiberColumns';
-import { buildPath, isLeafPath, toPathSegment } from '../Core/Hierarchy';
+import { buildPath, toPathSegment } from '../Core/Hierarchy';
 import { isBlank } from '../Core/Text';
 import { countOutlineItems, locateOutlineItems } from '../Core/TreeOutline';
 
-const PAGE_SIZE = 40;
+const ROW_PAGE_SIZE = 40;
+// A page of nodes groups all the rows of their parent, whatever its size.
+const NODE_PAGE_SIZE = 200;
 
 /** Memoizes async loads. `evictUnused` drops those not read since its last call. */
 const createLoadCache = () => {
@@ -71,11 +73,14 @@ export const createTreeController = ({ storage }) => {
   ) => {
     const filter = { query, incompleteOnly };
     const cache = createLoadCache();
+    const levelCount = getHierarchyColumns(table).length;
+    const listsRows = parentValues =>
+      !isBlank(query) || parentValues.length >= levelCount;
 
     const loadOutline = async (parentValues, expandedNodes) => {
       const options = { ...filter, path: buildPath(parentValues) };
       const cacheKey = `outline${options.path}`;
-      if (!isBlank(query) || isLeafPath(table, options.path)) {
+      if (listsRows(parentValues)) {
         const countRows = isBlank(query)
           ? storage.countRows
           : storage.countSearchHits;
@@ -111,14 +116,15 @@ export const createTreeController = ({ storage }) => {
     };
 
     const loadItem = async ({ parentValues, childIndex }) => {
-      const offset = childIndex - (childIndex % PAGE_SIZE);
+      const limit = listsRows(parentValues) ? ROW_PAGE_SIZE : NODE_PAGE_SIZE;
+      const offset = childIndex - (childIndex % limit);
       const page = await cache.getOrLoad(
         `${offset}${buildPath(parentValues)}`,
         () =>
           loadChildItems(table, parentValues, {
             ...filter,
             offset,
-            limit: PAGE_SIZE,
+            limit,
           }),
       );
       return page[childIndex - offset];

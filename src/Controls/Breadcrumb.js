@@ -8,6 +8,8 @@ import Touchable from './Touchable';
 /** `labels` is the path from the root. `onSelect` receives an ancestor's index. */
 const Breadcrumb = ({ labels, onSelect, style }) => {
   const scrollViewRef = useRef(null);
+  const showCurrentLabel = () =>
+    scrollViewRef.current?.scrollToEnd({ animated: false });
 
   return (
     <ScrollView
@@ -19,7 +21,8 @@ const Breadcrumb = ({ labels, onSelect, style }) => {
       showsHorizontalScrollIndicator={false}
       style={[styles.scrollView, style]}
       contentContainerStyle={styles.content}
-      onContentSizeChange={() => scrollViewRef.current?.scrollToEnd()}
+      onLayout={showCurrentLabel}
+      onContentSizeChange={showCurrentLabel}
     >
       {labels.slice(0, -1).map((label, index) => (
         <Fragment key={index}>

@@ -4,6 +4,7 @@ import { REVIEW_FIELD } from '../../src/Core/Fields';
 import { buildPath } from '../../src/Core/Hierarchy';
 import { describeUndo } from '../../src/Utils/ActionDescriptions';
 import { launchTestApp, readTableValues, seedReport } from '../support/TestApp';
+import { takePhoto } from '../support/TestPhotos';
 
 const COLUMNS = [
   { name: 'Area', hierarchyLevel: 0 },
@@ -219,4 +220,44 @@ test('the description of an edit has both values and its row', async () => {
 test('the description of a fill names the node that holds its rows', async () => {
   await fillLoss({ path: buildPath(['North']) });
   expect(describeUndo(await loadLastAction()).location).toBe('Splices › North');
+});
+
+describe('with a photo', () => {
+  const listPhotoFiles = () =>
+    app.device.files.listFiles().filter(path => path.startsWith('Reports/'));
+
+  beforeEach(async () => {
+    ({ report, table, rows } = await seedReport(app, {
+      name: 'Survey',
+      columns: [{ name: 'Photo', type: 'photo' }],
+      rows: [[]],
+    }));
+    await takePhoto(app, {
+      tableId: table.id,
+      rowId: rows[0].id,
+      columnId: table.columns[0].id,
+    });
+  });
+
+  test('the description counts the photos', async () => {
+    expect(describeUndo(await loadLastAction()).effect).toBe(
+      'Photo goes from 1 photo back to 0.',
+    );
+  });
+
+  test('undoing the capture takes the file out of the report', async () => {
+    await undoLastAction();
+    expect(listPhotoFiles()).toEqual([]);
+  });
+
+  test('undoing the deletion of its row brings the file back', async () => {
+    await app.controllers.edits.deleteRow({
+      tableId: table.id,
+      rowId: rows[0].id,
+    });
+    await undoLastAction();
+    expect(listPhotoFiles()).toEqual([
+      'Reports/Survey/photos/Splices_Photo_01.jpg',
+    ]);
+  });
 });

@@ -10,7 +10,7 @@ const useNodeMenu = ({ table, openRoute, onFill }) => {
   return useLatestCallback(async ({ hierarchyValues, totals }) => {
     const isEmpty = totals?.rowCount === 0;
     const runAction = await chooseOption({
-      title: formatNodePath(hierarchyValues) || table.name,
+      title: formatNodePath(hierarchyValues.slice(-2)) || table.name,
       options: [
         {
           label: 'Fill a column',

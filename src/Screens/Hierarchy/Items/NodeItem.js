@@ -74,7 +74,7 @@ const NodeItem = ({
               <AppText
                 testID="node-name"
                 variant="title"
-                numberOfLines={2}
+                numberOfLines={3}
                 style={itemStyles.shrinking}
               >
                 {label}

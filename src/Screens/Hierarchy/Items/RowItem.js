@@ -12,11 +12,12 @@ import {
   getRowLabel,
 } from '../../../Core/Hierarchy';
 import { getRowTotals } from '../../../Core/RowIndex';
+import { SIZES, SPACING } from '../../../Themes/Metrics';
 import { formatNodePath } from '../../../Utils/ActionDescriptions';
 import itemStyles from './ItemStyles';
 import { describeProgress, getTitleColumns } from './RowTexts';
 
-const RowItem = ({ table, row, showsPath, onOpen }) => {
+const RowItem = ({ table, row, isNested, showsPath, onOpen }) => {
   const totals = getRowTotals(table, row);
   const labelColumns = getTitleColumns(table, row);
   const path = showsPath ? formatNodePath(getHierarchyValues(table, row)) : '';
@@ -25,7 +26,7 @@ const RowItem = ({ table, row, showsPath, onOpen }) => {
   return (
     <Touchable
       testID="tree-row"
-      style={itemStyles.body}
+      style={[itemStyles.body, isNested && styles.nested]}
       onPress={() => onOpen(row)}
     >
       {path ? (
@@ -78,6 +79,8 @@ const RowItem = ({ table, row, showsPath, onOpen }) => {
 };
 
 const styles = StyleSheet.create({
+  // Aligns the row with its node's name, which follows the chevron.
+  nested: { paddingLeft: SIZES.control - SPACING.md },
   label: { columnGap: 0 },
   value: { flexShrink: 1, fontWeight: '600' },
 });

@@ -80,6 +80,7 @@ const TreeList = ({
           <RowItem
             table={treeWindow.table}
             row={item.row}
+            isNested={indentLevel > 0}
             showsPath={isSearch}
             onOpen={onOpenRow}
           />
