@@ -119,6 +119,7 @@ const SheetPanel = ({
           <IconButton icon="close" label="Close" onPress={handleDismiss} />
         </View>
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           style={styles.scrollView}
           contentContainerStyle={styles.content}

@@ -1,5 +1,5 @@
 export const DELIMITER_OPTIONS = [
-  { value: ',', label: 'Comma (,)' },
-  { value: ';', label: 'Semicolon (;)' },
+  { value: ',', label: 'Comma ,' },
+  { value: ';', label: 'Semicolon ;' },
   { value: '\t', label: 'Tab' },
 ];

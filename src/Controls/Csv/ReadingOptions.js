@@ -1,13 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import useDialogs from '../../Hooks/useDialogs';
 import { SPACING } from '../../Themes/Metrics';
+import { DELIMITER_OPTIONS } from '../../Utils/DelimiterOptions';
 import SelectField from '../SelectField';
 
-const DELIMITER_OPTIONS = [
-  { value: ',', label: 'Comma ,' },
-  { value: ';', label: 'Semicolon ;' },
-  { value: '\t', label: 'Tab' },
-];
 const ENCODING_OPTIONS = [
   { value: 'utf8', label: 'UTF-8' },
   { value: 'latin1', label: 'Latin-1' },

@@ -11,6 +11,7 @@ import {
 } from '../../Core/OutputNames';
 import { isBlank } from '../../Core/Text';
 import useControllers from '../../Hooks/useControllers';
+import useDiscardGuard from '../../Hooks/useDiscardGuard';
 import useFileOutput from '../../Hooks/useFileOutput';
 import { EXPORT_KINDS } from './ExportKinds';
 import FormatSection from './Sections/FormatSection';
@@ -37,6 +38,7 @@ const ExportForm = ({
   const [kind, setKind] = useState(initialKind);
   // Holds only what the user has set, so that the rest follows the target.
   const [overrides, setOverrides] = useState({});
+  const [exportedName, setExportedName] = useState(null);
   const nameInputRef = useRef(null);
   const { name, delimiter, decimalMark } = { ...description, ...overrides };
   const { actionLabel, getSuffixes, runExport } = EXPORT_KINDS[kind];
@@ -45,16 +47,23 @@ const ExportForm = ({
   const handleChange = changes =>
     setOverrides(previous => ({ ...previous, ...changes }));
 
-  const handleExport = () => {
+  const handleExport = async () => {
     if (!hasName) {
       nameInputRef.current.focus();
       return;
     }
     Keyboard.dismiss();
-    writeOutput('Exporting', options =>
+    const output = await writeOutput('Exporting', options =>
       runExport(controllers, { ...target, ...overrides }, options),
     );
+    if (output !== null) {
+      setExportedName(name);
+    }
   };
+
+  useDiscardGuard(
+    hasName && name !== description.name && name !== exportedName,
+  );
 
   return (
     <Screen

@@ -7,8 +7,7 @@ export const EXPORT_KINDS = {
     title: 'CSV only',
     icon: 'file-table-outline',
     actionLabel: 'Export CSV',
-    getHint: ({ scope }) =>
-      `${formatCount(scope.tables.length, 'file', 'files, one for each table')}, without photos`,
+    getHint: () => 'One file for each table',
     getSuffixes: ({ scope }) => getCsvSuffixes(scope.tables),
     runExport: (controllers, request, options) =>
       controllers.exports.exportCsv(request, options),

@@ -27,7 +27,11 @@ const FilesScreen = () => {
   const { data: entries, error, reload } = useStoredData(loadEntries);
   const { selectedNames, toggleEntry, selectAll, clearSelection } =
     useSelection(entries);
-  const actions = useFileActions(directory, clearSelection);
+  const actions = useFileActions({
+    directory,
+    entries,
+    onCompleted: clearSelection,
+  });
   const isSelecting = selectedNames.size > 0;
 
   const handleEntryPress = useLatestCallback(entry => {

@@ -12,10 +12,10 @@ import { formatCount } from '../../Utils/Format';
 import { showToast } from '../../Utils/Toasts';
 
 /**
- * The actions on entries of `directory`, which take the entries' names.
+ * The actions on the `entries` of `directory`, which take a list of names.
  * `onCompleted` follows a successful archive or deletion.
  */
-const useFileActions = (directory, onCompleted) => {
+const useFileActions = ({ directory, entries, onCompleted }) => {
   const navigation = useNavigation();
   const { files } = useControllers();
   const { chooseOption, confirmAction, promptText } = useDialogs();
@@ -56,12 +56,16 @@ const useFileActions = (directory, onCompleted) => {
         .isDone;
     const itemCount = formatCount(names.length, 'item');
     const subject = names.length === 1 ? `“${names[0]}”` : 'The selection';
+    const hasDirectory = entries.some(
+      entry => entry.isDirectory && names.includes(entry.name),
+    );
+    const contentsNote = hasDirectory ? ', with every file inside' : '';
 
     const isDeleted =
       (await runStep('Checking', files.requireDeletable)) &&
       (await confirmAction({
         title: `Delete ${itemCount}?`,
-        message: `${subject} will be deleted from this phone, with everything in it. This can’t be undone.`,
+        message: `${subject} will be deleted from this phone${contentsNote}. This can’t be undone.`,
         confirmLabel: 'Delete',
         isDestructive: true,
       })) &&

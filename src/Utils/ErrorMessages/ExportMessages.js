@@ -1,12 +1,12 @@
 import { formatBytes, formatCount, formatInteger } from '../Format';
 
-const listNames = (names, totalCount) =>
+const listNames = (names, totalCount, separator) =>
   [
     ...names,
     ...(totalCount > names.length
       ? [`and ${formatInteger(totalCount - names.length)} more`]
       : []),
-  ].join('\n');
+  ].join(separator);
 
 export default {
   nothingToExport: () => ({
@@ -15,13 +15,14 @@ export default {
   }),
   outputNameTaken: ({ fileNames }) => ({
     title: 'That name is taken',
-    message: `This folder already has:\n${fileNames.join('\n')}`,
+    message: `The folder already has ${listNames([`“${fileNames[0]}”`], fileNames.length, ' ')}.`,
   }),
   photosMissing: ({ missingPhotoCount, fileNames }) => ({
     title: `${formatCount(missingPhotoCount, 'photo is', 'photos are')} missing`,
     message: `Named in the report, but not on this phone:\n\n${listNames(
       fileNames,
       missingPhotoCount,
+      '\n',
     )}`,
   }),
   archiveTooLarge: ({ limit }) => ({
