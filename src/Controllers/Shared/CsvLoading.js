@@ -1,7 +1,7 @@
 import { throwIfCancelled } from '../../Core/AppError';
 import { requireValidColumns } from '../../Core/ColumnValidation';
 import {
-  appendLateColumns,
+  createLateColumns,
   createRowConverter,
 } from '../../Core/Csv/RowConverter';
 import { createIdSequence } from '../../Core/Ids';
@@ -24,21 +24,30 @@ export const discardUnfinishedTables = (storage, tables) =>
     tables.forEach(table => transaction.deleteTable(table.id)),
   ).catch(ignoreCleanupError);
 
-/** Commits the file's rows to `table` page by page. Resolves the header's fields. */
-const loadRows = (storage, table, converter, readingParameters) => {
+const createSourceTable = ({ file, options, tableName }, columns) =>
+  createTable({
+    name: tableName,
+    sourceFileName: file.name,
+    delimiter: options.delimiter,
+    encoding: options.encoding,
+    columns,
+  });
+
+/** Returns `appendRows(table, fieldLists, toValues)`, which commits each page. */
+const createRowAppender = (storage, signal) => {
   const createRowId = createIdSequence();
   const createdAt = createTimestamp();
-  const pageSize = getPageSize(table);
   let rowCount = 0;
 
-  const saveBatch = async (batch, { headerFields }) => {
-    for (let start = 0; start < batch.length; start += pageSize) {
-      throwIfCancelled(readingParameters.signal);
-      const rows = batch.slice(start, start + pageSize).map(fields =>
+  return async (table, fieldLists, toValues) => {
+    const pageSize = getPageSize(table);
+    for (let start = 0; start < fieldLists.length; start += pageSize) {
+      throwIfCancelled(signal);
+      const rows = fieldLists.slice(start, start + pageSize).map(fields =>
         createRow({
           id: createRowId(),
           order: ++rowCount * ROW_ORDER_GAP,
-          values: converter.convertFields(fields, headerFields.length),
+          values: toValues(fields),
           createdAt,
         }),
       );
@@ -47,7 +56,6 @@ const loadRows = (storage, table, converter, readingParameters) => {
       );
     }
   };
-  return readCsvFile(storage, readingParameters, saveBatch);
 };
 
 /**
@@ -59,32 +67,34 @@ const loadRows = (storage, table, converter, readingParameters) => {
  * number column into text, and rows were already stored as numbers.
  */
 export const loadUnfinishedTable = async (storage, source, task = {}) => {
-  const { file, options, tableName, columnNames } = source;
+  const sourceColumnCount = source.columnNames.length;
   const columns = requireValidColumns(source.columns);
-  const converter = createRowConverter(columns, columnNames.length);
-  const table = createTable({
-    name: tableName,
-    sourceFileName: file.name,
-    delimiter: options.delimiter,
-    encoding: options.encoding,
-    columns,
-  });
+  const converter = createRowConverter(columns, sourceColumnCount);
+  const appendRows = createRowAppender(storage, task.signal);
+  let table = createSourceTable(source, columns);
+  let lateColumns = [];
+
+  const saveBatch = (fieldLists, { headerFields }) => {
+    if (headerFields.length > sourceColumnCount + lateColumns.length) {
+      lateColumns = createLateColumns(columns, sourceColumnCount, headerFields);
+      table = createTable({ ...table, columns: [...columns, ...lateColumns] });
+    }
+    return appendRows(table, fieldLists, fields =>
+      converter.convertFields(fields, sourceColumnCount + lateColumns.length),
+    );
+  };
 
   try {
     await runSilentTransaction(storage, transaction =>
       transaction.saveTable(table),
     );
-    const headerFields = await loadRows(storage, table, converter, {
-      ...task,
-      path: file.path,
-      options,
-    });
+    await readCsvFile(
+      storage,
+      { ...task, path: source.file.path, options: source.options },
+      saveBatch,
+    );
     if (!converter.hasStaleRows()) {
-      const finalColumns = appendLateColumns(
-        converter.getRevisedColumns(),
-        columnNames.length,
-        headerFields,
-      );
+      const finalColumns = [...converter.getRevisedColumns(), ...lateColumns];
       return createTable({
         ...table,
         columns: requireValidColumns(finalColumns),

@@ -4,6 +4,7 @@ import { splitNameIntoWords } from './NameWords';
 const MAX_SUGGESTED_LEVELS = 4;
 // Fewer rows than this cannot show whether a column groups them.
 const MIN_GROUPED_ROW_COUNT = 12;
+const MAX_NODE_NAME_LENGTH = 80;
 const LEADING_COLUMN_COUNT = 6;
 
 // The parts of a network from the top down, in English, French, German and
@@ -20,15 +21,22 @@ const WORDS_BY_RANK = [
 ].map(words => words.split(' '));
 
 const IDENTIFIER_WORD =
-  /^(id|code|name|no|nr|num|number|ref|label|point|nom|numero|[abnz])$/;
+  /^(id|code|name|no|nr|num|number|ref|label|point|nom|numero|colou?r|couleur|farbe|[abnz])$/;
 const ATTRIBUTE_WORD =
-  /^(status|statut|etat|estado|result|type|colou?r|notes?|comments?)$/;
+  /^(status|statut|etat|estado|result|type|tipo|notes?|comments?|loss|length|longueur|count|in|per)$/;
 
-/** "Cable ID" and "From cable" name a cable; "Cable type" does not. */
+/** "Cable ID" and "From cable" name a cable, and "Tube colour" a tube. */
 const getSubjectWord = column =>
   splitNameIntoWords(column.name)
     .filter(word => !IDENTIFIER_WORD.test(word))
     .pop();
+
+/** Excludes columns such as "Type of cable" and "Fiber in tube". */
+const canNameNodes = (column, rows) =>
+  ['text', 'number'].includes(column.type) &&
+  (rows.length === 0 || column.fillRatio >= 0.5) &&
+  (rows[0]?.[column.sourceIndex] ?? '').length <= MAX_NODE_NAME_LENGTH &&
+  !splitNameIntoWords(column.name).some(word => ATTRIBUTE_WORD.test(word));
 
 const getPathSegments = (column, rows) =>
   rows.map(fields => toPathSegment(fields[column.sourceIndex] ?? ''));
@@ -81,11 +89,7 @@ const suggestFromValues = (columns, rows) => {
 
 /** Returns the import `columns` that should form the hierarchy, top first. */
 export const suggestHierarchy = (columns, rows) => {
-  const candidates = columns.filter(
-    column =>
-      ['text', 'number'].includes(column.type) &&
-      (rows.length === 0 || column.fillRatio >= 0.5),
-  );
+  const candidates = columns.filter(column => canNameNodes(column, rows));
   const namedLevels = suggestFromNames(candidates, rows);
   const levels =
     namedLevels.length > 0 ? namedLevels : suggestFromValues(candidates, rows);

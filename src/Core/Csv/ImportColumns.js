@@ -47,7 +47,7 @@ const createImportColumn = (settings, rows) => {
     .map(fields => fields[settings.sourceIndex] ?? '')
     .filter(value => !isBlank(value));
   const distinctValues = [...new Set(filledValues)];
-  const type = settings.type ?? suggestType(settings.name, distinctValues);
+  const type = settings.type ?? suggestType(settings.name, filledValues);
   const column = createColumn({
     ...settings,
     type,

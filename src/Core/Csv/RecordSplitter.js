@@ -3,6 +3,9 @@ import { removeByteOrderMark } from './Decoding';
 export const LINE_BREAKS = /\r\n?|\n/g;
 const QUOTE = '"';
 
+const countLineBreaks = text =>
+  text.split(text.includes('\r') ? LINE_BREAKS : '\n').length - 1;
+
 /**
  * Returns a memoized `indexOf` for non-decreasing start indexes. It returns
  * `text.length` when there is no further `character`.
@@ -73,6 +76,18 @@ export const createRecordSplitter = ({
   let nextLine = 1;
   let hasLastChunk = false;
   let scanRecord;
+  const emptyLines = new RegExp(`[${delimiter}\r\n]*(\n|\r(?=[^\n]))`, 'y');
+
+  // A spreadsheet can append a million lines that hold only delimiters.
+  const skipEmptyLines = () => {
+    emptyLines.lastIndex = position;
+    const match = emptyLines.exec(buffer);
+    if (match !== null) {
+      position = emptyLines.lastIndex;
+      nextLine += countLineBreaks(match[0]);
+    }
+    return match !== null;
+  };
 
   return {
     appendChunk: (binary, isLastChunk) => {
@@ -87,13 +102,17 @@ export const createRecordSplitter = ({
 
     /**
      * Returns `{ binary, line, errorKind }`, where `line` is the physical line
-     * on which the record starts. After null, call `appendChunk` first.
+     * on which the record starts. A run of empty lines is one empty record.
+     * After null, call `appendChunk` first.
      */
     readRecord: () => {
       if (position >= buffer.length) {
         return null;
       }
       const line = nextLine;
+      if (skipEmptyLines()) {
+        return { binary: '', line, errorKind: null };
+      }
       const { end, isMultiline, errorKind } = scanRecord(
         position,
         line >= headerLine,
@@ -105,7 +124,7 @@ export const createRecordSplitter = ({
       }
       const binary = buffer.slice(position, end);
       position = end + (buffer.startsWith('\r\n', end) ? 2 : 1);
-      nextLine += isMultiline ? binary.match(LINE_BREAKS).length + 1 : 1;
+      nextLine += isMultiline ? countLineBreaks(binary) + 1 : 1;
       return {
         binary,
         line,

@@ -13,9 +13,29 @@ import {
   getDecimalMark,
 } from './NumberStatistics';
 
+const MAX_CACHED_VALUES_PER_COLUMN = 500;
+
 const needsConversion = column =>
   hasSource(column) &&
   (column.type === 'number' || (column.type === 'date' && column.dateOrder));
+
+/** Readings repeat, so a cached value is neither converted nor counted again. */
+const createValueConverter = (column, statistics) => {
+  const storedValues = new Map();
+  return value => {
+    let storedValue = storedValues.get(value);
+    if (storedValue === undefined) {
+      storedValue = convertValue(column, value);
+      if (column.type === 'number') {
+        addNumberValue(statistics, value);
+      }
+      if (storedValues.size < MAX_CACHED_VALUES_PER_COLUMN) {
+        storedValues.set(value, storedValue);
+      }
+    }
+    return storedValue;
+  };
+};
 
 /**
  * Converts records to the values of import `columns`, and gathers what only the
@@ -30,6 +50,9 @@ export const createRowConverter = (columns, sourceColumnCount) => {
     needsConversion(columns[slot]),
   );
   const statisticsBySlot = columns.map(createNumberStatistics);
+  const convertersBySlot = columns.map((column, slot) =>
+    createValueConverter(column, statisticsBySlot[slot]),
+  );
 
   const arrangeFields = (fields, fieldCount) =>
     hasFileOrder
@@ -62,12 +85,8 @@ export const createRowConverter = (columns, sourceColumnCount) => {
       const values = arrangeFields(fields, fieldCount);
       for (let index = 0; index < convertedSlots.length; index++) {
         const slot = convertedSlots[index];
-        const value = values[slot];
-        if (value) {
-          if (columns[slot].type === 'number') {
-            addNumberValue(statisticsBySlot[slot], value);
-          }
-          values[slot] = convertValue(columns[slot], value);
+        if (values[slot]) {
+          values[slot] = convertersBySlot[slot](values[slot]);
         }
       }
       return values;
@@ -88,13 +107,13 @@ export const createRowConverter = (columns, sourceColumnCount) => {
   };
 };
 
-/** Appends the unnamed columns whose first value came after the preview's rows. */
-export const appendLateColumns = (columns, sourceColumnCount, headerFields) => {
+/** The unnamed columns whose first value came after the preview's rows. */
+export const createLateColumns = (columns, sourceColumnCount, headerFields) => {
   const allColumns = [...columns];
   createColumnNames(headerFields)
     .slice(sourceColumnCount)
     .forEach(name =>
       allColumns.push(createColumn({ name: findFreeName(name, allColumns) })),
     );
-  return allColumns;
+  return allColumns.slice(columns.length);
 };

@@ -2,6 +2,9 @@ import { isDate, isNumber } from '../Cells';
 import { splitNameIntoWords } from './NameWords';
 
 const IMAGE_FILE_NAME = /^[^/\\:]+\.(jpe?g|png|heic|webp)\s*$/i;
+// "n/a", "-" or "#DIV/0!". A few of them do not decide a column's type.
+const PLACEHOLDER = /^(#|[^\d.]*$)/;
+const MIN_CONTENT_RATIO = 0.9;
 
 // In order of precedence: "Photo date" is a date.
 const NAME_WORDS_BY_TYPE = {
@@ -26,13 +29,24 @@ const PREDICATES_BY_TYPE = {
   photo: isPhotoList,
 };
 
-const suggestTypeFromValues = values =>
-  Object.keys(PREDICATES_BY_TYPE).find(type =>
-    values.every(PREDICATES_BY_TYPE[type]),
+const suggestTypeFromValues = values => {
+  const contentValues = values.filter(value => !PLACEHOLDER.test(value));
+  const toleratesPlaceholders =
+    contentValues.length >= values.length * MIN_CONTENT_RATIO;
+  const distinctValues = [
+    ...new Set(toleratesPlaceholders ? contentValues : values),
+  ];
+  return Object.keys(PREDICATES_BY_TYPE).find(type =>
+    distinctValues.every(PREDICATES_BY_TYPE[type]),
   );
+};
 
-/** The type that all `filledValues` have. An empty column goes by its `name`. */
-export const suggestType = (name, filledValues) =>
-  (filledValues.length === 0
-    ? suggestTypeFromName(name)
-    : suggestTypeFromValues(filledValues)) ?? 'text';
+/** The type of a column's `filledValues`. An empty column goes by its `name`. */
+export const suggestType = (name, filledValues) => {
+  const nameType = suggestTypeFromName(name);
+  const type =
+    filledValues.length === 0 ? nameType : suggestTypeFromValues(filledValues);
+  // 20261116, or a spreadsheet's day number.
+  const isNumericDate = type === 'number' && nameType === 'date';
+  return type === undefined || isNumericDate ? 'text' : type;
+};
