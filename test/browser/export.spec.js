@@ -1,9 +1,11 @@
 import { execFileSync } from 'node:child_process';
 import { ExportPage } from './pages/ExportPage';
 import { FilesPage } from './pages/FilesPage';
+import { HierarchyPage } from './pages/HierarchyPage';
 import { HomePage } from './pages/HomePage';
 import { ImportPage } from './pages/ImportPage';
 import { ReportPage } from './pages/ReportPage';
+import { RowEditorPage } from './pages/RowEditorPage';
 import {
   expect,
   expectAccessible,
@@ -16,12 +18,28 @@ import {
 const CSV_TEXT =
   'Area;Loss;Note;Photo\r\nNorth;0,05;=A1;lost.jpg\r\nSouth;-0,10;;\r\n';
 
-const openExport = async page => {
+const importReport = async (page, content) => {
   await openApp(page);
-  await pickFiles(page, { name: 'Job.csv', content: CSV_TEXT }, () =>
+  await pickFiles(page, { name: 'Job.csv', content }, () =>
     new HomePage(page).importButton.click(),
   );
   await new ImportPage(page).save();
+};
+
+const openFirstRow = async page => {
+  await importReport(
+    page,
+    'Area,Note,Photo\nNorth,first,\nNorth,b,\nNorth,c,\nSouth,d,\nSouth,e,\nSouth,f,',
+  );
+  await new ReportPage(page).openTable('Job');
+  const hierarchyPage = new HierarchyPage(page);
+  await hierarchyPage.enterNodes('North');
+  await hierarchyPage.openRow('first');
+  return { hierarchyPage, editorPage: new RowEditorPage(page) };
+};
+
+const openExport = async page => {
+  await importReport(page, CSV_TEXT);
   await new ReportPage(page).exportCsvButton.click();
   return new ExportPage(page);
 };
@@ -82,6 +100,35 @@ test.describe('Export', () => {
     expect(execFileSync('unzip', ['-Z1', path]).toString()).toBe(
       'Job.csv\nphotos/\n',
     );
+  });
+
+  test('a node is exported with its rows and photos', async ({ page }) => {
+    const { hierarchyPage, editorPage } = await openFirstRow(page);
+    await editorPage.takePhoto('Photo');
+    await editorPage.goBack();
+    await hierarchyPage.chooseAction('Export this part');
+    const exportPage = new ExportPage(page);
+    await exportPage.startExport();
+
+    await expect(exportPage.successSheet).toContainText('3 rows · 1 photo');
+    const { name, path } = await exportPage.shareExport();
+    expect(name).toBe('Job_North.zip');
+    expect(execFileSync('unzip', ['-t', path]).toString()).toMatch(
+      /photos\/Job_North_Photo_01\.jpg +OK/,
+    );
+  });
+
+  test('an export waits while an edit cannot be saved', async ({ page }) => {
+    const { hierarchyPage, editorPage } = await openFirstRow(page);
+    await fillStorage(page);
+    // Long enough that saving it must grow the database.
+    await editorPage.fillField('Note', 'unsaved '.repeat(20000));
+    await editorPage.goBack();
+    await hierarchyPage.chooseAction('Export this part');
+    await new ExportPage(page).startExport();
+    await expect(
+      page.getByText('This has to wait until they are'),
+    ).toBeVisible();
   });
 
   test('full storage is reported and keeps the previous file', async ({
