@@ -73,3 +73,11 @@ export const formatContents = ({ rowCount, valueCount, photoCount }) => {
   const lastPart = parts.pop();
   return parts.length === 0 ? lastPart : `${parts.join(', ')} and ${lastPart}`;
 };
+
+/** Keeps the end of `text`. Android has no head ellipsis for several lines. */
+export const ellipsizeStart = (text, maxLength) => {
+  const characters = Array.from(text.slice(-2 * (maxLength + 1)));
+  return characters.length > maxLength
+    ? `…${characters.slice(1 - maxLength).join('')}`
+    : text;
+};

@@ -9,16 +9,28 @@ import IconButton from '../IconButton';
  * A full-bleed black page. `children` fill it, under a translucent header with
  * `action` at its right and a translucent `footer`.
  */
-const MediaFrame = ({ title, subtitle, action, footer, onBack, children }) => {
+const MediaFrame = ({
+  title,
+  subtitle,
+  action,
+  footer,
+  areBarsHidden = false,
+  onBack,
+  children,
+}) => {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+  const barStyle = [
+    styles.bar,
+    areBarsHidden && styles.hidden,
+    { paddingLeft: insets.left, paddingRight: insets.right },
+  ];
 
   return (
     <View testID="media-frame" style={styles.page}>
       <View style={styles.media}>{children}</View>
-      <View style={[styles.bar, sideInsets, { paddingTop: insets.top }]}>
+      <View style={[barStyle, { paddingTop: insets.top }]}>
         <View style={styles.header}>
           <IconButton
             icon="chevron-left"
@@ -50,7 +62,7 @@ const MediaFrame = ({ title, subtitle, action, footer, onBack, children }) => {
           <View style={styles.action}>{action}</View>
         </View>
       </View>
-      <View style={[styles.bar, sideInsets, { paddingBottom: insets.bottom }]}>
+      <View style={[barStyle, { paddingBottom: insets.bottom }]}>
         <View style={styles.footer}>{footer}</View>
       </View>
     </View>
@@ -65,6 +77,7 @@ const createStyles = ({ colors, sizes, spacing }) => ({
   },
   media: { position: 'absolute', width: '100%', height: '100%' },
   bar: { backgroundColor: colors.scrim },
+  hidden: { display: 'none' },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useReducer, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fitContainer, Gallery } from 'react-native-zoom-toolkit';
 import useTheme from '../../Hooks/useTheme';
@@ -16,15 +16,17 @@ const MOUNTED_PHOTO_COUNT = 3;
 const DEFAULT_ASPECT_RATIO = 3 / 4;
 const SOURCE_LABELS = { camera: 'Camera', gallery: 'Gallery' };
 
-const describeOrigin = ({ takenAt, source }) =>
-  `${formatDateTime(takenAt)} · ${SOURCE_LABELS[source] ?? 'Imported'}`;
+const describeOrigin = ({ uri, takenAt, source }) =>
+  uri === null
+    ? 'The file is not on this phone'
+    : `${formatDateTime(takenAt)} · ${SOURCE_LABELS[source] ?? 'Imported'}`;
 
 const getAspectRatio = ({ widthPx, heightPx }) =>
   widthPx && heightPx ? widthPx / heightPx : DEFAULT_ASPECT_RATIO;
 
 /**
- * A full-screen viewer with swipe and zoom. `photos` must not be empty.
- * `getActions(photo)` returns the Button props of the current photo's actions.
+ * A full-screen viewer with swipe and zoom; a tap hides its bars. `photos` must
+ * not be empty. `getActions(photo)` returns the Button props of its actions.
  */
 const PhotoPager = ({
   photos,
@@ -37,6 +39,7 @@ const PhotoPager = ({
   const { width, height } = useWindowDimensions();
   const galleryRef = useRef(null);
   const [requestedIndex, setRequestedIndex] = useState(initialIndex);
+  const [areBarsHidden, toggleBars] = useReducer(isHidden => !isHidden, false);
   const index = Math.min(requestedIndex, photos.length - 1);
   const photo = photos[index];
 
@@ -70,26 +73,22 @@ const PhotoPager = ({
       subtitle={subtitle}
       footer={
         <>
-          <View style={styles.captionRow}>
+          <AppText
+            variant="label"
+            color={colors.onMedia}
+            style={styles.centered}
+          >
+            {photo.fileName}
+          </AppText>
+          <View style={styles.originRow}>
             {renderArrow('arrow-left', 'Previous photo', index - 1)}
-            <View style={styles.caption}>
-              <AppText
-                variant="label"
-                color={colors.onMedia}
-                style={styles.centered}
-              >
-                {photo.fileName}
-              </AppText>
-              {photo.takenAt ? (
-                <AppText
-                  variant="caption"
-                  color={colors.onMedia}
-                  style={styles.centered}
-                >
-                  {describeOrigin(photo)}
-                </AppText>
-              ) : null}
-            </View>
+            <AppText
+              variant="caption"
+              color={colors.onMedia}
+              style={[styles.origin, styles.centered]}
+            >
+              {describeOrigin(photo)}
+            </AppText>
             {renderArrow('arrow-right', 'Next photo', index + 1)}
           </View>
           <ButtonRow>
@@ -99,6 +98,7 @@ const PhotoPager = ({
           </ButtonRow>
         </>
       }
+      areBarsHidden={areBarsHidden}
       onBack={onClose}
     >
       <Gallery
@@ -112,6 +112,7 @@ const PhotoPager = ({
         tapOnEdgeToItem={false}
         keyExtractor={item => item.id ?? item.fileName}
         renderItem={renderPhoto}
+        onTap={toggleBars}
         onIndexChange={setRequestedIndex}
       />
     </MediaFrame>
@@ -119,8 +120,8 @@ const PhotoPager = ({
 };
 
 const styles = StyleSheet.create({
-  captionRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  caption: { flex: 1 },
+  originRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  origin: { flex: 1 },
   centered: { textAlign: 'center' },
 });
 

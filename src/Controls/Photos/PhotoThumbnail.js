@@ -1,10 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import useStyles from '../../Hooks/useStyles';
+import { ellipsizeStart } from '../../Utils/Format';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
 import PhotoImage from './PhotoImage';
 
-/** A square photo above its whole name. `style` sets the width. */
+const MAX_NAME_LENGTH = 40;
+
+/** A square photo above its name. `style` sets the width. */
 const PhotoThumbnail = ({ photo, isNameHidden = false, style, onPress }) => {
   const styles = useStyles(createStyles);
 
@@ -19,7 +22,9 @@ const PhotoThumbnail = ({ photo, isNameHidden = false, style, onPress }) => {
         <PhotoImage photo={photo} style={StyleSheet.absoluteFill} />
       </View>
       {isNameHidden ? null : (
-        <AppText variant="small">{photo.fileName}</AppText>
+        <AppText variant="small">
+          {ellipsizeStart(photo.fileName, MAX_NAME_LENGTH)}
+        </AppText>
       )}
     </Touchable>
   );

@@ -21,7 +21,7 @@ const formatPosition = ({ rowIndex, siblingCount }) =>
   `Row ${formatInteger(rowIndex + 1)} of ${formatInteger(siblingCount)}`;
 
 const RowEditorScreen = ({ navigation, route }) => {
-  const { reportId, tableId, rowId, columnId } = route.params;
+  const { reportId, tableId, rowId } = route.params;
   const { openRow, error, reload } = useOpenRow({ reportId, tableId, rowId });
   const { flushEdits } = useAutosave();
   const { findNextMissing } = useNextMissing();
@@ -54,9 +54,9 @@ const RowEditorScreen = ({ navigation, route }) => {
   useRememberLocation('RowEditor', { reportId, tableId, rowId }, label);
   useFocusEffect(useCallback(() => () => flushEdits(), [flushEdits]));
   useEffect(() => {
-    cursorRef.current = { rowId, columnId };
+    cursorRef.current = route.params;
     flushEdits();
-  }, [rowId, columnId, flushEdits]);
+  }, [route.params, flushEdits]);
 
   if (error || openRow === null) {
     return (

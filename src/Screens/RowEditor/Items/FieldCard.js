@@ -27,15 +27,16 @@ const FieldCard = ({ column, value, status, isHighlighted, children }) => {
   const { tones } = useTheme();
   const isMissing = column.required && status === 'empty';
   const tone = OUTLINE_TONES[isMissing ? 'missing' : status];
+  const rings = [
+    tone && `0 0 0 1px ${tones[tone].text}`,
+    isHighlighted && `0 0 0 7px ${tones[tone ?? 'primary'].tint}`,
+  ].filter(Boolean);
 
   return (
     <Card
       testID={`field-${column.name}`}
       tone={tone}
-      style={[
-        tone && { boxShadow: `0 0 0 1px ${tones[tone].text}` },
-        isHighlighted && styles.highlighted,
-      ]}
+      style={rings.length > 0 && { boxShadow: rings.join(', ') }}
     >
       <View style={styles.header}>
         <IconDisc icon={COLUMN_TYPE_OPTIONS[column.type].icon} size={28} />
@@ -66,8 +67,7 @@ const FieldCard = ({ column, value, status, isHighlighted, children }) => {
   );
 };
 
-const createStyles = ({ colors, spacing }) => ({
-  highlighted: { backgroundColor: colors.primaryTint },
+const createStyles = ({ spacing }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: {
     flex: 1,

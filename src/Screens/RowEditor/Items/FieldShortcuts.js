@@ -27,7 +27,11 @@ const FieldShortcuts = ({ table, column, previousRow, onChoose }) => {
       {isBlank(previousValue) ? null : (
         <Chip
           aria-label={`Same as previous: ${preview}`}
-          leading={<AppText variant="caption">Same as previous</AppText>}
+          leading={
+            <AppText variant="caption" style={styles.caption}>
+              Same as previous
+            </AppText>
+          }
           label={preview}
           onPress={() => onChoose(previousValue)}
         />
@@ -41,6 +45,7 @@ const FieldShortcuts = ({ table, column, previousRow, onChoose }) => {
 
 const createStyles = ({ spacing }) => ({
   shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  caption: { flexShrink: 0 },
 });
 
 export default FieldShortcuts;
