@@ -46,10 +46,6 @@ const DESCRIBERS_BY_KIND = {
     name: `adding ${formatCount(rowCount, 'row')}`,
     effect: `The added ${rowCount === 1 ? 'row is' : 'rows are'} removed.`,
   }),
-  convert: ({ rowCount }) => ({
-    name: 'date conversion',
-    effect: `Dates in ${formatCount(rowCount, 'row')} go back to their earlier spelling. The column’s type stays.`,
-  }),
   deleteRow: () => ({
     name: 'deleting a row',
     effect: 'The row comes back with its values and photos.',
