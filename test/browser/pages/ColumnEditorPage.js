@@ -5,6 +5,7 @@ export class ColumnEditorPage {
   constructor(page) {
     this.page = page;
     this.addButton = page.getByRole('button', { name: 'Add column' });
+    this.saveButton = page.getByRole('button', { name: 'Save', exact: true });
     this.searchField = page.getByRole('searchbox', { name: 'Find a column' });
     this.sheet = page.getByRole('dialog', { name: 'Column settings' });
   }
@@ -127,6 +128,6 @@ export class ColumnEditorPage {
   }
 
   async save() {
-    await this.page.getByRole('button', { name: 'Save', exact: true }).click();
+    await this.saveButton.click();
   }
 }

@@ -1,4 +1,6 @@
+import { pickFiles } from '../support';
 import { answerDialog, submitPrompt } from './Dialogs';
+import { ImportPage } from './ImportPage';
 
 export class HomePage {
   constructor(page) {
@@ -10,6 +12,12 @@ export class HomePage {
     this.fileBrowserButton = getButton('File browser');
     this.settingsButton = getButton('Settings');
     this.continueButton = getButton(/^Continue where you stopped/);
+  }
+
+  /** Imports `files` with the preview's defaults, and ends on the overview. */
+  async importCsv(files) {
+    await pickFiles(this.page, files, () => this.importButton.click());
+    await new ImportPage(this.page).save();
   }
 
   getReport(name) {
