@@ -101,10 +101,16 @@ export const createConversionEdit = (row, conversions) => {
   return { row, valuesByField };
 };
 
-export const clearCells = (row, columns) =>
-  columns
+export const isPhotoInColumns = (photo, columns) =>
+  columns.some(column => column.id === photo.columnId);
+
+/** Returns `row` without the values and photos of `columns`. */
+export const clearColumns = (row, columns) => ({
+  ...columns
     .filter(column => getCellValue(row, column) !== '')
-    .reduce((clearedRow, column) => setCellValue(clearedRow, column, ''), row);
+    .reduce((clearedRow, column) => setCellValue(clearedRow, column, ''), row),
+  photos: row.photos.filter(photo => !isPhotoInColumns(photo, columns)),
+});
 
 /** Everything that the index of a row depends on, besides its cells. */
 const getIndexSignature = (table, columnIds) => {

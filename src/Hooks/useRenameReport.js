@@ -1,9 +1,9 @@
 import { MAX_REPORT_NAME_LENGTH } from '../Core/Limits';
+import { validateReportName } from '../Utils/NameValidation';
 import useControllers from './useControllers';
 import useDialogs from './useDialogs';
-import useExclusiveCallback from './useExclusiveCallback';
+import useExclusiveAction from './useExclusiveAction';
 import useTask from './useTask';
-import { validateReportName } from '../Utils/NameValidation';
 
 /** Returns `renameReport(report)`, which asks for the new name. */
 const useRenameReport = () => {
@@ -11,7 +11,7 @@ const useRenameReport = () => {
   const { promptText } = useDialogs();
   const runTask = useTask();
 
-  return useExclusiveCallback(async report => {
+  const [renameReport] = useExclusiveAction(async report => {
     const name = await promptText({
       title: 'Rename report',
       label: 'Report name',
@@ -25,6 +25,7 @@ const useRenameReport = () => {
       );
     }
   });
+  return renameReport;
 };
 
 export default useRenameReport;

@@ -192,10 +192,10 @@ describe('deletion', () => {
     ]);
   });
 
-  test('the column’s photos leave the report’s directory', async () => {
+  test('the column’s photo files are deleted', async () => {
     fixture = await seedPhotoReport(app);
     await changeColumns(([area]) => [area]);
-    expect(await app.storage.listDir('Reports/Job/photos')).toEqual([]);
+    expect(app.device.files.listFiles()).toEqual([]);
   });
 });
 

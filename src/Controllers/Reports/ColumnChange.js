@@ -1,11 +1,12 @@
 import { throwIfCancelled } from '../../Core/AppError';
 import {
-  clearCells,
+  clearColumns,
   createConversionEdit,
   createDecimalMarkCounter,
   getColumnsBecomingNumbers,
   getConversions,
   getRemovedColumns,
+  isPhotoInColumns,
   requiresIndexRebuild,
 } from '../../Core/ColumnChanges';
 import { setColumns } from '../../Core/Columns';
@@ -58,7 +59,11 @@ export const applyColumnChange = async (
   });
 
   const rewriteRows = async storedRows => {
-    const rows = storedRows.map(row => clearCells(row, removedColumns));
+    const removedPhotos = storedRows
+      .flatMap(row => row.photos)
+      .filter(photo => isPhotoInColumns(photo, removedColumns));
+    await transaction.deletePhotos(removedPhotos.map(photo => photo.uri));
+    const rows = storedRows.map(row => clearColumns(row, removedColumns));
     const convertedRows = await recorder.editRows(
       changedTable,
       rows.map(row => createConversionEdit(row, conversions)),

@@ -7,7 +7,7 @@ import Screen from '../../Controls/Screen';
 import { hasColumnChanges } from '../../Core/ColumnChanges';
 import useControllers from '../../Hooks/useControllers';
 import useDiscardGuard from '../../Hooks/useDiscardGuard';
-import useExclusiveCallback from '../../Hooks/useExclusiveCallback';
+import useExclusiveAction from '../../Hooks/useExclusiveAction';
 import useTable from '../../Hooks/useTable';
 import useSaveColumns from './useSaveColumns';
 
@@ -16,11 +16,12 @@ const ColumnsScreen = ({ navigation, route }) => {
   const { tables } = useControllers();
   const { table, error, reload } = useTable(route.params);
   const [drafts, setDrafts] = useState(null);
-  const isDirty = drafts !== null && hasColumnChanges(table, drafts);
+  const isDirty =
+    table !== undefined && drafts !== null && hasColumnChanges(table, drafts);
   const allowLeave = useDiscardGuard(isDirty);
   const saveColumns = useSaveColumns(tableId);
 
-  const handleSave = useExclusiveCallback(async () => {
+  const [handleSave] = useExclusiveAction(async () => {
     if (navigation.isFocused() && (!isDirty || (await saveColumns(drafts)))) {
       allowLeave();
       navigation.goBack();

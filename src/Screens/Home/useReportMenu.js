@@ -1,7 +1,7 @@
 import useAutosave from '../../Hooks/useAutosave';
 import useControllers from '../../Hooks/useControllers';
 import useDialogs from '../../Hooks/useDialogs';
-import useExclusiveCallback from '../../Hooks/useExclusiveCallback';
+import useExclusiveAction from '../../Hooks/useExclusiveAction';
 import useRenameReport from '../../Hooks/useRenameReport';
 import useTask from '../../Hooks/useTask';
 import { formatContents } from '../../Utils/Format';
@@ -59,7 +59,7 @@ const useReportMenu = () => {
     }
   };
 
-  return useExclusiveCallback(async report => {
+  const [openReportMenu] = useExclusiveAction(async report => {
     const runAction = await chooseOption({
       title: report.name,
       options: [
@@ -75,6 +75,7 @@ const useReportMenu = () => {
     });
     await runAction?.(report);
   });
+  return openReportMenu;
 };
 
 export default useReportMenu;

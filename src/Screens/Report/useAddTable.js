@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { requireTableCapacity } from '../../Core/Reports';
 import useCsvImport from '../../Hooks/useCsvImport';
 import useDialogs from '../../Hooks/useDialogs';
-import useExclusiveCallback from '../../Hooks/useExclusiveCallback';
-import { showErrorToast } from '../../Utils/Toasts';
+import useExclusiveAction from '../../Hooks/useExclusiveAction';
 
 const SOURCE_OPTIONS = [
   {
@@ -25,13 +24,8 @@ const useAddTable = report => {
   const { chooseOption } = useDialogs();
   const startImport = useCsvImport();
 
-  return useExclusiveCallback(async () => {
-    try {
-      requireTableCapacity(report.tables.length + 1);
-    } catch (error) {
-      showErrorToast(error);
-      return;
-    }
+  const [addTable] = useExclusiveAction(async () => {
+    requireTableCapacity(report.tables.length + 1);
     const source = await chooseOption({
       title: 'Add table',
       options: SOURCE_OPTIONS,
@@ -42,6 +36,7 @@ const useAddTable = report => {
       await startImport({ reportId: report.id });
     }
   });
+  return addTable;
 };
 
 export default useAddTable;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { MAX_TABLE_NAME_LENGTH } from '../../Core/Limits';
 import useControllers from '../../Hooks/useControllers';
 import useDialogs from '../../Hooks/useDialogs';
-import useExclusiveCallback from '../../Hooks/useExclusiveCallback';
+import useExclusiveAction from '../../Hooks/useExclusiveAction';
 import useTask from '../../Hooks/useTask';
 import { formatContents } from '../../Utils/Format';
 import { validateTableName } from '../../Utils/NameValidation';
@@ -64,7 +64,7 @@ const useTableMenu = report => {
     }
   };
 
-  return useExclusiveCallback(async table => {
+  const [openTableMenu] = useExclusiveAction(async table => {
     const runAction = await chooseOption({
       title: table.name,
       options: [
@@ -85,6 +85,7 @@ const useTableMenu = report => {
     });
     await runAction?.(table);
   });
+  return openTableMenu;
 };
 
 export default useTableMenu;

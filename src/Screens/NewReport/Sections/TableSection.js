@@ -7,7 +7,7 @@ import {
   MAX_TABLES_PER_REPORT,
 } from '../../../Core/Limits';
 import useDialogs from '../../../Hooks/useDialogs';
-import useExclusiveCallback from '../../../Hooks/useExclusiveCallback';
+import useExclusiveAction from '../../../Hooks/useExclusiveAction';
 import { TEMPLATE_OPTIONS } from '../TemplateOptions';
 
 const LIMIT_HINT = `A report holds up to ${MAX_TABLES_PER_REPORT} tables.`;
@@ -19,7 +19,7 @@ const TableSection = ({ drafts }) => {
   const { tables, selectedTable, canAddTable } = drafts;
   const { chooseOption, confirmAction } = useDialogs();
 
-  const handleAdd = useExclusiveCallback(async () => {
+  const [handleAdd] = useExclusiveAction(async () => {
     const template = await chooseOption({
       title: 'Add another table',
       options: TEMPLATE_OPTIONS,
@@ -29,7 +29,7 @@ const TableSection = ({ drafts }) => {
     }
   });
 
-  const handleRemove = useExclusiveCallback(async () => {
+  const [handleRemove] = useExclusiveAction(async () => {
     const isConfirmed =
       selectedTable.columns.length === 0 ||
       (await confirmAction({
