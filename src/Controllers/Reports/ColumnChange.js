@@ -68,10 +68,12 @@ export const applyColumnChange = async (
       changedTable,
       rows.map(row => createConversionEdit(row, conversions)),
     );
-    if (rebuildsIndex) {
-      const savedIds = new Set(convertedRows.map(row => row.id));
-      const unsavedRows = rows.filter(row => !savedIds.has(row.id));
+    const savedIds = new Set(convertedRows.map(row => row.id));
+    const unsavedRows = rows.filter(row => !savedIds.has(row.id));
+    if (removedColumns.length > 0) {
       await transaction.saveRows(changedTable, unsavedRows);
+    } else if (rebuildsIndex) {
+      await transaction.saveRowIndexes(changedTable, unsavedRows);
     }
   };
 

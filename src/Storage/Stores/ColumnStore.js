@@ -1,3 +1,4 @@
+import { createPathBuilder, createRowCounter } from '../../Core/RowIndex';
 import { TABLE_KEY } from './SqlFragments';
 
 const MAX_DISTINCT_VALUES = 1000;
@@ -40,5 +41,36 @@ export const createReader = database => ({
       ],
     );
     return counts;
+  },
+});
+
+export const createWriter = batch => ({
+  /** Rebuilds the path and counts of stored `rows` whose cells are unchanged. */
+  saveRowIndexes: (table, rows) => {
+    const buildRowPath = createPathBuilder(table);
+    const countRow = createRowCounter(table);
+    const items = rows.map(row => {
+      const { filledCount, invalidCount, outOfRangeCount } = countRow(row);
+      return [
+        row.id,
+        buildRowPath(row),
+        filledCount,
+        invalidCount,
+        outOfRangeCount,
+      ];
+    });
+    // Without MATERIALIZED, SQLite scans the whole table for each page.
+    return batch.addBulkStatement(
+      `WITH items AS MATERIALIZED (
+         SELECT value, (
+           SELECT row_key FROM table_rows r
+           WHERE table_key = ${TABLE_KEY} AND r.id = value ->> 0) AS item_key
+         FROM json_each(?))
+       UPDATE table_rows SET path = value ->> 1, filled_count = value ->> 2,
+         invalid_count = value ->> 3, out_of_range_count = value ->> 4
+       FROM items WHERE row_key = item_key`,
+      [table.id],
+      items,
+    );
   },
 });
