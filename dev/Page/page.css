@@ -40,6 +40,12 @@ body {
   overflow: clip;
 }
 
+/* On a phone a covered screen keeps its layout, and so its scroll position. */
+#root [style*='display: none']:has(> [aria-hidden][style*='visibility']) {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .second-tab {
   margin: auto;
   max-width: 420px;
