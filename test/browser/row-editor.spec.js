@@ -128,6 +128,19 @@ test('Next missing scrolls to a distant field and focuses it', async ({
   await editor.expectPosition(2, 2);
 });
 
+test('a row opened from a search gets its own edit', async ({ page }) => {
+  const editor = await openImportedRow(page, { csv: 'Name,Note\nF1,\nF2,\n' });
+  const tree = new HierarchyPage(page);
+  await editor.goBack();
+  await tree.searchRows('F2');
+  await expect(tree.rows).toHaveCount(1);
+  await tree.openRow('F2');
+  await editor.fillField('Note', 'bent');
+  await editor.goBack();
+  await tree.searchRows('');
+  await expect(tree.rowLabels).toHaveText(['F1', 'F2 · bent']);
+});
+
 test('a deleted row comes back from the Undo toast', async ({ page }) => {
   const editor = await openImportedRow(page, { csv: 'Name,Note\nF1,\nF2,\n' });
   const { rowLabels } = new HierarchyPage(page);

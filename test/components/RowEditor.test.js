@@ -118,6 +118,13 @@ describe('the last keystroke is saved without the delay', () => {
     expect(await readLosses()).toEqual(['1', '']);
   });
 
+  test('on opening the camera', async () => {
+    await openEditor([LOSS_COLUMN, { name: 'Photo', type: 'photo' }]);
+    typeLoss('1');
+    await pressButton('Camera');
+    expect(await readLosses()).toEqual(['1', '']);
+  });
+
   test('on going to the background', async () => {
     AppState.addEventListener.mockClear();
     await openEditor();

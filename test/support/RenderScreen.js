@@ -26,6 +26,7 @@ export const renderScreen = async (device, ScreenComponent, params) => {
               screenOptions={{ headerShown: false, animation: 'none' }}
             >
               <Stack.Screen name="Blank" component={BlankScreen} />
+              <Stack.Screen name="Camera" component={BlankScreen} />
               <Stack.Screen name="Subject" component={ScreenComponent} />
             </Stack.Navigator>
           </NavigationContainer>

@@ -14,21 +14,31 @@ const useCapturedImage = (cellIds, onKept) => {
   const { flushEdits, requireSavedEdits } = useAutosave();
   const runTask = useTask();
   const [image, setImage] = useState(null);
+  const [isCapturing, setIsCapturing] = useState(false);
   const isMountedRef = useRef(false);
 
-  const [captureImage, isCapturing] = useExclusiveAction(async capturePhoto => {
-    const { path } = await capturePhoto();
+  const showImage = async path => {
+    let isShown = false;
     try {
       // The name depends on hierarchy values that may still be queued.
       await flushEdits();
       const fileName = await photos.loadNextPhotoName(cellIds);
       setImage({ path, fileName, cellIds });
-    } catch (error) {
-      await photos.discardImage(path);
-      throw error;
+      isShown = isMountedRef.current;
+    } finally {
+      if (!isShown) {
+        await photos.discardImage(path);
+      }
     }
-    if (!isMountedRef.current) {
-      await photos.discardImage(path);
+  };
+
+  const captureImage = useExclusiveAction(async capturePhoto => {
+    setIsCapturing(true);
+    try {
+      const { path } = await capturePhoto();
+      await showImage(path);
+    } finally {
+      setIsCapturing(false);
     }
   });
 
@@ -53,11 +63,18 @@ const useCapturedImage = (cellIds, onKept) => {
     isMountedRef.current = true;
     return () => {
       isMountedRef.current = false;
+    };
+  }, []);
+
+  // Removes the temporary file on Retake and on unmount.
+  useEffect(
+    () => () => {
       if (image !== null) {
         photos.discardImage(image.path);
       }
-    };
-  }, [image, photos]);
+    },
+    [image, photos],
+  );
 
   return { image, isCapturing, captureImage, discardImage, keepImage };
 };
