@@ -112,7 +112,6 @@ const SelectField = ({
         {leading ? <View style={styles.leading}>{leading}</View> : null}
         <AppText
           aria-hidden={!isDisabled}
-          numberOfLines={2}
           style={[styles.text, isMuted && styles.muted]}
         >
           {pickerOptions[selectedIndex].label}

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useSelector } from 'react-redux';
 import { selectAutosaveError, selectSavedCount } from '../Redux/AutosaveSlice';
-import { showErrorToast, showSavedToast } from '../Utils/Toasts';
+import { hideToast, showErrorToast, showSavedToast } from '../Utils/Toasts';
 
 /** Confirms each autosave, and reports a failure once, not at every retry. */
 const useSaveToasts = () => {
@@ -15,6 +15,9 @@ const useSaveToasts = () => {
     }
     if (error !== null && reportedRef.current.error === null) {
       showErrorToast(error);
+    }
+    if (error === null && reportedRef.current.error !== null) {
+      hideToast();
     }
     reportedRef.current = { savedCount, error };
   }, [savedCount, error]);

@@ -20,6 +20,8 @@ export const showToast = ({ title, message, tone = 'success', action }) => {
   );
 };
 
+export const hideToast = () => Toast.hide();
+
 export const showErrorToast = error =>
   showToast({ ...describeError(error), tone: 'danger' });
 

@@ -13,7 +13,7 @@ import PhotoImage from './PhotoImage';
 
 // The current photo and one on each side.
 const MOUNTED_PHOTO_COUNT = 3;
-const DEFAULT_ASPECT_RATIO = 3 / 4;
+const DEFAULT_ASPECT_RATIO = 4 / 3;
 const SOURCE_LABELS = { camera: 'Camera', gallery: 'Gallery' };
 
 const describeOrigin = ({ uri, takenAt, source }) =>

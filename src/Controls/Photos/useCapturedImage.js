@@ -3,7 +3,7 @@ import useAutosave from '../../Hooks/useAutosave';
 import useControllers from '../../Hooks/useControllers';
 import useExclusiveAction from '../../Hooks/useExclusiveAction';
 import useTask from '../../Hooks/useTask';
-import { showSavedToast } from '../../Utils/Toasts';
+import { hideToast, showSavedToast } from '../../Utils/Toasts';
 
 /**
  * Holds the `{ path, fileName, cellIds }` of a capture until it is kept or
@@ -45,6 +45,8 @@ const useCapturedImage = (cellIds, onKept) => {
   const discardImage = () => setImage(null);
 
   const keepImage = async () => {
+    // The error of an earlier attempt must not outlast a successful one.
+    hideToast();
     const { isDone } = await runTask(
       { title: 'Saving photo', isCancellable: false },
       async () => {

@@ -5,14 +5,14 @@ import ColorSwatch from '../../../Controls/ColorSwatch';
 import { COLUMN_TYPE_OPTIONS } from '../../../Controls/ColumnTypes';
 import Icon from '../../../Controls/Icon';
 import IconDisc from '../../../Controls/IconDisc';
-import StatusTag from '../../../Controls/StatusTag';
 import useStyles from '../../../Hooks/useStyles';
 import useTheme from '../../../Hooks/useTheme';
 
-const OUTLINE_TONES = {
-  missing: 'danger',
-  invalid: 'danger',
-  outOfRange: 'warning',
+const STATUS_ICONS = {
+  missing: { label: 'Required', name: 'circle-outline', tone: 'danger' },
+  invalid: { label: 'Invalid', name: 'alert-circle', tone: 'danger' },
+  outOfRange: { label: 'Flagged', name: 'alert', tone: 'warning' },
+  filled: { label: 'Filled', name: 'check-circle', tone: 'success' },
 };
 
 const StatusIcon = ({ label, ...iconProps }) => (
@@ -26,7 +26,8 @@ const FieldCard = ({ column, value, status, isHighlighted, children }) => {
   const styles = useStyles(createStyles);
   const { tones } = useTheme();
   const isMissing = column.required && status === 'empty';
-  const tone = OUTLINE_TONES[isMissing ? 'missing' : status];
+  const statusIcon = STATUS_ICONS[isMissing ? 'missing' : status];
+  const tone = status === 'filled' ? undefined : statusIcon?.tone;
   const rings = [
     tone && `0 0 0 1px ${tones[tone].text}`,
     isHighlighted && `0 0 0 7px ${tones[tone ?? 'primary'].tint}`,
@@ -54,20 +55,16 @@ const FieldCard = ({ column, value, status, isHighlighted, children }) => {
         {column.isLocked ? (
           <StatusIcon label="Locked" name="lock" tone="neutral" />
         ) : null}
-        {isMissing ? <StatusTag label="Required" tone="danger" /> : null}
-        {status === 'outOfRange' ? (
-          <StatusTag label="Out of range" icon="alert" tone="warning" />
-        ) : null}
-        {status === 'filled' ? (
-          <StatusIcon label="Filled" name="check-circle" tone="success" />
-        ) : null}
+        <View style={styles.status}>
+          {statusIcon ? <StatusIcon {...statusIcon} /> : null}
+        </View>
       </View>
       {children}
     </Card>
   );
 };
 
-const createStyles = ({ spacing }) => ({
+const createStyles = ({ sizes, spacing }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: {
     flex: 1,
@@ -75,6 +72,8 @@ const createStyles = ({ spacing }) => ({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  // A constant width keeps the name from rewrapping during typing.
+  status: { minWidth: sizes.icon },
   name: { flexShrink: 1 },
 });
 

@@ -2,8 +2,12 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AppText from '../../../Controls/AppText';
 import Chip from '../../../Controls/Chip';
-import { NOT_APPLICABLE } from '../../../Core/Cells';
-import { isBlank, normalizeName } from '../../../Core/Text';
+import {
+  getCellStatus,
+  isFilledStatus,
+  NOT_APPLICABLE,
+} from '../../../Core/Cells';
+import { normalizeName } from '../../../Core/Text';
 import useStyles from '../../../Hooks/useStyles';
 import { selectCellValue } from '../../../Redux/AutosaveSlice';
 
@@ -17,14 +21,15 @@ const FieldShortcuts = ({ table, column, previousRow, onChoose }) => {
       ? ''
       : selectCellValue(state, { table, row: previousRow, column }),
   );
+  const canCopy = isFilledStatus(getCellStatus(column, previousValue, []));
   const preview = normalizeName(previousValue, MAX_PREVIEW_LENGTH);
 
-  if (isBlank(previousValue) && !column.allowsNotApplicable) {
+  if (!canCopy && !column.allowsNotApplicable) {
     return null;
   }
   return (
     <View style={styles.shortcuts}>
-      {isBlank(previousValue) ? null : (
+      {canCopy ? (
         <Chip
           aria-label={`Same as previous: ${preview}`}
           leading={
@@ -35,7 +40,7 @@ const FieldShortcuts = ({ table, column, previousRow, onChoose }) => {
           label={preview}
           onPress={() => onChoose(previousValue)}
         />
-      )}
+      ) : null}
       {column.allowsNotApplicable ? (
         <Chip label={NOT_APPLICABLE} onPress={() => onChoose(NOT_APPLICABLE)} />
       ) : null}

@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import AppText from '../../../Controls/AppText';
+import RangeHint from '../../../Controls/ValueInput/RangeHint';
 import ValueInput from '../../../Controls/ValueInput/ValueInput';
 import { getCellStatus, hasRange, isFilledStatus } from '../../../Core/Cells';
 import { isNumberPrefix } from '../../../Core/ValueEntry';
-import { formatRange } from '../../../Utils/Format';
 import useFieldValue from '../useFieldValue';
 import FieldCard from './FieldCard';
 import FieldShortcuts from './FieldShortcuts';
@@ -79,12 +78,7 @@ const ValueField = ({
         onBlur={handleBlur}
       />
       {hasRange(column) ? (
-        <AppText
-          variant="caption"
-          tone={status === 'outOfRange' ? 'warning' : undefined}
-        >
-          Pass range: {formatRange(column)}
-        </AppText>
+        <RangeHint column={column} isOutOfRange={status === 'outOfRange'} />
       ) : null}
       {showsShortcuts ? (
         <FieldShortcuts
