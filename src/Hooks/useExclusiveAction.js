@@ -1,16 +1,33 @@
+import { useRef, useState } from 'react';
 import { showErrorToast } from '../Utils/Toasts';
-import useExclusiveCallback from './useExclusiveCallback';
 
-/** A `useExclusiveCallback` that reports the error of `action` in a toast. */
-const useExclusiveAction = action =>
-  useExclusiveCallback(async (...args) => {
+/**
+ * Returns `[runAction, isRunning]`. `runAction` does nothing while the async
+ * `action` is running, and reports its error. Unlike a task, it blocks no input.
+ */
+const useExclusiveAction = action => {
+  const isRunningRef = useRef(false);
+  const [isRunning, setIsRunning] = useState(false);
+
+  const runAction = async (...args) => {
+    if (isRunningRef.current) {
+      return;
+    }
+    isRunningRef.current = true;
+    setIsRunning(true);
     try {
       await action(...args);
     } catch (error) {
       if (error.kind !== 'cancelled') {
         showErrorToast(error);
       }
+    } finally {
+      isRunningRef.current = false;
+      setIsRunning(false);
     }
-  });
+  };
+
+  return [runAction, isRunning];
+};
 
 export default useExclusiveAction;

@@ -42,7 +42,7 @@ const PhotoCapture = ({
       previewRef.current.capturePhoto({ useFlash: isFlashOn }),
     );
 
-  const handleBack = useExclusiveAction(async () => {
+  const [handleBack] = useExclusiveAction(async () => {
     const canClose =
       image === null ||
       (await confirmAction({

@@ -14,7 +14,6 @@ const useCapturedImage = (cellIds, onKept) => {
   const { flushEdits, requireSavedEdits } = useAutosave();
   const runTask = useTask();
   const [image, setImage] = useState(null);
-  const [isCapturing, setIsCapturing] = useState(false);
   const isMountedRef = useRef(false);
 
   const showImage = async path => {
@@ -32,14 +31,9 @@ const useCapturedImage = (cellIds, onKept) => {
     }
   };
 
-  const captureImage = useExclusiveAction(async capturePhoto => {
-    setIsCapturing(true);
-    try {
-      const { path } = await capturePhoto();
-      await showImage(path);
-    } finally {
-      setIsCapturing(false);
-    }
+  const [captureImage, isCapturing] = useExclusiveAction(async capturePhoto => {
+    const { path } = await capturePhoto();
+    await showImage(path);
   });
 
   const discardImage = () => setImage(null);

@@ -10,7 +10,7 @@ const useGalleryPicker = (cellIds, onKept) => {
   const { requireSavedEdits } = useAutosave();
   const runTask = useTask();
 
-  const pickFromGallery = useExclusiveAction(async () => {
+  const [pickFromGallery] = useExclusiveAction(async () => {
     await requireSavedEdits();
     const imagePaths = await photos.pickGalleryImages(cellIds);
     if (imagePaths.length === 0) {

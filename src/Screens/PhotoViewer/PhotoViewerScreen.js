@@ -23,7 +23,7 @@ const PhotoViewerScreen = ({ navigation, route }) => {
 
   const handleClose = () => navigation.isFocused() && navigation.goBack();
 
-  const handleRemove = useExclusiveAction(async ({ fileName }) => {
+  const [handleRemove] = useExclusiveAction(async ({ fileName }) => {
     const isConfirmed = await confirmAction({
       title: 'Remove this photo?',
       message: `Undo can bring it back for ${REMOVED_PHOTO_RETENTION_DAYS} days.`,

@@ -13,7 +13,7 @@ const useRowDeletion = undoAction => {
   const { requireSavedEdits } = useAutosave();
   const { confirmAction } = useDialogs();
 
-  const deleteRow = useExclusiveAction(async ({ table, row }) => {
+  const [deleteRow] = useExclusiveAction(async ({ table, row }) => {
     const isConfirmed = await confirmAction({
       title: 'Delete this row?',
       message: `“${getRowLabel(table, row)}” leaves the table with its values and photos.`,
