@@ -56,7 +56,7 @@ const importFile = async ({ imports }, inputPath, choices) => {
   });
   const preview = await imports.previewFile(file, choices);
   return imports.importFiles({
-    reportName: preview.tableName,
+    reportName: preview.reportName,
     sources: [preview],
   });
 };

@@ -2,7 +2,12 @@ import { AppError, throwIfCancelled } from '../Core/AppError';
 import { requireValidColumns } from '../Core/ColumnValidation';
 import { requireFileSize } from '../Core/Csv/ImportLimits';
 import { hasSource } from '../Core/Csv/ImportColumns';
-import { MAX_REPORT_NAME_LENGTH, MAX_TABLE_NAME_LENGTH } from '../Core/Limits';
+import {
+  MAX_DISTINCT_VALUE_LENGTH,
+  MAX_DISTINCT_VALUES,
+  MAX_REPORT_NAME_LENGTH,
+  MAX_TABLE_NAME_LENGTH,
+} from '../Core/Limits';
 import { requireName, requireTableCapacity } from '../Core/Reports';
 import { isBlank } from '../Core/Text';
 import {
@@ -13,8 +18,6 @@ import { previewCsvFile, rememberColumns } from './Shared/CsvPreview';
 import { readCsvFile, SCAN_CHUNK_BYTES } from './Shared/CsvReading';
 import { releaseFile, stageFile } from './Shared/PickedFiles';
 import { prepareReport, saveReportWithTables } from './Shared/ReportCreation';
-
-const MAX_DISTINCT_VALUES = 200;
 
 /** Runs `work` for each source. An AppError gains `details.tableIndex`. */
 const forEachSource = async (sources, work) => {
@@ -84,7 +87,10 @@ export const createImportController = ({ device, storage }) => {
     loadDistinctValues: async ({ file, options }, column) => {
       const values = new Set();
       const collectValues = (rows, { stopReading }) => {
-        rows.forEach(fields => values.add(fields[column.sourceIndex] ?? ''));
+        rows
+          .map(fields => fields[column.sourceIndex] ?? '')
+          .filter(value => value.length <= MAX_DISTINCT_VALUE_LENGTH)
+          .forEach(value => values.add(value));
         if (values.size > MAX_DISTINCT_VALUES) {
           stopReading();
         }

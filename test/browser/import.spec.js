@@ -49,7 +49,7 @@ test('several files become one report once a faulty one is left out', async ({
 test('Latin-1 is one tap away after a late error, and keeps the column settings', async ({
   page,
 }) => {
-  const text = `Id,Note\n${`A,${'x'.repeat(2000)}\n`.repeat(200)}é,\n`;
+  const text = `Id,Note\n${`A,${'x'.repeat(2000)}\n`.repeat(200)}é\x80,\n`;
   const { preview, report } = await openImport(page, {
     name: 'Notes.csv',
     content: Buffer.from(text, 'latin1'),

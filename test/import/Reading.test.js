@@ -120,9 +120,21 @@ describe('header', () => {
     });
   });
 
-  test('stays on the first line when most of its columns are unnamed', async () => {
-    const [names] = await importLines('Area,,\nNorth,C1,Done\nSouth,C2,Open\n');
-    expect(names).toBe('Area | Column 2 | Column 3');
+  test.each([
+    ['its first column is unnamed', ',State\nA,ok\nB,wet\n'],
+    ['its last column is unnamed', 'Area,\nNorth,done\nSouth,open\n'],
+    ['most columns are unnamed', 'Area,,,\nNorth,C1,x,y\nSouth,C2,x,y\n'],
+    ['its one column holds prose', 'Note\nlid open, resealed\nwet, dried\n'],
+  ])('stays on the first line when %s', async (_, text) => {
+    expect(await previewCsv(app, text)).toMatchObject({
+      options: { headerLine: 1 },
+      error: null,
+    });
+  });
+
+  test('is found below a title when its names hold digits', async () => {
+    const text = 'Report 2027\nLoss 1310,Loss 1550\n0.3,0.2\n';
+    expect((await previewCsv(app, text)).options.headerLine).toBe(2);
   });
 
   test('is the chosen line, whatever quotes the lines above it hold', async () => {

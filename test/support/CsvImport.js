@@ -23,7 +23,7 @@ export const editColumns = (source, changesByName) => ({
 export const importSource = async (app, source, task) => {
   const { imports } = app.controllers;
   const report = await imports
-    .importFiles({ reportName: source.tableName, sources: [source] }, task)
+    .importFiles({ reportName: source.reportName, sources: [source] }, task)
     .finally(() => imports.releaseFile(source.file));
   const table = await app.storage.loadTable(report.tables[0].id);
   return { report, table, rows: await readTableValues(app, table.id) };

@@ -6,15 +6,18 @@ import {
   toColumnSettings,
 } from '../../Core/Csv/ImportColumns';
 import { removeExtension } from '../../Core/FileNames';
-import { MAX_TABLE_NAME_LENGTH } from '../../Core/Limits';
+import {
+  MAX_REPORT_NAME_LENGTH,
+  MAX_TABLE_NAME_LENGTH,
+} from '../../Core/Limits';
 import { normalizeName } from '../../Core/Text';
 import { PREVIEW_ROW_COUNT, sampleCsvFile } from './CsvSampling';
 
-const getTableName = fileName =>
-  normalizeName(removeExtension(fileName), MAX_TABLE_NAME_LENGTH) || 'Untitled';
+const getDefaultName = (file, maxLength) =>
+  normalizeName(removeExtension(file.name), maxLength) || 'Untitled';
 
 /**
- * Resolves `{ file, tableName, options, firstLines, error }` for the CSV `file`.
+ * Resolves `{ file, reportName, tableName, options, firstLines, error }`.
  * Without an error, it also has `columnNames` as in the header, the default
  * import `columns`, `isRemembered`, `firstRows`, `sampleRowCount` and
  * `hasAllRows`, and can be imported as it is.
@@ -29,7 +32,12 @@ export const previewCsvFile = async (
     file.path,
     chosenOptions,
   );
-  const preview = { ...outcome, file, tableName: getTableName(file.name) };
+  const preview = {
+    ...outcome,
+    file,
+    reportName: getDefaultName(file, MAX_REPORT_NAME_LENGTH),
+    tableName: getDefaultName(file, MAX_TABLE_NAME_LENGTH),
+  };
   if (sample === null) {
     return preview;
   }

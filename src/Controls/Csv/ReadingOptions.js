@@ -10,9 +10,12 @@ const ENCODING_OPTIONS = [
 ];
 const OTHER_LINE_OPTION = { value: 'other', label: 'Another line…' };
 
+// A space after each delimiter lets the label wrap between fields.
+const addBreakPoints = text => text.replace(/([,;]+) ?/g, '$1 ');
+
 const toLineOption = ({ line, text }) => ({
   value: line,
-  label: text === '' ? `Line ${line}` : `Line ${line}: ${text}`,
+  label: text === '' ? `Line ${line}` : `Line ${line}: ${addBreakPoints(text)}`,
 });
 
 /**

@@ -5,32 +5,47 @@ import { isBlank } from '../Text';
 // `{ fields, filledCount, usedWidth, followsBlankLine }`.
 
 const NOTE_LABEL = /^#|:\s*$/;
+const MAX_WIDTH_BELOW_ONE_WORD_HEADER = 3;
 
-const getDigitPattern = ({ fields, usedWidth }) =>
-  fields
-    .slice(0, usedWidth)
-    .map(field => (/\d/.test(field) ? '1' : '0'))
-    .join('');
-
-const resemblesDataRow = (record, nextRecord) => {
-  if (record.fields.every(field => isBlank(field) || isNumber(field))) {
-    return true;
+const getFieldKind = field => {
+  if (isNumber(field)) {
+    return 'number';
   }
-  const pattern = getDigitPattern(record);
-  return (
-    !record.followsBlankLine &&
-    pattern.includes('1') &&
-    (nextRecord === undefined || pattern === getDigitPattern(nextRecord))
-  );
+  return /\d/.test(field) ? 'code' : 'text';
 };
+
+const hasSameFieldKinds = (record, other) =>
+  record.fields.every(
+    (field, index) =>
+      getFieldKind(field) === getFieldKind(other.fields[index] ?? ''),
+  );
+
+const resemblesDataRow = (record, nextRecord = record) =>
+  record.fields.every(field => isBlank(field) || isNumber(field)) ||
+  (!record.followsBlankLine &&
+    record.fields.some(field => getFieldKind(field) !== 'text') &&
+    hasSameFieldKinds(record, nextRecord));
 
 const isNoteAbove = (record, header) =>
   record.filledCount < header.filledCount &&
+  record.usedWidth < header.usedWidth &&
   (record.filledCount === 1 ||
     record.usedWidth * 2 <= header.filledCount ||
     record.filledCount * 3 <= header.filledCount ||
-    (header.followsBlankLine && record.usedWidth < header.usedWidth) ||
-    (NOTE_LABEL.test(record.fields[0]) && record.usedWidth < header.usedWidth));
+    header.followsBlankLine ||
+    NOTE_LABEL.test(record.fields[0]));
+
+/**
+ * Whether the one word in `first` may name a column of the uniform rows below
+ * it: beside unnamed columns, or above prose that contains the delimiter.
+ */
+const mayBeOneWordHeader = (first, second, third) =>
+  third !== undefined &&
+  !second.followsBlankLine &&
+  second.usedWidth <= MAX_WIDTH_BELOW_ONE_WORD_HEADER &&
+  /^\S+$/.test(first.fields.join(' ').trim()) &&
+  (first.fields.length >= second.usedWidth || second.fields[1][0] === ' ') &&
+  hasSameFieldKinds(second, third);
 
 const isHeaderBelowNotes = (records, index) => {
   const header = records[index];
@@ -38,7 +53,8 @@ const isHeaderBelowNotes = (records, index) => {
   const rows = records.slice(index + 1);
   if (
     !notes.every(note => isNoteAbove(note, header)) ||
-    resemblesDataRow(header, rows[0])
+    resemblesDataRow(header, rows[0]) ||
+    (index === 1 && mayBeOneWordHeader(notes[0], header, rows[0]))
   ) {
     return false;
   }

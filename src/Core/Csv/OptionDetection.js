@@ -10,7 +10,7 @@ import { createRecordSplitter, LINE_BREAKS } from './RecordSplitter';
 const DELIMITERS = [',', ';', '\t'];
 const SEPARATOR_LINE = /^"?sep=([^\r\n])"?[,;\t ]*(\r|\n|$)/i;
 const SAMPLE_RECORD_COUNT = 60;
-const MAX_LINE_LABEL_LENGTH = 60;
+const MAX_LINE_LABEL_LENGTH = 100;
 
 const readSampleRecords = (head, delimiter, headerLine) => {
   const splitter = createRecordSplitter({ delimiter, headerLine });

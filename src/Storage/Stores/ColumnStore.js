@@ -1,8 +1,10 @@
 import { createPathBuilder, createRowCounter } from '../../Core/RowIndex';
+import {
+  MAX_DISTINCT_VALUE_LENGTH,
+  MAX_DISTINCT_VALUES,
+} from '../../Core/Limits';
 import { TABLE_KEY } from './SqlFragments';
 
-const MAX_DISTINCT_VALUES = 1000;
-const MAX_DISTINCT_VALUE_LENGTH = 120;
 // Space, tab, LF, CR and no-break space.
 const WHITE_SPACE = 'char(32, 9, 10, 13, 160)';
 

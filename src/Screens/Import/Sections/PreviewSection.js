@@ -4,17 +4,12 @@ import ReadingOptions from '../../../Controls/Csv/ReadingOptions';
 import SectionTitle from '../../../Controls/SectionTitle';
 import { formatCount } from '../../../Utils/Format';
 
-const describeRows = ({ firstRows, sampleRowCount, hasAllRows }) => {
+const describeSize = ({ columnNames, sampleRowCount, hasAllRows }) => {
+  const columnCount = formatCount(columnNames.length, 'column');
   const rowCount = formatCount(sampleRowCount, 'row');
-  if (!hasAllRows) {
-    return `First ${firstRows.length} rows. Suggestions and how full a column is come from the first ${rowCount}.`;
-  }
-  if (sampleRowCount === 0) {
-    return 'A header with no rows';
-  }
-  return sampleRowCount > firstRows.length
-    ? `First ${firstRows.length} of ${rowCount}`
-    : rowCount;
+  return hasAllRows
+    ? `The file has ${columnCount} and ${rowCount}.`
+    : `The file has ${columnCount}. The types and percentages below are based on its first ${rowCount}.`;
 };
 
 const describeSkippedLines = headerLine =>
@@ -25,7 +20,7 @@ const PreviewSection = ({ source, onChangeOptions }) => (
   <>
     {source.error === null ? (
       <>
-        <SectionTitle title="Preview" hint={describeRows(source)} />
+        <SectionTitle title="Preview" hint={describeSize(source)} />
         {source.options.headerLine > 1 ? (
           <Banner message={describeSkippedLines(source.options.headerLine)} />
         ) : null}
