@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { truncateText } from '../../Core/Text';
 import useDialogs from '../../Hooks/useDialogs';
 import { SPACING } from '../../Themes/Metrics';
 import { DELIMITER_OPTIONS } from '../../Utils/DelimiterOptions';
@@ -8,14 +9,23 @@ const ENCODING_OPTIONS = [
   { value: 'utf8', label: 'UTF-8' },
   { value: 'latin1', label: 'Latin-1' },
 ];
+const MAX_LINE_TEXT_LENGTH = 40;
 const OTHER_LINE_OPTION = { value: 'other', label: 'Another line…' };
 
 // A space after each delimiter lets the label wrap between fields.
 const addBreakPoints = text => text.replace(/([,;]+) ?/g, '$1 ');
 
+const abbreviateText = text => {
+  const prefix = truncateText(text, MAX_LINE_TEXT_LENGTH);
+  return prefix === text ? text : `${prefix}…`;
+};
+
 const toLineOption = ({ line, text }) => ({
   value: line,
-  label: text === '' ? `Line ${line}` : `Line ${line}: ${addBreakPoints(text)}`,
+  label:
+    text === ''
+      ? `Line ${line}`
+      : `Line ${line}: ${abbreviateText(addBreakPoints(text))}`,
 });
 
 /**
