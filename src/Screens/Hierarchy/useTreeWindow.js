@@ -47,8 +47,9 @@ const useTreeWindow = (table, filter, expandedNodes) => {
     () => createWindowLoader(tree, store),
     [tree, store],
   );
-  const [position, setPosition] = useState({ filter, startIndex: 0 });
-  const startIndex = position.filter === filter ? position.startIndex : 0;
+  const filterKey = JSON.stringify(filter);
+  const [position, setPosition] = useState({ filterKey, startIndex: 0 });
+  const startIndex = position.filterKey === filterKey ? position.startIndex : 0;
 
   const {
     data: treeWindow,
@@ -76,7 +77,7 @@ const useTreeWindow = (table, filter, expandedNodes) => {
       treeWindow.filter === filter &&
       stepCount * WINDOW_STEP !== startIndex
     ) {
-      setPosition({ filter, startIndex: stepCount * WINDOW_STEP });
+      setPosition({ filterKey, startIndex: stepCount * WINDOW_STEP });
     }
   };
 
