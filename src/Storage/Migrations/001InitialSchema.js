@@ -121,6 +121,8 @@ export default [
     kind TEXT NOT NULL,
     crew TEXT NOT NULL,
     created_at TEXT NOT NULL,
+    -- Whether the change was made on another phone and arrived by a merge.
+    is_merged INTEGER NOT NULL DEFAULT 0,
     action_id TEXT,
     UNIQUE (table_key, row_id, id)
   )`,

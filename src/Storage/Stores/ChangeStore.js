@@ -4,7 +4,7 @@ import { REPORT_KEY, TABLE_KEY } from './SqlFragments';
 export const CHANGE_COLUMNS = `
   c.id, c.row_id AS rowId, c.field, c.old_value AS oldValue,
   c.new_value AS newValue, c.kind, c.crew, c.created_at AS createdAt,
-  c.action_id AS actionId`;
+  c.is_merged AS isMerged, c.action_id AS actionId`;
 
 export const createReader = database => ({
   /**
@@ -42,10 +42,11 @@ export const createWriter = batch => ({
   saveChanges: (table, changes) =>
     batch.addBulkStatement(
       `INSERT INTO changes (table_key, id, row_id, field, old_value, new_value,
-         kind, crew, created_at, action_id)
+         kind, crew, created_at, is_merged, action_id)
        SELECT ${TABLE_KEY}, value ->> 'id', value ->> 'rowId', value ->> 'field',
          value ->> 'oldValue', value ->> 'newValue', value ->> 'kind',
-         value ->> 'crew', value ->> 'createdAt', value ->> 'actionId'
+         value ->> 'crew', value ->> 'createdAt',
+         coalesce(value ->> 'isMerged', 0), value ->> 'actionId'
        FROM json_each(?)`,
       [table.id],
       changes,

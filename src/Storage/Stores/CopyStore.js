@@ -11,7 +11,7 @@ const PHOTO_FIELDS = `id, row_id, column_id, file_name, name_key, source,
   taken_at, width_px, height_px, size_bytes, crc32`;
 // Without action_id: undo in one report must not reach the other's changes.
 const CHANGE_FIELDS =
-  'id, row_id, field, old_value, new_value, kind, crew, created_at';
+  'id, row_id, field, old_value, new_value, kind, crew, created_at, is_merged';
 
 export const createReader = database => ({
   /** Splits the table's rows into ranges of `{ minOrder, maxOrder }`. */
