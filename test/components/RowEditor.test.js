@@ -216,3 +216,15 @@ test('a locked field offers no way to change it', async () => {
   expect(getLossInput()).toHaveProp('readOnly', true);
   expect(screen.queryByRole('button', { name: /sign|N\/A/ })).toBeNull();
 });
+
+test('a row that was sent back shows its Redo note', async () => {
+  const { closeScreen, openScreen } = await openEditor();
+  await closeScreen();
+  const [row] = await app.storage.loadRows(table);
+  const review = { status: 'redo', note: 'Measure again' };
+  await app.storage.runTransaction(transaction =>
+    transaction.saveRows(table, [{ ...row, review }]),
+  );
+  await openScreen();
+  expect(screen.getByText('Measure again')).toBeOnTheScreen();
+});
