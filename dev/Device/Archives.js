@@ -54,7 +54,11 @@ const decodeArchive = async operation => {
   }
 };
 
-export const createArchives = (files, blobs) => {
+// As on Android. The browser's file system refuses a backslash in a name.
+const replaceBackslashes = name => name.replaceAll('\\', '/');
+
+/** `toPath(entryName)` is the relative path that an entry is extracted to. */
+export const createArchives = (files, blobs, toPath = replaceBackslashes) => {
   const readArchive = path =>
     decodeArchive(async () => {
       const blob = await blobs.readFile(path);
@@ -63,9 +67,9 @@ export const createArchives = (files, blobs) => {
     });
 
   const extractEntry = async (entry, directory) => {
-    const path = `${directory}/${entry.name}`;
+    const path = `${directory}/${toPath(entry.name)}`;
     await files.makeDirectory(path.slice(0, path.lastIndexOf('/')));
-    if (!entry.dir) {
+    if (!path.endsWith('/')) {
       const blob = await decodeArchive(() => entry.async('blob'));
       await files.remove(path);
       await blobs.createFile(path, blob);

@@ -8,6 +8,7 @@ import {
 import { planTableFiles } from './Output/CsvWriter';
 import { saveOutputFiles } from './Output/OutputFiles';
 import { writeReportZip } from './Output/ReportZip';
+import { rememberTableColumns } from './Shared/RememberedColumns';
 
 /**
  * A request is `{ reportId, tableId, hierarchyValues, name, delimiter,
@@ -41,24 +42,31 @@ export const createExportController = context => {
   /** `describeFiles(scope, format)` returns the `suffixes` and `writeFiles`. */
   const runExport = async (kind, request, options, describeFiles) => {
     let format;
-    const result = await saveOutputFiles(storage, options, async () => {
-      const { scope, ...defaults } = await loadDefaults(request);
-      const name = request.name ?? defaults.name;
-      format = {
-        delimiter: request.delimiter ?? defaults.delimiter,
-        decimalMark: request.decimalMark ?? defaults.decimalMark,
-      };
-      return {
-        directory: scope.report.directory,
-        name,
-        record: {
-          reportId: scope.report.id,
-          kind,
-          defaultName: scope.isWholeReport ? name : null,
-        },
-        ...describeFiles(scope, format),
-      };
-    });
+    const result = await saveOutputFiles(
+      storage,
+      options,
+      async transaction => {
+        const { scope, ...defaults } = await loadDefaults(request);
+        for (const table of scope.tables) {
+          await rememberTableColumns(storage, transaction, table);
+        }
+        const name = request.name ?? defaults.name;
+        format = {
+          delimiter: request.delimiter ?? defaults.delimiter,
+          decimalMark: request.decimalMark ?? defaults.decimalMark,
+        };
+        return {
+          directory: scope.report.directory,
+          name,
+          record: {
+            reportId: scope.report.id,
+            kind,
+            defaultName: scope.isWholeReport ? name : null,
+          },
+          ...describeFiles(scope, format),
+        };
+      },
+    );
     await rememberDelimiter(format.delimiter);
     return result;
   };

@@ -1,4 +1,5 @@
 import { createStorage } from '../Storage';
+import { createArchiveController } from './ArchiveController';
 import { createEditController } from './EditController';
 import { createExportController } from './ExportController';
 import { createFiberController } from './FiberController';
@@ -30,6 +31,7 @@ export const createControllers = (device, storage = createStorage(device)) => {
     },
     subscribeToCommits: storage.subscribeToCommits,
 
+    archives: createArchiveController(context),
     edits: createEditController(context),
     exports: createExportController(context),
     fibers: createFiberController(context),

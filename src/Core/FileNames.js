@@ -30,5 +30,10 @@ export const toSafeFileName = name => {
     : safeName || 'Untitled';
 };
 
+/** Whether `toSafeFileName` would do no more than truncate the NFC `name`. */
+export const hasLegalCharacters = name =>
+  name.search(ILLEGAL_CHARACTERS) === -1 &&
+  name.startsWith(toSafeFileName(name));
+
 export const removeExtension = fileName =>
   fileName.replace(/\.[a-z0-9]{1,5}$/i, '');

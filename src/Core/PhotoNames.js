@@ -5,8 +5,8 @@ import { removeAccents, toComparisonKey, truncateText } from './Text';
 
 // A photo's name is `<stem>_<sequence>.jpg`.
 
-const MAX_NAME_BYTES = 200;
-const MAX_STEM_BYTES = MAX_NAME_BYTES - '_999999.jpg'.length;
+export const MAX_PHOTO_NAME_BYTES = 200;
+const MAX_STEM_BYTES = MAX_PHOTO_NAME_BYTES - '_999999.jpg'.length;
 const MAX_PART_LENGTH = 30;
 const BLANK_PART = 'blank';
 const LATIN_LETTER = /(\p{Script=Latin})\p{M}*/gu;

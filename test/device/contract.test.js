@@ -1,16 +1,10 @@
-import { createMemoryArchives } from '../support/MemoryArchives';
 import { createTestDevice } from '../support/TestDevice';
 import { CONTRACT_CASES, runCase } from './contract';
 import { createPhone } from './fakes/phone';
 
-const createMemoryDevice = () => {
-  const device = createTestDevice();
-  return { ...device, archives: createMemoryArchives(device.files) };
-};
-
 // test/browser/device-contract.spec.js runs the same cases on the preview.
 describe.each([
-  ['test stand-ins', createMemoryDevice],
+  ['test stand-ins', createTestDevice],
   ['Android adapters', () => createPhone('android').device],
   ['iOS adapters', () => createPhone('ios').device],
 ])('%s', (_, createDevice) => {

@@ -82,3 +82,37 @@ test('a column that was left out once is imported the next time', async () => {
     ['B', 'keep'],
   ]);
 });
+
+describe('settings that change after the import', () => {
+  const importAndChangeColumns = async () => {
+    const { table } = await importCsv(app, 'Id,State,Metres\nA,Done,980\n');
+    const [id, state, metres] = table.columns;
+    return app.controllers.tables.changeColumns({
+      tableId: table.id,
+      columns: [
+        { ...state, name: 'Status', type: 'choice', choices: ['Done'] },
+        { ...id, hierarchyLevel: 0 },
+        metres,
+        createColumn({ name: 'Proof', type: 'photo', required: true }),
+      ],
+    });
+  };
+
+  test.each([
+    ['the imported header', 'Id,State,Metres\nB,Done,12\n'],
+    ['the exported header', 'Status,Id,Metres,Proof\nDone,B,12,\n'],
+  ])('are remembered for %s', async (_, csv) => {
+    const changedTable = await importAndChangeColumns();
+    const { table, rows } = await importCsv(app, csv);
+    expect(table.columns.map(getColumnDefinition)).toEqual(
+      changedTable.columns.map(getColumnDefinition),
+    );
+    expect(rows).toEqual([['Done', 'B', '12', '']]);
+  });
+
+  test('do not confirm a number type that was only suggested', async () => {
+    await importAndChangeColumns();
+    const { rows } = await importCsv(app, 'Id;State;Metres\nB;Done;1,250\n');
+    expect(rows).toEqual([['Done', 'B', '1,250', '']]);
+  });
+});

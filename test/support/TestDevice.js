@@ -1,3 +1,4 @@
+import { createMemoryArchives } from './MemoryArchives';
 import { CACHE_DIRECTORY, createMemoryFiles } from './MemoryFiles';
 import { createMemorySql } from './MemorySql';
 
@@ -30,6 +31,7 @@ export const createTestDevice = (sqlite3 = global.sqlite3) => {
         return { path, width: maxSide, height: (maxSide * 3) / 4 };
       },
     },
+    archives: createMemoryArchives(files),
     shareFiles: async entries => {
       sharedFiles.push(...entries);
     },

@@ -8,7 +8,7 @@ import { listEntries } from './Directories';
  * Names, writes and records the files of one export or archive, whole or not
  * at all. It is one transaction: edits wait, so the files show a single state.
  *
- * `describeOutput()` resolves:
+ * `describeOutput(transaction)` resolves:
  * - `directory`, `name` and `suffixes`: see Core/OutputNames.
  * - `record`: `{ reportId, kind, defaultName }` for each file's export record.
  *   Without it, none is saved.
@@ -24,7 +24,7 @@ export const saveOutputFiles = (
 ) =>
   storage.withTempDirectory(tempDirectory =>
     storage.runTransaction(async transaction => {
-      const output = await describeOutput();
+      const output = await describeOutput(transaction);
       const { directory, record } = output;
       const { fileNames, replacedEntries } = resolveOutputNames(
         output,

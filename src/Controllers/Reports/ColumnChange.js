@@ -12,6 +12,7 @@ import {
 import { setColumns } from '../../Core/Columns';
 import { scaleProgress } from '../Output/ProgressTracker';
 import { createActionRecorder } from '../Shared/ActionRecorder';
+import { rememberTableColumns } from '../Shared/RememberedColumns';
 
 // The share of the progress that reading the decimal marks takes.
 const MARK_SCAN_FRACTION = 0.2;
@@ -46,6 +47,7 @@ export const applyColumnChange = async (
     drafts.map(markCounter.applyDecimalMark),
   );
   await transaction.saveTable(changedTable);
+  await rememberTableColumns(storage, transaction, changedTable);
   transaction.markReportUpdated(table.reportId);
 
   const conversions = getConversions(table, drafts);

@@ -8,7 +8,6 @@ import { createIdSequence } from '../../Core/Ids';
 import { createTable } from '../../Core/Reports';
 import { createRow, ROW_ORDER_GAP } from '../../Core/Rows';
 import { createTimestamp } from '../../Core/Timestamps';
-import { ignoreCleanupError } from '../../Storage/FileJournal';
 import { getPageSize } from '../../Storage/Stores/RowStore';
 import { readCsvFile } from './CsvReading';
 
@@ -20,9 +19,7 @@ const runSilentTransaction = (storage, work) =>
 
 /** Never rejects: the next launch deletes any unfinished table that is left. */
 export const discardUnfinishedTables = (storage, tables) =>
-  runSilentTransaction(storage, transaction =>
-    tables.forEach(table => transaction.deleteTable(table.id)),
-  ).catch(ignoreCleanupError);
+  storage.purgeTables(tables.map(table => table.id));
 
 const createSourceTable = ({ file, options, tableName }, columns) =>
   createTable({

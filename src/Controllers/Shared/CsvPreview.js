@@ -1,9 +1,7 @@
-import { requireValidColumns } from '../../Core/ColumnValidation';
 import {
   getHeaderKey,
   restoreColumns,
   suggestColumns,
-  toColumnSettings,
 } from '../../Core/Csv/ImportColumns';
 import { removeExtension } from '../../Core/FileNames';
 import {
@@ -58,14 +56,4 @@ export const previewCsvFile = async (
     sampleRowCount: rows.length,
     hasAllRows,
   };
-};
-
-/** Remembers `columns` for the file's header, and for the header they export. */
-export const rememberColumns = (transaction, { columnNames, columns }) => {
-  const settingsList = requireValidColumns(columns).map(toColumnSettings);
-  transaction.saveHeaderSettings(
-    getHeaderKey(settingsList.map(settings => settings.name)),
-    settingsList.map((settings, sourceIndex) => ({ ...settings, sourceIndex })),
-  );
-  transaction.saveHeaderSettings(getHeaderKey(columnNames), settingsList);
 };

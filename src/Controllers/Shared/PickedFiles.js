@@ -11,12 +11,14 @@ export const releaseFile = async (storage, { path, isTemporary }) => {
 
 /**
  * Makes a picked `{ uri, name }` or a stored `{ storedPath, name }` readable.
- * Resolves `{ path, name, isTemporary }`, which the caller must release.
+ * Resolves `{ path, name, isTemporary }`, which the caller must release. A
+ * stored file with `isTemporary` set is deleted on release too.
  */
 export const stageFile = async ({ device, storage }, file) => {
   const name = file.name ?? 'Untitled';
   if (file.storedPath !== undefined) {
-    return { path: file.storedPath, name, isTemporary: false };
+    const { storedPath, isTemporary = false } = file;
+    return { path: storedPath, name, isTemporary };
   }
   const path = `${TEMP_DIRECTORY}/${createId()}`;
   const stagedFile = { path, name, isTemporary: true };

@@ -79,9 +79,25 @@ export const getHeaderKey = columnNames =>
 /** What is remembered of an import column. */
 export const toColumnSettings = column => ({
   ...getColumnDefinition(column),
+  columnId: column.id,
   sourceIndex: column.sourceIndex,
   isTypeConfirmed: isTypeConfirmed(column),
 });
+
+/** Returns `settingsList` with the present settings of its stored `columns`. */
+export const updateColumnSettings = (settingsList, columns) => {
+  const settingsByColumnId = new Map(
+    settingsList.map(settings => [settings.columnId, settings]),
+  );
+  return columns.map(column => {
+    const previous = settingsByColumnId.get(column.id);
+    return toColumnSettings({
+      ...previous,
+      ...column,
+      defaultType: previous?.type,
+    });
+  });
+};
 
 /**
  * Returns import columns from remembered `settingsList`. A column that was left

@@ -9,6 +9,22 @@ export const createReader = database => ({
     );
     return record === undefined ? null : JSON.parse(record.settings);
   },
+
+  /** The headers whose settings came from the columns of `table`, oldest first. */
+  loadTableHeaders: async table => {
+    const records = await database.query(
+      `SELECT header_key AS headerKey, settings FROM remembered_headers
+       WHERE EXISTS (
+         SELECT 1 FROM json_each(settings) item
+         WHERE item.value ->> 'columnId' IN (SELECT value FROM json_each(?)))
+       ORDER BY recency`,
+      [JSON.stringify(table.columns.map(column => column.id))],
+    );
+    return records.map(({ headerKey, settings }) => ({
+      headerKey,
+      settingsList: JSON.parse(settings),
+    }));
+  },
 });
 
 export const createWriter = batch => ({

@@ -1,3 +1,4 @@
+import archiveMessages from './ArchiveMessages';
 import columnMessages from './ColumnMessages';
 import editMessages from './EditMessages';
 import exportMessages from './ExportMessages';
@@ -7,6 +8,7 @@ import storageMessages from './StorageMessages';
 import treeMessages from './TreeMessages';
 
 const MESSAGES_BY_KIND = {
+  ...archiveMessages,
   ...columnMessages,
   ...editMessages,
   ...exportMessages,
