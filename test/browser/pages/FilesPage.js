@@ -4,14 +4,15 @@ export class FilesPage {
   constructor(page) {
     this.page = page;
     this.dialog = page.getByRole('dialog');
+    this.entries = page.getByRole('button', { name: / · / });
     this.breadcrumb = page.getByRole('navigation', { name: 'Breadcrumb' });
     this.successSheet = page.getByRole('dialog', { name: 'ZIP created' });
   }
 
   getEntry(name) {
-    return this.page
-      .getByRole('button', { name: / · / })
-      .filter({ has: this.page.getByText(name, { exact: true }) });
+    return this.entries.filter({
+      has: this.page.getByText(name, { exact: true }),
+    });
   }
 
   getButton(name) {

@@ -5,6 +5,7 @@ export class ReportPage {
     const getButton = name => page.getByRole('button', { name, exact: true });
     this.page = page;
     this.title = page.getByRole('heading', { name: 'Report overview' });
+    this.tables = page.getByRole('group').filter({ hasText: /\d columns?/ });
     this.backButton = getButton('Back');
     this.undoButton = getButton('Undo');
     this.renameButton = getButton('Rename');
@@ -16,9 +17,7 @@ export class ReportPage {
 
   /** The card, with "3 rows", "25%" and "1 / 4 fields filled" in its text. */
   getTable(name) {
-    return this.page
-      .getByRole('group', { name, exact: true })
-      .filter({ hasText: /\d columns?/ });
+    return this.tables.and(this.page.getByRole('group', { name, exact: true }));
   }
 
   async openTable(name) {
