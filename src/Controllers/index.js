@@ -8,7 +8,10 @@ import { createFillController } from './FillController';
 import { createImportController } from './ImportController';
 import { createLocationController } from './LocationController';
 import { createPhotoController } from './PhotoController';
+import { createProblemController } from './ProblemController';
+import { createProgressController } from './ProgressController';
 import { createReportController } from './ReportController';
+import { createReviewController } from './ReviewController';
 import { createRouteController } from './RouteController';
 import { createSettingsController } from './SettingsController';
 import { createSiblingController } from './SiblingController';
@@ -42,6 +45,9 @@ export const createControllers = (device, storage = createStorage(device)) => {
     locations: createLocationController(context),
     reports: createReportController(context),
     photos: createPhotoController(context),
+    problems: createProblemController(context),
+    progress: createProgressController(context),
+    reviews: createReviewController(context),
     settings,
     siblings: createSiblingController(context),
     summaries: createSummaryController(context),

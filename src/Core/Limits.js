@@ -11,4 +11,5 @@ export const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
 export const MAX_IMPORT_ROWS = 50000;
 export const MAX_RECORD_BYTES = 1024 * 1024;
 export const REMOVED_PHOTO_RETENTION_DAYS = 30;
+export const MAX_REVIEW_NOTE_LENGTH = 1000;
 export const MAX_FIBERS_PER_CABLE = 6912;

@@ -1,6 +1,7 @@
 import { getCellStatus } from './Cells';
 import { getCountedColumns, getHierarchyColumns } from './Columns';
 import { ROOT_PATH, toPathSegment } from './Hierarchy';
+import { listCellPhotos } from './Photos';
 import { getCellValue } from './Rows';
 import { foldForSearch } from './Text';
 
@@ -8,7 +9,14 @@ import { foldForSearch } from './Text';
 // it can be rebuilt from the cells. These functions run once for each imported
 // cell on an interpreter, so they use indexed loops.
 
-/** Returns a function from a row of `table` to its totals. */
+const countUnattachedNames = (row, column) =>
+  listCellPhotos(row, column).filter(photo => photo.uri === null).length;
+
+/**
+ * Returns a function from a row of `table` to its totals, with two more counts:
+ * `rejectedCount`, the counted cells that hold a value but are not filled, and
+ * `unattachedNameCount`, the listed photo names that have no photo record.
+ */
 export const createRowCounter = table => {
   const countedColumns = new Set(getCountedColumns(table));
   // An uncounted text cell affects no figure.
@@ -21,6 +29,8 @@ export const createRowCounter = table => {
     let filledCount = 0;
     let invalidCount = 0;
     let outOfRangeCount = 0;
+    let rejectedCount = 0;
+    let unattachedNameCount = 0;
     for (let index = 0; index < columns.length; index++) {
       const column = columns[index];
       const value = getCellValue(row, column);
@@ -32,6 +42,14 @@ export const createRowCounter = table => {
         outOfRangeCount++;
       } else if (status === 'invalid') {
         invalidCount++;
+        rejectedCount += weights[index];
+      }
+      if (column.type === 'photo' && value !== '') {
+        const nameCount = countUnattachedNames(row, column);
+        unattachedNameCount += nameCount;
+        if (status === 'empty' && nameCount > 0) {
+          rejectedCount += weights[index];
+        }
       }
     }
     return {
@@ -40,6 +58,8 @@ export const createRowCounter = table => {
       countedCount: countedColumns.size,
       invalidCount,
       outOfRangeCount,
+      rejectedCount,
+      unattachedNameCount,
       approvedCount: row.review?.status === 'approved' ? 1 : 0,
       redoCount: row.review?.status === 'redo' ? 1 : 0,
     };

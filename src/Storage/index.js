@@ -9,6 +9,8 @@ import * as copyStore from './Stores/CopyStore';
 import * as exportStore from './Stores/ExportStore';
 import * as headerStore from './Stores/HeaderStore';
 import * as photoStore from './Stores/PhotoStore';
+import * as problemStore from './Stores/ProblemStore';
+import * as progressStore from './Stores/ProgressStore';
 import * as reportStore from './Stores/ReportStore';
 import * as rowStore from './Stores/RowStore';
 import * as siblingStore from './Stores/SiblingStore';
@@ -29,6 +31,8 @@ const STORES = [
   exportStore,
   headerStore,
   photoStore,
+  problemStore,
+  progressStore,
   reportStore,
   rowStore,
   siblingStore,

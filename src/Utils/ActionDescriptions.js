@@ -8,7 +8,17 @@ const MAX_QUOTED_LENGTH = 60;
 export const formatNodePath = hierarchyValues =>
   hierarchyValues.map(getNodeLabel).join(' › ');
 
-const quoteValue = value => {
+export const formatRowLocation = (
+  { tableName, hierarchyValues, rowLabel },
+  { includesTable },
+) =>
+  formatNodePath([
+    ...(includesTable ? [tableName] : []),
+    ...hierarchyValues,
+    rowLabel,
+  ]);
+
+export const quoteValue = value => {
   const ellipsis = value.length > MAX_QUOTED_LENGTH ? '…' : '';
   return isBlank(value)
     ? 'empty'
@@ -45,6 +55,14 @@ const DESCRIBERS_BY_KIND = {
   addRows: ({ rowCount }) => ({
     name: `adding ${formatCount(rowCount, 'row')}`,
     effect: `The added ${rowCount === 1 ? 'row is' : 'rows are'} removed.`,
+  }),
+  review: ({ rowCount }) => ({
+    name: 'review',
+    effect: `${formatCount(rowCount, 'row gets its', 'rows get their')} earlier mark back, or none.`,
+  }),
+  restoreRow: () => ({
+    name: 'restoring a row',
+    effect: 'The row is deleted again.',
   }),
   deleteRow: () => ({
     name: 'deleting a row',

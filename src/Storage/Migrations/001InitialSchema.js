@@ -50,11 +50,13 @@ export default [
     is_gone_from_design INTEGER NOT NULL,
     review_status TEXT,
     review_note TEXT,
-    -- The path and the three counts are derived from the cells.
+    -- The path and the counts are derived from the cells.
     path TEXT NOT NULL,
     filled_count INTEGER NOT NULL,
     invalid_count INTEGER NOT NULL,
     out_of_range_count INTEGER NOT NULL,
+    rejected_count INTEGER NOT NULL,
+    unattached_name_count INTEGER NOT NULL,
     created_at TEXT NOT NULL,
     updated_at TEXT NOT NULL,
     -- JSON: one string for each column slot.
@@ -64,7 +66,8 @@ export default [
   'CREATE INDEX rows_by_position ON table_rows (table_key, position, id)',
   `CREATE INDEX rows_by_path ON table_rows (
     table_key, is_deleted, path, position, id,
-    filled_count, invalid_count, out_of_range_count, review_status
+    filled_count, invalid_count, out_of_range_count, review_status,
+    rejected_count, unattached_name_count
   )`,
   'CREATE VIEW live_rows AS SELECT * FROM table_rows WHERE is_deleted = 0',
 
@@ -127,6 +130,7 @@ export default [
     UNIQUE (table_key, row_id, id)
   )`,
   'CREATE INDEX changes_by_action ON changes (action_id)',
+  'CREATE INDEX changes_by_time ON changes (created_at)',
 
   `CREATE TABLE export_records (
     export_key INTEGER PRIMARY KEY,

@@ -52,13 +52,15 @@ export const createWriter = batch => ({
     const buildRowPath = createPathBuilder(table);
     const countRow = createRowCounter(table);
     const items = rows.map(row => {
-      const { filledCount, invalidCount, outOfRangeCount } = countRow(row);
+      const totals = countRow(row);
       return [
         row.id,
         buildRowPath(row),
-        filledCount,
-        invalidCount,
-        outOfRangeCount,
+        totals.filledCount,
+        totals.invalidCount,
+        totals.outOfRangeCount,
+        totals.rejectedCount,
+        totals.unattachedNameCount,
       ];
     });
     // Without MATERIALIZED, SQLite scans the whole table for each page.
@@ -69,7 +71,8 @@ export const createWriter = batch => ({
            WHERE table_key = ${TABLE_KEY} AND r.id = value ->> 0) AS item_key
          FROM json_each(?))
        UPDATE table_rows SET path = value ->> 1, filled_count = value ->> 2,
-         invalid_count = value ->> 3, out_of_range_count = value ->> 4
+         invalid_count = value ->> 3, out_of_range_count = value ->> 4,
+         rejected_count = value ->> 5, unattached_name_count = value ->> 6
        FROM items WHERE row_key = item_key`,
       [table.id],
       items,

@@ -5,7 +5,8 @@ const ROWS_PER_RANGE = 2000;
 
 const ROW_FIELDS = `id, position, is_deleted, is_gone_from_design,
   review_status, review_note, path, filled_count, invalid_count,
-  out_of_range_count, created_at, updated_at, cells`;
+  out_of_range_count, rejected_count, unattached_name_count, created_at,
+  updated_at, cells`;
 const SEARCH_FIELDS = 'position, row_id, folded_text';
 const PHOTO_FIELDS = `id, row_id, column_id, file_name, name_key, source,
   taken_at, width_px, height_px, size_bytes, crc32`;

@@ -1,15 +1,13 @@
 import { getPathRange } from '../../Core/Hierarchy';
 import { buildRowFilter, getPageSize } from './RowStore';
-import { IS_UNDER_NODE, REPORT_KEY, TABLE_KEY } from './SqlFragments';
+import {
+  ATTACHED_PHOTOS_UNDER_NODE,
+  IS_UNDER_NODE,
+  REPORT_KEY,
+} from './SqlFragments';
 
 const MAX_PAGE_BYTES = 128 * 1024;
 const PHOTOS_PER_PAGE = 500;
-
-/** Binds a table id and the two ends of `getPathRange`. */
-const ATTACHED_PHOTOS_UNDER_NODE = `
-  photos p CROSS JOIN table_rows r ON r.table_key = p.table_key AND r.id = p.row_id
-  WHERE p.table_key = ${TABLE_KEY} AND p.removed_at IS NULL
-    AND r.path >= ? AND r.path < ?`;
 
 const isPhotoColumn = column => column.type === 'photo';
 

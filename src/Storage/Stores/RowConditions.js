@@ -4,9 +4,13 @@ import { getCountedColumns } from '../../Core/Columns';
 const WHITE_SPACE =
   ' \t\n\v\f\r\u00a0\u1680\u2000\u2001\u2002\u2003\u2004\u2005\u2006\u2007\u2008\u2009\u200a\u2028\u2029\u202f\u205f\u3000\ufeff';
 
+/** The SQL form of `isBlank`, for the SQL `expression`. */
+export const buildBlankTest = expression =>
+  `(trim(${expression}, '${WHITE_SPACE}') = '')`;
+
 export const buildBlankCellCondition = column => ({
-  sql: "(trim(coalesce(cells ->> ?, ''), ?) = '')",
-  params: [`$[${column.slot}]`, WHITE_SPACE],
+  sql: buildBlankTest("coalesce(cells ->> ?, '')"),
+  params: [`$[${column.slot}]`],
 });
 
 /**

@@ -10,10 +10,12 @@ import { TABLE_KEY } from './SqlFragments';
 const UPSERT_ROWS = `
   INSERT INTO table_rows (table_key, id, position, is_deleted,
     is_gone_from_design, review_status, review_note, path, filled_count,
-    invalid_count, out_of_range_count, created_at, updated_at, cells)
+    invalid_count, out_of_range_count, rejected_count, unattached_name_count,
+    created_at, updated_at, cells)
   SELECT ${TABLE_KEY}, value ->> 0, value ->> 1, value ->> 2, value ->> 3,
     value ->> 4, value ->> 5, value ->> 6, value ->> 7, value ->> 8,
-    value ->> 9, value ->> 10, value ->> 11, value -> 12
+    value ->> 9, value ->> 10, value ->> 11, value ->> 12, value ->> 13,
+    value -> 14
   FROM json_each(?) WHERE true
   ON CONFLICT (table_key, id) DO UPDATE SET is_deleted = excluded.is_deleted,
     is_gone_from_design = excluded.is_gone_from_design,
@@ -21,6 +23,8 @@ const UPSERT_ROWS = `
     path = excluded.path, filled_count = excluded.filled_count,
     invalid_count = excluded.invalid_count,
     out_of_range_count = excluded.out_of_range_count,
+    rejected_count = excluded.rejected_count,
+    unattached_name_count = excluded.unattached_name_count,
     updated_at = excluded.updated_at, cells = excluded.cells`;
 
 const UPSERT_SEARCH_TEXTS = `
@@ -43,6 +47,8 @@ const toRowItems = (table, rows) => {
       totals.filledCount,
       totals.invalidCount,
       totals.outOfRangeCount,
+      totals.rejectedCount,
+      totals.unattachedNameCount,
       row.createdAt,
       row.updatedAt,
       row.values,

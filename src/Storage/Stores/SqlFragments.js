@@ -9,3 +9,9 @@ export const TABLE_KEYS_OF_REPORT = `(SELECT table_key FROM report_tables WHERE 
 
 /** Binds a table id and the two ends of `getPathRange`. */
 export const IS_UNDER_NODE = `table_key = ${TABLE_KEY} AND path >= ? AND path < ?`;
+
+/** Binds a table id and the two ends of `getPathRange`. */
+export const ATTACHED_PHOTOS_UNDER_NODE = `
+  photos p CROSS JOIN table_rows r ON r.table_key = p.table_key AND r.id = p.row_id
+  WHERE p.table_key = ${TABLE_KEY} AND p.removed_at IS NULL
+    AND r.path >= ? AND r.path < ?`;

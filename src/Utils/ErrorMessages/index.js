@@ -1,4 +1,5 @@
 import archiveMessages from './ArchiveMessages';
+import auditMessages from './AuditMessages';
 import columnMessages from './ColumnMessages';
 import editMessages from './EditMessages';
 import exportMessages from './ExportMessages';
@@ -9,6 +10,7 @@ import treeMessages from './TreeMessages';
 
 const MESSAGES_BY_KIND = {
   ...archiveMessages,
+  ...auditMessages,
   ...columnMessages,
   ...editMessages,
   ...exportMessages,

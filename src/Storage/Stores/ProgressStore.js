@@ -1,0 +1,75 @@
+import { PATH_SEPARATOR } from '../../Core/Hierarchy';
+import { buildBlankTest } from './RowConditions';
+import { TABLE_KEY, TABLE_KEYS_OF_REPORT } from './SqlFragments';
+
+// A unary plus keeps SQLite from choosing the index on that column.
+
+// The cell of fill `c`, in column `col`, holds a value now, and the next change
+// that emptied it was not an undo. Changes decide this rather than actions,
+// because merged changes have no action.
+const IS_FILL_IN_EFFECT = `
+  NOT ${buildBlankTest(`(
+    SELECT cells ->> col.slot FROM live_rows
+    WHERE table_key = c.table_key AND id = c.row_id)`)}
+  AND 'undone' IS NOT (
+    SELECT kind FROM changes
+    WHERE table_key = c.table_key AND row_id = c.row_id AND field = c.field
+      AND +change_key > c.change_key AND ${buildBlankTest('new_value')}
+    ORDER BY +change_key LIMIT 1)`;
+
+// Only the few rows that were deleted or had a cell emptied need IS_FILL_IN_EFFECT.
+const COUNT_FILLS = `
+  WITH recent_changes AS NOT MATERIALIZED (
+    SELECT * FROM changes INDEXED BY changes_by_time
+    WHERE created_at >= ? AND table_key IN ${TABLE_KEYS_OF_REPORT}
+  ), emptied_rows AS MATERIALIZED (
+    SELECT row_id FROM recent_changes WHERE ${buildBlankTest('new_value')}
+  ), fills AS (
+    SELECT max(c.created_at) AS filled_at FROM recent_changes c
+    CROSS JOIN table_columns col
+      ON col.table_key = +c.table_key AND col.id = c.field AND NOT col.is_deleted
+    WHERE c.kind IN ('typed', 'filled', 'restored')
+      AND ${buildBlankTest('c.old_value')} AND NOT ${buildBlankTest('c.new_value')}
+      AND (c.row_id NOT IN emptied_rows OR (${IS_FILL_IN_EFFECT}))
+    GROUP BY c.table_key, col.slot, c.row_id
+  ), fills_by_time AS MATERIALIZED (
+    SELECT filled_at, count(*) AS fill_count FROM fills GROUP BY filled_at
+  )
+  SELECT (
+    SELECT total(fill_count) FROM fills_by_time
+    WHERE filled_at >= period.value ->> 'startsAt'
+      AND filled_at < period.value ->> 'endsAt') AS filledCount
+  FROM json_each(?) period ORDER BY period.key`;
+
+export const createReader = database => ({
+  countTopLevelNodes: async table => {
+    const [{ nodeCount }] = await database.query(
+      `SELECT count(DISTINCT substr(path, 2, instr(substr(path, 2), ?))) AS nodeCount
+       FROM (SELECT DISTINCT path FROM live_rows WHERE table_key = ${TABLE_KEY})`,
+      [PATH_SEPARATOR, table.id],
+    );
+    return nodeCount;
+  },
+
+  /**
+   * For each of the ascending `periods`, `{ startsAt, endsAt }`, the number of
+   * cells whose latest fill is in it. A fill gives a blank cell a value.
+   */
+  countFills: async (reportId, periods) => {
+    const records = await database.query(COUNT_FILLS, [
+      periods[0].startsAt,
+      reportId,
+      JSON.stringify(periods),
+    ]);
+    return records.map(record => record.filledCount);
+  },
+
+  hasChangesBefore: async (reportId, timestamp) => {
+    const records = await database.query(
+      `SELECT 1 FROM changes INDEXED BY changes_by_time
+       WHERE created_at < ? AND table_key IN ${TABLE_KEYS_OF_REPORT} LIMIT 1`,
+      [timestamp, reportId],
+    );
+    return records.length > 0;
+  },
+});

@@ -1,0 +1,36 @@
+import { formatRowLocation, quoteValue } from './ActionDescriptions';
+import { formatRange } from './Format';
+
+export const PROBLEM_LABELS = {
+  redo: 'Rows sent back',
+  missing: 'Missing fields',
+  invalid: 'Invalid values',
+  outOfRange: 'Out of range',
+  missingPhoto: 'Missing photo files',
+};
+
+const EXPECTED_VALUES_BY_TYPE = {
+  number: 'a number',
+  date: 'a date',
+  choice: 'one of the choices',
+};
+
+const DESCRIBERS_BY_KIND = {
+  redo: ({ value }) => value,
+  missing: ({ column }) => {
+    const detail = column.type === 'photo' ? 'No photo' : 'Not filled in';
+    return column.isLocked ? `${detail}, and the column is locked` : detail;
+  },
+  invalid: ({ column, value }) =>
+    `${quoteValue(value)} is not ${EXPECTED_VALUES_BY_TYPE[column.type]}`,
+  outOfRange: ({ column, value }) =>
+    `${`${value.trim()} ${column.unit}`.trim()}, should be ${formatRange(column)}`,
+  missingPhoto: ({ value }) => `${value} is not on this phone`,
+};
+
+/** Words for a problem: `{ title, detail, location }`. */
+export const describeProblem = (problem, { includesTable = true } = {}) => ({
+  title: problem.column?.name ?? 'Redo',
+  detail: DESCRIBERS_BY_KIND[problem.kind](problem),
+  location: formatRowLocation(problem, { includesTable }),
+});
