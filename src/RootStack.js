@@ -13,6 +13,10 @@ import HierarchyScreen from './Screens/Hierarchy/HierarchyScreen';
 import HomeScreen from './Screens/Home/HomeScreen';
 import ImportScreen from './Screens/Import/ImportScreen';
 import NewReportScreen from './Screens/NewReport/NewReportScreen';
+import HistoryScreen from './Screens/History/HistoryScreen';
+import PhotoReviewScreen from './Screens/Photos/PhotoReviewScreen';
+import PhotosScreen from './Screens/Photos/PhotosScreen';
+import ProblemsScreen from './Screens/Problems/ProblemsScreen';
 import ReportScreen from './Screens/Report/ReportScreen';
 import SettingsScreen from './Screens/Settings/SettingsScreen';
 import CameraScreen from './Screens/Camera/CameraScreen';
@@ -70,6 +74,14 @@ const RootStack = () => {
           component={PhotoViewerScreen}
           options={MEDIA_SCREEN_OPTIONS}
         />
+        <Stack.Screen
+          name="PhotoReview"
+          component={PhotoReviewScreen}
+          options={MEDIA_SCREEN_OPTIONS}
+        />
+        <Stack.Screen name="Photos" component={PhotosScreen} />
+        <Stack.Screen name="Problems" component={ProblemsScreen} />
+        <Stack.Screen name="History" component={HistoryScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -5,9 +5,11 @@ import { createExportController } from './ExportController';
 import { createFiberController } from './FiberController';
 import { createFilesController } from './FilesController';
 import { createFillController } from './FillController';
+import { createHistoryController } from './HistoryController';
 import { createImportController } from './ImportController';
 import { createLocationController } from './LocationController';
 import { createPhotoController } from './PhotoController';
+import { createPhotoListController } from './PhotoListController';
 import { createProblemController } from './ProblemController';
 import { createProgressController } from './ProgressController';
 import { createReportController } from './ReportController';
@@ -39,12 +41,14 @@ export const createControllers = (device, storage = createStorage(device)) => {
     exports: createExportController(context),
     fibers: createFiberController(context),
     files: createFilesController(context),
+    history: createHistoryController(context),
     imports: createImportController(context),
     fills: createFillController(context),
     route: createRouteController(context),
     locations: createLocationController(context),
     reports: createReportController(context),
     photos: createPhotoController(context),
+    photoLists: createPhotoListController(context),
     problems: createProblemController(context),
     progress: createProgressController(context),
     reviews: createReviewController(context),

@@ -10,10 +10,11 @@ import FileIcon from './FileIcon';
 import ListItem from './ListItem';
 import Sheet from './Sheet';
 
-const describeContents = ({ rowCount, photoCount, fileCount }) =>
+const describeContents = ({ rowCount, photoCount, changeCount, fileCount }) =>
   [
     [rowCount, 'row'],
     [photoCount, 'photo'],
+    [changeCount, 'change'],
     [fileCount, 'file'],
   ]
     .filter(([count]) => count !== undefined)

@@ -8,6 +8,7 @@ import * as columnStore from './Stores/ColumnStore';
 import * as copyStore from './Stores/CopyStore';
 import * as exportStore from './Stores/ExportStore';
 import * as headerStore from './Stores/HeaderStore';
+import * as historyStore from './Stores/HistoryStore';
 import * as photoStore from './Stores/PhotoStore';
 import * as problemStore from './Stores/ProblemStore';
 import * as progressStore from './Stores/ProgressStore';
@@ -30,6 +31,7 @@ const STORES = [
   copyStore,
   exportStore,
   headerStore,
+  historyStore,
   photoStore,
   problemStore,
   progressStore,

@@ -39,10 +39,17 @@ const describeOtherAction = ({ column, rowCount }) => ({
   effect: `The change to ${formatCount(rowCount, 'row')} is taken back.`,
 });
 
+const describeCellReversal = ({ column, change }) =>
+  `${column.name} goes from ${quoteValue(change.newValue)} back to ${quoteValue(change.oldValue)}.`;
+
 const DESCRIBERS_BY_KIND = {
-  edit: ({ column, change }) => ({
-    name: `edit of ${column.name}`,
-    effect: `${column.name} goes from ${quoteValue(change.newValue)} back to ${quoteValue(change.oldValue)}.`,
+  edit: action => ({
+    name: `edit of ${action.column.name}`,
+    effect: describeCellReversal(action),
+  }),
+  restoreCell: action => ({
+    name: `restoring ${action.column.name}`,
+    effect: describeCellReversal(action),
   }),
   fill: ({ column, change, rowCount }) => ({
     name: `fill of ${column.name}`,

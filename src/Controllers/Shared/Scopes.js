@@ -16,3 +16,8 @@ export const loadScope = async (
   }
   return { report, tables, path: buildPath(hierarchyValues) };
 };
+
+export const loadTableAndRow = async (storage, { tableId, rowId }) => {
+  const table = await storage.loadTable(tableId);
+  return { table, row: await storage.loadRow(table, rowId) };
+};

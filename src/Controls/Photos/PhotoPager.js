@@ -31,7 +31,7 @@ const getAspectRatio = ({ widthPx, heightPx }) =>
 const PhotoPager = ({
   photos,
   initialIndex = 0,
-  subtitle,
+  renderSubtitle,
   getActions,
   onClose,
 }) => {
@@ -70,7 +70,7 @@ const PhotoPager = ({
   return (
     <MediaFrame
       title={`Photo ${formatInteger(index + 1)} of ${formatInteger(photos.length)}`}
-      subtitle={subtitle}
+      subtitle={renderSubtitle(photo)}
       footer={
         <>
           <AppText

@@ -16,6 +16,7 @@ import useFileOutput from '../../Hooks/useFileOutput';
 import { EXPORT_KINDS } from './ExportKinds';
 import FormatSection from './Sections/FormatSection';
 import KindSection from './Sections/KindSection';
+import ProblemsSection from './Sections/ProblemsSection';
 import ScopeSection from './Sections/ScopeSection';
 
 const describeFileNames = (name, suffixes) => {
@@ -78,6 +79,7 @@ const ExportForm = ({
       }
     >
       <FormScrollView>
+        <ProblemsSection target={target} />
         <KindSection description={description} kind={kind} onChange={setKind} />
         <ScopeSection
           description={description}

@@ -13,6 +13,7 @@ import BackSwipeArea from './Sections/BackSwipeArea';
 import FillSheet from './Sections/FillSheet';
 import LevelFooter from './Sections/LevelFooter';
 import LevelHeader from './Sections/LevelHeader';
+import NodeReviewSheet from './Sections/NodeReviewSheet';
 import NoRowsState from './Sections/NoRowsState';
 import TreeList from './Sections/TreeList';
 import useLevelNavigation from './useLevelNavigation';
@@ -36,10 +37,12 @@ const HierarchyLevel = ({
   const [searchesWholeTable, setSearchesWholeTable] = useState(false);
   const [incompleteOnly, setIncompleteOnly] = useState(initialIncompleteOnly);
   const [fillNodeValues, setFillNodeValues] = useState(null);
+  const [reviewedNode, setReviewedNode] = useState(null);
   const openNodeMenu = useNodeMenu({
     table,
     openRoute,
     onFill: setFillNodeValues,
+    onReview: setReviewedNode,
   });
   const { data: totals } = useStoredData(
     useCallback(() => tree.loadTotals(table, path), [tree, table, path]),
@@ -149,6 +152,14 @@ const HierarchyLevel = ({
           hierarchyValues={fillNodeValues}
           onUndo={undoAction}
           onClosed={() => setFillNodeValues(null)}
+        />
+      ) : null}
+      {reviewedNode ? (
+        <NodeReviewSheet
+          table={table}
+          node={reviewedNode}
+          onUndo={undoAction}
+          onClosed={() => setReviewedNode(null)}
         />
       ) : null}
     </Screen>

@@ -4,7 +4,7 @@ import useLatestCallback from '../../Hooks/useLatestCallback';
 import { formatNodePath } from '../../Utils/ActionDescriptions';
 
 /** Returns `openNodeMenu({ hierarchyValues, totals })`. */
-const useNodeMenu = ({ table, openRoute, onFill }) => {
+const useNodeMenu = ({ table, openRoute, onFill, onReview }) => {
   const { chooseOption } = useDialogs();
 
   return useLatestCallback(async ({ hierarchyValues, totals }) => {
@@ -24,6 +24,23 @@ const useNodeMenu = ({ table, openRoute, onFill }) => {
           hint: 'A cable’s rows, with tubes and colours',
           icon: 'playlist-plus',
           value: () => openRoute('AddFibers', { hierarchyValues }),
+        },
+        {
+          label: 'Problems',
+          icon: 'alert-outline',
+          value: () => openRoute('Problems', { hierarchyValues }),
+        },
+        {
+          label: 'Photos',
+          icon: 'image-multiple-outline',
+          value: () => openRoute('Photos', { hierarchyValues }),
+        },
+        {
+          label: 'Review',
+          hint: 'Approve these rows or send them back',
+          icon: 'check-decagram',
+          isDisabled: totals === undefined || isEmpty,
+          value: () => onReview({ hierarchyValues, totals }),
         },
         {
           label: 'Columns',

@@ -70,7 +70,7 @@ const PhotoViewerScreen = ({ navigation, route }) => {
         0,
         photos.findIndex(photo => photo.fileName === initialFileName),
       )}
-      subtitle={getRowLabel(cell.table, cell.row)}
+      renderSubtitle={() => getRowLabel(cell.table, cell.row)}
       getActions={getActions}
       onClose={handleClose}
     />

@@ -8,7 +8,9 @@ import useRenameReport from '../../Hooks/useRenameReport';
 import useReport from '../../Hooks/useReport';
 import useUndo from '../../Hooks/useUndo';
 import { SPACING } from '../../Themes/Metrics';
+import CheckSection from './Sections/CheckSection';
 import ExportSection from './Sections/ExportSection';
+import ProgressSection from './Sections/ProgressSection';
 import SummarySection from './Sections/SummarySection';
 import TablesSection from './Sections/TablesSection';
 
@@ -62,8 +64,12 @@ const ReportScreen = ({ route }) => {
       <ScrollView contentContainerStyle={styles.content}>
         <SummarySection report={report} />
         <TablesSection report={report} />
+        {report.tables.length > 0 ? <CheckSection reportId={reportId} /> : null}
         {report.tables.length > 0 ? (
           <ExportSection reportId={reportId} />
+        ) : null}
+        {report.totals.rowCount > 0 ? (
+          <ProgressSection report={report} />
         ) : null}
       </ScrollView>
     </Screen>

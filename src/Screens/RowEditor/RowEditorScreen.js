@@ -1,13 +1,15 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import EmptyState from '../../Controls/EmptyState';
 import ErrorState from '../../Controls/ErrorState';
 import LoadingState from '../../Controls/LoadingState';
+import RowReviewSheet from '../../Controls/RowReviewSheet';
 import Screen from '../../Controls/Screen';
 import { getRowLabel } from '../../Core/Hierarchy';
 import useAutosave from '../../Hooks/useAutosave';
 import useNextMissing from '../../Hooks/useNextMissing';
 import useRememberLocation from '../../Hooks/useRememberLocation';
+import useSaveReview from '../../Hooks/useSaveReview';
 import useSaveToasts from '../../Hooks/useSaveToasts';
 import useUndo from '../../Hooks/useUndo';
 import { formatInteger } from '../../Utils/Format';
@@ -15,7 +17,7 @@ import FieldList from './Sections/FieldList';
 import RowFooter from './Sections/RowFooter';
 import RowHeader from './Sections/RowHeader';
 import useOpenRow from './useOpenRow';
-import useRowDeletion from './useRowDeletion';
+import useRowMenu from './useRowMenu';
 
 const formatPosition = ({ rowIndex, siblingCount }) =>
   `Row ${formatInteger(rowIndex + 1)} of ${formatInteger(siblingCount)}`;
@@ -26,7 +28,9 @@ const RowEditorScreen = ({ navigation, route }) => {
   const { flushEdits } = useAutosave();
   const { findNextMissing } = useNextMissing();
   const { canUndo, undoLastAction, undoAction } = useUndo(reportId);
-  const deleteRow = useRowDeletion(undoAction);
+  const saveReview = useSaveReview(undoAction);
+  // The status that the open review sheet started with.
+  const [sheetStatus, setSheetStatus] = useState(null);
   // The `{ rowId, columnId }` after which Next missing searches.
   const cursorRef = useRef(null);
   const label = openRow && getRowLabel(openRow.table, openRow.row);
@@ -49,6 +53,16 @@ const RowEditorScreen = ({ navigation, route }) => {
       navigation.setParams(cellIds);
     }
   };
+
+  const markRow = review =>
+    saveReview({ tableId: openRow.table.id, rowId: openRow.row.id, review });
+
+  const openRowMenu = useRowMenu({
+    onApprove: () => markRow({ status: 'approved', note: '' }),
+    onRedo: () => setSheetStatus('redo'),
+    onEditReview: () => setSheetStatus(openRow.row.review.status),
+    undoAction,
+  });
 
   useSaveToasts();
   useRememberLocation('RowEditor', { reportId, tableId, rowId }, label);
@@ -92,9 +106,9 @@ const RowEditorScreen = ({ navigation, route }) => {
           onPress: undoLastAction,
         },
         {
-          icon: 'delete-outline',
-          label: 'Delete row',
-          onPress: () => deleteRow(openRow),
+          icon: 'dots-vertical',
+          label: 'Row actions',
+          onPress: () => openRowMenu(openRow),
         },
       ]}
       footer={
@@ -112,7 +126,17 @@ const RowEditorScreen = ({ navigation, route }) => {
         openRow={openRow}
         target={route.params}
         onVisit={handleVisit}
+        onRedoDone={() => markRow(null)}
       />
+      {sheetStatus ? (
+        <RowReviewSheet
+          table={openRow.table}
+          row={openRow.row}
+          initialStatus={sheetStatus}
+          onUndo={undoAction}
+          onClosed={() => setSheetStatus(null)}
+        />
+      ) : null}
     </Screen>
   );
 };

@@ -1,6 +1,11 @@
+import { getPathRange } from '../../Core/Hierarchy';
 import { splitPhotoNames } from '../../Core/Photos';
 import { foldForSearch, toComparisonKey } from '../../Core/Text';
-import { TABLE_KEY, TABLE_KEYS_OF_REPORT } from './SqlFragments';
+import {
+  ATTACHED_PHOTOS_UNDER_NODE,
+  TABLE_KEY,
+  TABLE_KEYS_OF_REPORT,
+} from './SqlFragments';
 
 export const savePhotoRecords = (batch, table, photos) =>
   batch.addBulkStatement(
@@ -31,6 +36,27 @@ export const createReader = database => ({
          removed_at AS removedAt
        FROM photos WHERE table_key = ${TABLE_KEY} ORDER BY photo_key`,
       [table.id],
+    ),
+
+  /** The attached photos under `path` that follow the photo `after`, in file order. */
+  loadPhotoPage: (table, { path, after, limit }) =>
+    database.query(
+      `SELECT p.id, ? AS tableId, p.row_id AS rowId, p.column_id AS columnId,
+         p.file_name AS fileName, p.uri, p.source, p.taken_at AS takenAt,
+         p.width_px AS widthPx, p.height_px AS heightPx,
+         r.position AS rowOrder, r.review_status AS reviewStatus
+       FROM ${ATTACHED_PHOTOS_UNDER_NODE}
+         AND (r.position, r.id, p.file_name) > (?, ?, ?)
+       ORDER BY r.position, r.id, p.file_name LIMIT ?`,
+      [
+        table.id,
+        table.id,
+        ...getPathRange(path),
+        after?.rowOrder ?? -1,
+        after?.rowId ?? '',
+        after?.fileName ?? '',
+        limit,
+      ],
     ),
 
   countReportPhotos: async reportId => {

@@ -1,5 +1,6 @@
 import { expect, pickFiles } from '../support';
 import { CameraPage } from './CameraPage';
+import { answerDialog } from './Dialogs';
 
 // A longer press keeps two consecutive clicks from being one double tap.
 const SINGLE_TAP = { delay: 260 };
@@ -138,8 +139,15 @@ export class RowEditorPage {
     return this.pressAndConfirm('Undo last change', 'Undo');
   }
 
-  deleteRow() {
-    return this.pressAndConfirm('Delete row', 'Delete');
+  async chooseAction(label) {
+    await this.getButton('Row actions').click();
+    await this.getButton(label, this.page.getByRole('dialog')).click();
+    await expect(this.getButton('Delete row')).toHaveCount(0);
+  }
+
+  async deleteRow() {
+    await this.chooseAction('Delete row');
+    await answerDialog(this.page, 'Delete this row?', 'Delete');
   }
 
   /** Leaving the editor also saves its queued edits. */

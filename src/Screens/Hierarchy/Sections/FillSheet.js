@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import Banner from '../../../Controls/Banner';
 import Button from '../../../Controls/Button';
+import ErrorBanner from '../../../Controls/ErrorBanner';
 import Sheet from '../../../Controls/Sheet';
 import ValueInput from '../../../Controls/ValueInput/ValueInput';
 import { getCellStatus } from '../../../Core/Cells';
@@ -14,7 +15,6 @@ import useDialogs from '../../../Hooks/useDialogs';
 import useStoredData from '../../../Hooks/useStoredData';
 import useTask from '../../../Hooks/useTask';
 import { formatNodePath } from '../../../Utils/ActionDescriptions';
-import { describeError } from '../../../Utils/ErrorMessages';
 import { formatCount } from '../../../Utils/Format';
 import { showToast } from '../../../Utils/Toasts';
 import FillColumnField from './FillColumnField';
@@ -118,13 +118,7 @@ const FillSheet = ({ table, hierarchyValues, onUndo, onClosed }) => {
           onOverwritesChange={overwrites => updateDraft({ overwrites })}
         />
       ) : null}
-      {error ? (
-        <Banner
-          tone="danger"
-          {...describeError(error)}
-          action={{ label: 'Try again', onPress: reload }}
-        />
-      ) : null}
+      {error ? <ErrorBanner error={error} onRetry={reload} /> : null}
     </Sheet>
   );
 };

@@ -30,7 +30,7 @@ const arrangeColumns = (table, hierarchyValues) => {
  * `target` is the route's params. Whenever they change and name a column of
  * this row, the list scrolls to its field and focuses it.
  */
-const FieldList = ({ openRow, target, onVisit }) => {
+const FieldList = ({ openRow, target, onVisit, onRedoDone }) => {
   const { table, row, previousRow, siblingGroup } = openRow;
   const listRef = useRef(null);
   const [inputsByColumnId] = useState(() => new Map());
@@ -98,7 +98,9 @@ const FieldList = ({ openRow, target, onVisit }) => {
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={<RowNotices row={row} style={styles.notice} />}
+      ListHeaderComponent={
+        <RowNotices row={row} style={styles.notice} onRedoDone={onRedoDone} />
+      }
       onLoad={() => setIsLoaded(true)}
     />
   );

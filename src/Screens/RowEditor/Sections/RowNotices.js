@@ -1,7 +1,11 @@
 import Banner from '../../../Controls/Banner';
 
 /** The row's review mark, and whether the latest design still has it. */
-const RowNotices = ({ row: { review, isGoneFromDesign }, style }) => (
+const RowNotices = ({
+  row: { review, isGoneFromDesign },
+  style,
+  onRedoDone,
+}) => (
   <>
     {review?.status === 'redo' ? (
       <Banner
@@ -9,6 +13,7 @@ const RowNotices = ({ row: { review, isGoneFromDesign }, style }) => (
         icon="replay"
         title="Redo"
         message={review.note}
+        action={{ label: 'Mark as done', icon: 'check', onPress: onRedoDone }}
         style={style}
       />
     ) : null}

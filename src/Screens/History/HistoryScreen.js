@@ -1,0 +1,113 @@
+import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Button from '../../Controls/Button';
+import EmptyState from '../../Controls/EmptyState';
+import OutputSheet from '../../Controls/OutputSheet';
+import PagedList from '../../Controls/PagedList';
+import Screen from '../../Controls/Screen';
+import SegmentedControl from '../../Controls/SegmentedControl';
+import useControllers from '../../Hooks/useControllers';
+import useFileOutput from '../../Hooks/useFileOutput';
+import useScopeLabel from '../../Hooks/useScopeLabel';
+import useStoredData from '../../Hooks/useStoredData';
+import { SPACING } from '../../Themes/Metrics';
+import { formatRowLocation } from '../../Utils/ActionDescriptions';
+import HistoryItem from './Items/HistoryItem';
+import useEntryMenu from './useEntryMenu';
+
+const ORIGIN_OPTIONS = [
+  { value: 'all', label: 'All' },
+  { value: 'typed', label: 'Typed' },
+  { value: 'filled', label: 'Filled' },
+  { value: 'merged', label: 'Merged' },
+];
+
+const getEntryKey = entry => String(entry.changeKey);
+
+/** The params are `{ reportId }`, with `tableId` and `rowId` for one row. */
+const HistoryScreen = ({ route: { params: target } }) => {
+  const { history } = useControllers();
+  const { label, hasSeveralTables } = useScopeLabel(target);
+  const { writeOutput, outputSheetProps } = useFileOutput();
+  const openEntryMenu = useEntryMenu(target);
+  const [origin, setOrigin] = useState('all');
+  const { data: [newestEntry] = [] } = useStoredData(
+    useCallback(
+      () => history.loadEntries(target, { limit: 1 }),
+      [history, target],
+    ),
+  );
+  const loadPage = useCallback(
+    ({ after, limit }) => history.loadEntries(target, { origin, after, limit }),
+    [history, target, origin],
+  );
+  const isRowHistory = target.rowId !== undefined;
+
+  const handleExport = () =>
+    writeOutput('Exporting the history', options =>
+      history.exportHistory(target, options),
+    );
+
+  const renderEntry = ({ item: entry }) => (
+    <HistoryItem
+      entry={entry}
+      location={
+        isRowHistory
+          ? null
+          : formatRowLocation(entry, { includesTable: hasSeveralTables })
+      }
+      onPress={() => openEntryMenu(entry)}
+    />
+  );
+
+  return (
+    <Screen
+      title={isRowHistory ? 'Row history' : 'History'}
+      subtitle={isRowHistory ? newestEntry?.rowLabel : label}
+      footer={
+        newestEntry && (
+          <Button
+            label="Export history"
+            icon="export-variant"
+            variant="outlined"
+            onPress={handleExport}
+          />
+        )
+      }
+    >
+      {isRowHistory ? null : (
+        <SegmentedControl
+          isLabelHidden
+          label="How it was changed"
+          options={ORIGIN_OPTIONS}
+          value={origin}
+          style={styles.filter}
+          onChange={setOrigin}
+        />
+      )}
+      <PagedList
+        key={origin}
+        testID="history-list"
+        loadPage={loadPage}
+        keyExtractor={getEntryKey}
+        renderItem={renderEntry}
+        emptyState={
+          <EmptyState
+            icon="history"
+            title={origin === 'all' ? 'No changes yet' : `No ${origin} changes`}
+            hint="Each value that is typed, filled or merged is listed here, with the one it replaced."
+            style={styles.emptyState}
+          />
+        }
+      />
+      <OutputSheet {...outputSheetProps} />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  filter: { padding: SPACING.md, paddingBottom: SPACING.xs },
+  emptyState: { paddingTop: 2 * SPACING.xxl },
+});
+
+export default HistoryScreen;

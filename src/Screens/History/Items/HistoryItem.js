@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../Controls/AppText';
+import StatusTag from '../../../Controls/StatusTag';
+import Touchable from '../../../Controls/Touchable';
+import { EXISTS_FIELD } from '../../../Core/Fields';
+import { splitPhotoNames } from '../../../Core/Photos';
+import { isBlank, truncateText } from '../../../Core/Text';
+import { SPACING } from '../../../Themes/Metrics';
+import { formatCount, formatDateTime } from '../../../Utils/Format';
+import { describeHistoryEntry } from '../../../Utils/HistoryTexts';
+
+const MAX_VALUE_LENGTH = 160;
+
+const abbreviateValue = (column, text) => {
+  const photoNames =
+    column?.type === 'photo' ? splitPhotoNames(column, text) : [];
+  if (photoNames.length > 0) {
+    return formatCount(photoNames.length, 'photo');
+  }
+  if (isBlank(text)) {
+    return '(empty)';
+  }
+  const truncatedText = truncateText(text, MAX_VALUE_LENGTH);
+  return truncatedText === text ? text : `${truncatedText}…`;
+};
+
+const HistoryItem = ({ entry, location, onPress }) => {
+  const { title, oldText, newText, method } = describeHistoryEntry(entry);
+
+  return (
+    <Touchable testID="history-entry" style={styles.item} onPress={onPress}>
+      <View style={styles.heading}>
+        <AppText variant="title" style={styles.title}>
+          {title}
+        </AppText>
+        <StatusTag
+          label={method}
+          tone={entry.isMerged ? 'primary' : 'neutral'}
+        />
+      </View>
+      {entry.field === EXISTS_FIELD ? null : (
+        <AppText tone="neutral">
+          {`${abbreviateValue(entry.column, oldText)} → `}
+          <AppText style={styles.newValue}>
+            {abbreviateValue(entry.column, newText)}
+          </AppText>
+        </AppText>
+      )}
+      {location ? (
+        <AppText variant="caption" tone="primary" numberOfLines={4}>
+          {location}
+        </AppText>
+      ) : null}
+      <AppText variant="caption">
+        {`${entry.crew || 'Unnamed crew'} · ${formatDateTime(entry.createdAt)}`}
+      </AppText>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  item: { gap: 2, padding: SPACING.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1 },
+  newValue: { fontWeight: '600' },
+});
+
+export default HistoryItem;

@@ -1,0 +1,21 @@
+import EmptyState from '../../../Controls/EmptyState';
+import ErrorState from '../../../Controls/ErrorState';
+import LoadingState from '../../../Controls/LoadingState';
+
+/** Stands in for a result of `usePhotoList` that has no photo to show. */
+const PhotosPlaceholder = ({ photos, error, reload }) => {
+  if (error) {
+    return <ErrorState error={error} onRetry={reload} />;
+  }
+  return photos === undefined ? (
+    <LoadingState />
+  ) : (
+    <EmptyState
+      icon="image-multiple-outline"
+      title="No photos yet"
+      hint="Open a row with a photo column, and take one."
+    />
+  );
+};
+
+export default PhotosPlaceholder;

@@ -1,0 +1,178 @@
+import {
+  openPlantedReport,
+  PLANTED_COUNTS,
+  PLANTED_NAME,
+  PLANTED_REDO_NOTE,
+} from './pages/PlantedReport';
+import { captureSharedFile, expect, expectAccessible, test } from './support';
+
+test('Problems lists the planted problems and nothing else, opens a field, and never blocks an export', async ({
+  page,
+}) => {
+  const { audit, editor, report } = await openPlantedReport(page);
+  await audit.openScreen('Problems');
+  await audit.expectProblemCounts(PLANTED_COUNTS);
+  await expectAccessible(page);
+  for (const [kind, expectedTexts] of [
+    ['Rows sent back', [/Clean and splice again.*South › F8/]],
+    ['Invalid values', [/Loss.*“high” is not a number.*North › F3/]],
+    ['Out of range', [/Loss.*0.45 dB, should be at most 0.3 dB.*South › F5/]],
+    ['Missing photo files', [/Photo.*lost.jpg.*South › F6/]],
+    ['Missing fields', [/Loss.*North › F2/, /Loss.*South › F7/]],
+  ]) {
+    await audit.selectRadio(kind);
+    await expect(audit.problems).toHaveText(expectedTexts);
+  }
+
+  await audit.problems.first().click();
+  await expect(editor.getInput('Loss')).toBeFocused();
+  await editor.fillField('Loss', '0.12');
+  await editor.goBack();
+  await expect(audit.problems).toHaveText([/South › F7/]);
+
+  await audit.goBackTo('Report overview');
+  await report.exportCsvButton.click();
+  await expect(audit.exportProblems).toContainText(
+    /5 open problems.*Missing fields1/,
+  );
+  await audit.getButton('Export CSV').click();
+  await expect(
+    page.getByRole('dialog', { name: 'Export saved' }),
+  ).toBeVisible();
+});
+
+test('a review marks a node, an edit clears an approval, and the crew marks a Redo as done', async ({
+  page,
+}) => {
+  const { audit, editor, report, tree } = await openPlantedReport(page);
+  await report.openTable(PLANTED_NAME);
+  await tree.enterNodes('South');
+  await tree.chooseAction('Review');
+  await audit.submitReview({ mark: 'Approved' }, 'Approve 3 rows');
+  await expect(tree.rows).toContainText([
+    'Approved',
+    'Approved',
+    'Approved',
+    PLANTED_REDO_NOTE,
+  ]);
+
+  await tree.openRow('F5');
+  await editor.fillField('Loss', '0.25');
+  await editor.goBack();
+  await expect(tree.getRow('F5')).not.toContainText('Approved');
+
+  await tree.chooseAction('Problems');
+  await audit.expectProblemCounts({
+    'Rows sent back': 1,
+    'Missing fields': 1,
+    'Invalid values': 0,
+  });
+  await audit.problems.click();
+  await expect(editor.fields).toContainText(PLANTED_REDO_NOTE);
+  await audit.getButton('Mark as done').click();
+  await expect(editor.fields).not.toContainText(PLANTED_REDO_NOTE);
+  await editor.goBack();
+  await audit.expectProblemCounts({ 'Rows sent back': 0 });
+});
+
+test('Photos shows each photo with its source, and leads to its row and to Redo', async ({
+  page,
+}) => {
+  const { audit, editor, report, tree } = await openPlantedReport(page);
+  await report.openTable(PLANTED_NAME);
+  await tree.expandNodes('North');
+  await tree.openRow('F1');
+  await editor.takePhoto('Photo');
+  await editor.openNextRow();
+  await editor.addGalleryPhotos('Photo', {
+    name: 'image.jpg',
+    content: await page.screenshot({ type: 'jpeg' }),
+  });
+  await expect(editor.getThumbnail('Audit_North_Photo_02.jpg')).toBeVisible();
+  await editor.goBack();
+  await audit.goBackTo('Report overview');
+
+  await audit.openScreen('Photos');
+  await expect(audit.photoTiles).toHaveText([
+    'Audit_North_Photo_01.jpg',
+    'Audit_North_Photo_02.jpg',
+  ]);
+  await expectAccessible(page);
+  await audit.photoTiles.first().click();
+  await expect(audit.viewer).toContainText(
+    /Photo 1 of 2.*North › F1.*_01.jpg.*\d\d:\d\d · Camera/,
+  );
+  await audit.getButton('Go to row').hover();
+  await audit.swipeToNextPhoto();
+  await expect(audit.viewer).toContainText(
+    /Photo 2 of 2.*North › F2.*_02.jpg.*\d\d:\d\d · Gallery/,
+  );
+
+  await audit.getButton('Redo').click();
+  await audit.submitReview({ mark: 'Redo' }, 'Send 1 row back');
+  await audit.getButton('Go to row').click();
+  await editor.expectPosition(2, 4);
+  await expect(editor.fields).toContainText('Retake Audit_North_Photo_02.jpg');
+});
+
+test('History shows each change, restores an earlier value and exports as CSV', async ({
+  page,
+}) => {
+  const { audit, editor, report, tree } = await openPlantedReport(page);
+  await report.openTable(PLANTED_NAME);
+  await tree.expandNodes('North');
+  await tree.openRow('F1');
+  await editor.fillField('Loss', '0.9');
+  await editor.chooseAction('History');
+  await expect(audit.historyEntries).toHaveText([
+    /Loss.*Typed.*0.1 → 0.9.*Unnamed crew/,
+  ]);
+  await audit.historyEntries.click();
+  await audit.getButton('Restore “0.1”').click();
+  await expect(audit.historyEntries).toHaveCount(2);
+  await audit.goBackTo('F1 · 0.1');
+  await expect(editor.getInput('Loss')).toHaveValue('0.1');
+  await editor.goBack();
+  await audit.goBackTo('Report overview');
+
+  await audit.openScreen('History');
+  await expect(audit.historyEntries).toHaveText([
+    /Loss.*Restored.*0.9 → 0.1.*North › F1/,
+    /Loss.*Typed.*0.1 → 0.9.*North › F1/,
+    /Review.*No mark → Redo: Clean and splice again.*South › F8/,
+  ]);
+  await expectAccessible(page);
+  await audit.getButton('Export history').click();
+  const file = await captureSharedFile(page, () =>
+    audit.getButton('Share').click(),
+  );
+  expect(file.name).toBe('Audit_history.csv');
+  expect(String(file.content)).toContain(
+    ',Audit,North,F1 · 0.1,Loss,0.1,0.9,Typed',
+  );
+});
+
+test('the overview shows completion by area, and charts a fill until it is undone', async ({
+  page,
+}) => {
+  const { audit, report, tree } = await openPlantedReport(page);
+  const today = page.getByTestId('daily-fills').getByRole('img').last();
+  await expect(audit.nodeProgress).toHaveText([/North.*50%/, /South.*75%/]);
+
+  await report.openTable(PLANTED_NAME);
+  const sheet = await tree.openFill('Loss');
+  await sheet.getByRole('textbox').fill('0.1');
+  await audit.getButton('Fill 2 rows').click();
+  await expect(sheet).toHaveCount(0);
+  await audit.goBackTo('Report overview');
+  await expect(audit.nodeProgress).toHaveText([/North.*75%/, /South.*100%/]);
+  await expect(today).toHaveAccessibleName(/: 2 fields$/);
+  await expectAccessible(page);
+
+  await report.openTable(PLANTED_NAME);
+  await tree.undoLastChange('2 rows');
+  await audit.goBackTo('Report overview');
+  await expect(today).toHaveAccessibleName(/: 0 fields$/);
+  await audit.nodeProgress.last().click();
+  await tree.expectLevel('South');
+});
