@@ -8,6 +8,7 @@ import useTheme from './Hooks/useTheme';
 import ExportScreen from './Screens/Export/ExportScreen';
 import FilesScreen from './Screens/Files/FilesScreen';
 import ColumnsScreen from './Screens/Columns/ColumnsScreen';
+import ColumnRunScreen from './Screens/ColumnRun/ColumnRunScreen';
 import AddFibersScreen from './Screens/AddFibers/AddFibersScreen';
 import HierarchyScreen from './Screens/Hierarchy/HierarchyScreen';
 import HomeScreen from './Screens/Home/HomeScreen';
@@ -36,6 +37,9 @@ const SCREEN_OPTIONS = {
 // A swipe must not discard a capture, and in the viewer it changes the photo.
 const MEDIA_SCREEN_OPTIONS = { gestureEnabled: false };
 
+// The back swipe would cancel a sliding tap on a key at the left edge.
+const KEYPAD_SCREEN_OPTIONS = { gestureEnabled: false };
+
 const RootStack = () => {
   const { colors, isDark } = useTheme();
   const navigationTheme = useMemo(
@@ -62,6 +66,11 @@ const RootStack = () => {
         <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="Columns" component={ColumnsScreen} />
         <Stack.Screen name="Hierarchy" component={HierarchyScreen} />
+        <Stack.Screen
+          name="ColumnRun"
+          component={ColumnRunScreen}
+          options={KEYPAD_SCREEN_OPTIONS}
+        />
         <Stack.Screen name="AddFibers" component={AddFibersScreen} />
         <Stack.Screen name="RowEditor" component={RowEditorScreen} />
         <Stack.Screen

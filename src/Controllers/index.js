@@ -15,6 +15,7 @@ import { createProgressController } from './ProgressController';
 import { createReportController } from './ReportController';
 import { createReviewController } from './ReviewController';
 import { createRouteController } from './RouteController';
+import { createRunController } from './RunController';
 import { createSettingsController } from './SettingsController';
 import { createSiblingController } from './SiblingController';
 import { createSummaryController } from './SummaryController';
@@ -45,6 +46,7 @@ export const createControllers = (device, storage = createStorage(device)) => {
     imports: createImportController(context),
     fills: createFillController(context),
     route: createRouteController(context),
+    runs: createRunController(context),
     locations: createLocationController(context),
     reports: createReportController(context),
     photos: createPhotoController(context),

@@ -1,17 +1,14 @@
 import { useState } from 'react';
 import { isBlank } from '../../Core/Text';
-import { getTodayValue, toDateValue, toLocalDate } from '../../Core/ValueEntry';
-import useDevice from '../../Hooks/useDevice';
+import { getTodayValue, toLocalDate } from '../../Core/ValueEntry';
 import useDoubleTapGuard from '../../Hooks/useDoubleTapGuard';
 import useStyles from '../../Hooks/useStyles';
-import useTheme from '../../Hooks/useTheme';
 import AppText from '../AppText';
 import Button from '../Button';
-import ButtonRow from '../ButtonRow';
 import Icon from '../Icon';
 import { createInputStyles } from '../InputStyles';
-import Sheet from '../Sheet';
 import Touchable from '../Touchable';
+import DateSheet from './DateSheet';
 import InputButton from './InputButton';
 import InputRow from './InputRow';
 
@@ -24,19 +21,9 @@ const DateInput = ({
   onChange,
 }) => {
   const styles = useStyles(createInputStyles);
-  const { isDark } = useTheme();
-  const { DatePicker } = useDevice();
-  // null while the sheet is closed.
   const [draftDate, setDraftDate] = useState(null);
   const isEmpty = isBlank(value);
   const text = isEmpty ? 'Choose…' : value;
-
-  const handleClose = () => setDraftDate(null);
-
-  const handleConfirm = dateValue => {
-    handleClose();
-    onChange(dateValue);
-  };
 
   // Today and Clear replace each other, so they share one guard.
   const handleShortcut = useDoubleTapGuard(() =>
@@ -74,34 +61,12 @@ const DateInput = ({
           <Icon name="calendar" tone="neutral" style={styles.trailing} />
         )}
       </Touchable>
-      <Sheet
-        visible={draftDate !== null}
+      <DateSheet
         title={label}
-        isDraggable={false}
-        footer={
-          <ButtonRow>
-            <Button label="Cancel" variant="outlined" onPress={handleClose} />
-            <Button
-              label="Set date"
-              onPress={() => handleConfirm(toDateValue(draftDate))}
-            />
-          </ButtonRow>
-        }
-        onClose={handleClose}
-      >
-        <DatePicker
-          date={draftDate}
-          colorScheme={isDark ? 'dark' : 'light'}
-          // A wheel that stops after Cancel must not reopen the sheet.
-          onDateChange={date => setDraftDate(current => current && date)}
-        />
-        <Button
-          label="Today"
-          icon="calendar-today"
-          variant="text"
-          onPress={() => handleConfirm(getTodayValue())}
-        />
-      </Sheet>
+        draftDate={draftDate}
+        setDraftDate={setDraftDate}
+        onConfirm={onChange}
+      />
     </InputRow>
   );
 };

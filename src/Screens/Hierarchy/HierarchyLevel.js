@@ -18,6 +18,7 @@ import NoRowsState from './Sections/NoRowsState';
 import TreeList from './Sections/TreeList';
 import useLevelNavigation from './useLevelNavigation';
 import useNodeMenu from './useNodeMenu';
+import useOpenColumnRun from './useOpenColumnRun';
 
 /** The tree under the node that `hierarchyValues` names. */
 const HierarchyLevel = ({
@@ -33,6 +34,7 @@ const HierarchyLevel = ({
   const { canUndo, undoLastAction, undoAction } = useUndo(reportId);
   const { openNextMissing } = useNextMissing();
   const { openRoute, goUp } = useLevelNavigation(table);
+  const openColumnRun = useOpenColumnRun(table, hierarchyValues);
   const [searchText, setSearchText] = useState('');
   const [searchesWholeTable, setSearchesWholeTable] = useState(false);
   const [incompleteOnly, setIncompleteOnly] = useState(initialIncompleteOnly);
@@ -116,6 +118,7 @@ const HierarchyLevel = ({
           <LevelFooter
             hasRows={!isEmpty}
             onNextMissing={() => openNextMissing({ reportId, tableId, path })}
+            onColumnRun={openColumnRun}
             onAddRow={handleAddRow}
           />
         )

@@ -1,4 +1,5 @@
 import { getCountedColumns } from '../../Core/Columns';
+import { TABLE_KEY } from './SqlFragments';
 
 // The characters that String.prototype.trim removes.
 const WHITE_SPACE =
@@ -13,14 +14,32 @@ export const buildBlankCellCondition = column => ({
   params: [`$[${column.slot}]`],
 });
 
+/** Matches each row whose `column` is unfilled, and rows with other invalid cells. */
+const buildMissingCellCondition = (table, column) => {
+  if (column.type === 'photo') {
+    return {
+      sql: `id NOT IN (
+        SELECT row_id FROM photos
+        WHERE table_key = ${TABLE_KEY} AND column_id = ? AND removed_at IS NULL)`,
+      params: [table.id, column.id],
+    };
+  }
+  const { sql, params } = buildBlankCellCondition(column);
+  return { sql: `(invalid_count > 0 OR ${sql})`, params };
+};
+
 /**
  * Matches every row or, with `incompleteOnly`, those with an unfilled counted
  * cell. With `ignoresLockedCells`, a blank locked cell is not a match.
+ * `missingColumn` instead narrows the rows to those that may lack that cell.
  */
 export const buildCompletionCondition = (
   table,
-  { incompleteOnly, ignoresLockedCells },
+  { incompleteOnly, ignoresLockedCells, missingColumn },
 ) => {
+  if (missingColumn) {
+    return buildMissingCellCondition(table, missingColumn);
+  }
   if (!incompleteOnly) {
     return { sql: 'true', params: [] };
   }

@@ -84,6 +84,33 @@ export const createReader = database => ({
     return counts;
   },
 
+  /** The number of rows in the nodes before `path` among those of `parentPath`. */
+  countPrecedingRows: async (table, { parentPath, path }) => {
+    const [{ precedingCount }] = await database.query(
+      `WITH leaves AS (
+         SELECT substr(path, length(?) + 1) AS suffix,
+           min(position) AS position, count(*) AS rowCount
+         FROM live_rows WHERE ${IS_UNDER_NODE} GROUP BY path
+       ), nodes AS (
+         SELECT ${selectFirstSegment('suffix')} AS segment,
+           min(position) AS firstPosition, sum(rowCount) AS rowCount
+         FROM leaves GROUP BY segment
+       ), offsets AS (
+         SELECT segment,
+           sum(rowCount) OVER (ORDER BY ${NODE_ORDER}) - rowCount AS precedingCount
+         FROM nodes
+       )
+       SELECT precedingCount FROM offsets WHERE segment = ?`,
+      [
+        parentPath,
+        table.id,
+        ...getPathRange(parentPath),
+        path.slice(parentPath.length),
+      ],
+    );
+    return precedingCount;
+  },
+
   /** For each of `paths`, the value of `column` if its rows agree, or ''. */
   loadSharedValues: async (table, { paths, column }) => {
     const records = await database.query(

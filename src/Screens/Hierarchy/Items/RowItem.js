@@ -12,10 +12,11 @@ import {
   getRowLabel,
 } from '../../../Core/Hierarchy';
 import { getRowTotals } from '../../../Core/RowIndex';
+import { getTitleColumns } from '../../../Core/RowTitles';
 import { SIZES, SPACING } from '../../../Themes/Metrics';
 import { formatNodePath } from '../../../Utils/ActionDescriptions';
 import itemStyles from './ItemStyles';
-import { describeProgress, getTitleColumns } from './RowTexts';
+import { describeProgress } from './RowTexts';
 
 const RowItem = ({ table, row, isNested, showsPath, onOpen }) => {
   const totals = getRowTotals(table, row);

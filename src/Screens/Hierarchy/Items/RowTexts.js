@@ -1,6 +1,4 @@
 import { isNumber } from '../../../Core/Cells';
-import { getHierarchyColumns } from '../../../Core/Columns';
-import { findColorColumnOf } from '../../../Core/FiberColumns';
 import { getLabelColumns, getLabelValue } from '../../../Core/Hierarchy';
 import {
   getEditableCountedColumns,
@@ -8,16 +6,6 @@ import {
 } from '../../../Core/MissingCells';
 
 const MAX_LISTED_COLUMNS = 3;
-
-/** The label's columns without the tube's color, which the row's node shows. */
-export const getTitleColumns = (table, row) => {
-  const nodeColorColumns = getHierarchyColumns(table).map(column =>
-    findColorColumnOf(table, column),
-  );
-  return getLabelColumns(table, row).filter(
-    column => !nodeColorColumns.includes(column),
-  );
-};
 
 const formatValue = (row, column) => {
   const value = getLabelValue(row, column);

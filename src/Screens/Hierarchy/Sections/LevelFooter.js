@@ -1,22 +1,32 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Button from '../../../Controls/Button';
 import IconButton from '../../../Controls/IconButton';
 import { SIZES, SPACING } from '../../../Themes/Metrics';
 
-const LevelFooter = ({ hasRows, onNextMissing, onAddRow }) => {
+const MIN_WIDTH_FOR_ICONS = 410;
+
+const LevelFooter = ({ hasRows, onNextMissing, onColumnRun, onAddRow }) => {
   // A second tap, while the editor slides in, must not add a second row.
   const isFocused = useIsFocused();
+  const showsIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
 
   return (
     <View style={styles.row}>
       <Button
         label="Next missing"
-        icon="skip-next"
+        icon={showsIcons ? 'skip-next' : undefined}
         variant="outlined"
         isDisabled={!hasRows}
-        style={styles.nextMissing}
+        style={styles.button}
         onPress={onNextMissing}
+      />
+      <Button
+        label="Column run"
+        icon={showsIcons ? 'dialpad' : undefined}
+        isDisabled={!hasRows}
+        style={styles.button}
+        onPress={onColumnRun}
       />
       <IconButton
         icon="plus"
@@ -30,8 +40,8 @@ const LevelFooter = ({ hasRows, onNextMissing, onAddRow }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  nextMissing: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  button: { flexGrow: 1, flexShrink: 1 },
   addRow: {
     width: SIZES.control,
     height: SIZES.control,

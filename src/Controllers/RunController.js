@@ -1,0 +1,44 @@
+import { getPathDepth, getRowPath, truncatePath } from '../Core/Hierarchy';
+import { EMPTY_QUICK_KEYS } from '../Core/QuickKeys';
+
+const getStorageKey = (table, column) => `quickKeys/${table.id}/${column.id}`;
+
+/** What a column run needs besides the route, edit and undo controllers. */
+export const createRunController = ({ device, storage }) => ({
+  /**
+   * Resolves `{ row, rowIndex }`, where `rowIndex` is in route order under
+   * `path`, or null when the row is deleted or outside `path`.
+   */
+  locateRow: async (table, { path, rowId }) => {
+    const [row] = await storage.loadRowsById(table, [rowId]);
+    const rowPath = row && !row.isDeleted ? getRowPath(table, row) : '';
+    if (!rowPath.startsWith(path)) {
+      return null;
+    }
+    let rowIndex = await storage.countRows(table, {
+      path: rowPath,
+      before: row,
+    });
+    for (
+      let depth = getPathDepth(rowPath);
+      depth > getPathDepth(path);
+      depth--
+    ) {
+      rowIndex += await storage.countPrecedingRows(table, {
+        parentPath: truncatePath(rowPath, depth - 1),
+        path: truncatePath(rowPath, depth),
+      });
+    }
+    return { row, rowIndex };
+  },
+
+  loadQuickKeys: async (table, column) =>
+    JSON.parse(await device.settings.getItem(getStorageKey(table, column))) ??
+    EMPTY_QUICK_KEYS,
+
+  saveQuickKeys: (table, column, quickKeys) =>
+    device.settings.setItem(
+      getStorageKey(table, column),
+      JSON.stringify(quickKeys),
+    ),
+});

@@ -1,0 +1,86 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import AppText from '../../../Controls/AppText';
+import { getCellStatus } from '../../../Core/Cells';
+import { QUICK_KEY_COUNT } from '../../../Core/QuickKeys';
+import useStyles from '../../../Hooks/useStyles';
+import { KEY_GAP } from '../usePadLayout';
+import KeyRow, { splitIntoRows } from './KeyRow';
+import PadKey from './PadKey';
+
+const KEY_INDEXES = Array.from(
+  { length: QUICK_KEY_COUNT },
+  (_, index) => index,
+);
+// The characters that fit across a row of keys, 320 wide, in the heading size.
+const LARGE_CHARACTERS_PER_ROW = 24;
+
+const QuickKeyGrid = ({ column, keys, layout, onEnter }) => {
+  const styles = useStyles(createStyles);
+  const { keyHeight, quickKeysPerRow } = layout;
+
+  const renderKey = keyIndex => {
+    if (keyIndex >= keys.length) {
+      return (
+        <View key={keyIndex} style={[styles.freeKey, { height: keyHeight }]} />
+      );
+    }
+    const { value } = keys[keyIndex];
+    const isOutOfRange = getCellStatus(column, value, []) === 'outOfRange';
+    const isShort = value.length * quickKeysPerRow <= LARGE_CHARACTERS_PER_ROW;
+    return (
+      <PadKey
+        key={keyIndex}
+        aria-label={`Enter ${value}`}
+        accessibilityHint={isOutOfRange ? 'Out of range' : undefined}
+        label={value}
+        value={value}
+        variant={isOutOfRange ? 'warning' : 'value'}
+        textVariant={isShort ? 'heading' : 'label'}
+        height={keyHeight}
+        onPress={onEnter}
+      />
+    );
+  };
+
+  return (
+    <View role="group" aria-label="Quick keys" style={styles.grid}>
+      {splitIntoRows(KEY_INDEXES, quickKeysPerRow).map(keyIndexes => (
+        <KeyRow key={keyIndexes[0]}>{keyIndexes.map(renderKey)}</KeyRow>
+      ))}
+      {keys.length === 0 ? (
+        <View style={[styles.freeKey, styles.hintLayer]}>
+          <AppText variant="caption" style={styles.hint}>
+            Values you type become quick keys: one tap enters and moves on.
+          </AppText>
+        </View>
+      ) : null}
+    </View>
+  );
+};
+
+const createStyles = ({ colors, radius, spacing }) => ({
+  grid: { gap: KEY_GAP },
+  freeKey: {
+    flex: 1,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.border,
+  },
+  hintLayer: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.page,
+  },
+  hint: {
+    maxWidth: 270,
+    padding: spacing.sm,
+    textAlign: 'center',
+  },
+});
+
+export default memo(QuickKeyGrid);

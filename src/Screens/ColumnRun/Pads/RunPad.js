@@ -1,0 +1,94 @@
+import { View } from 'react-native';
+import { getCellValue } from '../../../Core/Rows';
+import useStyles from '../../../Hooks/useStyles';
+import usePadLayout, { KEY_GAP } from '../usePadLayout';
+import ActionKeys from './ActionKeys';
+import ChoicePad from './ChoicePad';
+import DatePad from './DatePad';
+import KeyRow from './KeyRow';
+import NumberPad from './NumberPad';
+import { PadDisabledContext } from './PadKey';
+import PhotoPad from './PhotoPad';
+
+const LARGE_KEY_SCALE = 1.4;
+
+/**
+ * The keys of a number, choice, date or photo column. At the end of the run
+ * they stay in place, disabled, so that a surplus tap presses nothing else.
+ */
+const RunPad = ({ column, snapshot, session, onOpenCamera }) => {
+  const styles = useStyles(createStyles);
+  const layout = usePadLayout();
+  const { row, previousRow, quickKeys } = snapshot;
+  const keyHeight = Math.round(layout.keyHeight * LARGE_KEY_SCALE);
+
+  const renderKeys = () => {
+    if (column.type === 'number') {
+      return (
+        <NumberPad
+          column={column}
+          previousRow={previousRow}
+          quickKeys={quickKeys}
+          layout={layout}
+          session={session}
+        />
+      );
+    }
+    if (column.type === 'photo') {
+      return (
+        <PhotoPad
+          column={column}
+          row={row}
+          keyHeight={keyHeight}
+          session={session}
+          onOpenCamera={onOpenCamera}
+        />
+      );
+    }
+    return (
+      <>
+        {column.type === 'choice' ? (
+          <ChoicePad
+            column={column}
+            keyHeight={keyHeight}
+            onEnter={session.enterValue}
+          />
+        ) : (
+          <DatePad
+            column={column}
+            value={row ? getCellValue(row, column) : ''}
+            keyHeight={keyHeight}
+            onEnter={session.enterValue}
+          />
+        )}
+        <KeyRow>
+          <ActionKeys
+            column={column}
+            previousRow={previousRow}
+            session={session}
+            height={layout.keyHeight}
+          />
+        </KeyRow>
+      </>
+    );
+  };
+
+  return (
+    <View testID="run-pad" style={styles.pad}>
+      <PadDisabledContext value={row === undefined}>
+        {renderKeys()}
+      </PadDisabledContext>
+    </View>
+  );
+};
+
+const createStyles = ({ colors }) => ({
+  pad: {
+    gap: KEY_GAP,
+    padding: KEY_GAP,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+});
+
+export default RunPad;

@@ -1,0 +1,40 @@
+import { useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { QUICK_KEY_COUNT } from '../../Core/QuickKeys';
+import { SIZES, SPACING } from '../../Themes/Metrics';
+
+export const KEY_GAP = SPACING.xs;
+
+const DIGIT_ROW_COUNT = 4;
+const MAX_KEY_HEIGHT = 72;
+// The status bar of the run, the current row and its two neighbors.
+const ROWS_SECTION_HEIGHT = 300;
+
+/**
+ * Returns `{ keyHeight, quickKeysPerRow }`. They depend on the window alone, so
+ * no key moves under a finger when the autosave banner takes the top inset.
+ */
+const usePadLayout = () => {
+  const { height } = useWindowDimensions();
+  const [insets] = useState(useSafeAreaInsets());
+
+  return useMemo(() => {
+    const padHeight =
+      height - insets.top - insets.bottom - SIZES.topBar - ROWS_SECTION_HEIGHT;
+    const getKeyHeight = quickKeysPerRow => {
+      const rowCount = DIGIT_ROW_COUNT + QUICK_KEY_COUNT / quickKeysPerRow;
+      return Math.min(
+        MAX_KEY_HEIGHT,
+        Math.floor(padHeight / rowCount) - KEY_GAP,
+      );
+    };
+    const quickKeysPerRow = getKeyHeight(4) >= SIZES.touchTarget ? 4 : 6;
+    return {
+      quickKeysPerRow,
+      keyHeight: Math.max(SIZES.touchTarget, getKeyHeight(quickKeysPerRow)),
+    };
+  }, [height, insets]);
+};
+
+export default usePadLayout;
