@@ -4,6 +4,7 @@ import {
   TransitionPresets,
 } from '@react-navigation/stack';
 import { useMemo } from 'react';
+import IncomingFileHost from './Controls/IncomingFileHost';
 import useTheme from './Hooks/useTheme';
 import ExportScreen from './Screens/Export/ExportScreen';
 import FilesScreen from './Screens/Files/FilesScreen';
@@ -13,6 +14,9 @@ import AddFibersScreen from './Screens/AddFibers/AddFibersScreen';
 import HierarchyScreen from './Screens/Hierarchy/HierarchyScreen';
 import HomeScreen from './Screens/Home/HomeScreen';
 import ImportScreen from './Screens/Import/ImportScreen';
+import HandOverScreen from './Screens/HandOver/HandOverScreen';
+import MergePreviewScreen from './Screens/MergePreview/MergePreviewScreen';
+import UpdateCsvScreen from './Screens/UpdateCsv/UpdateCsvScreen';
 import NewReportScreen from './Screens/NewReport/NewReportScreen';
 import HistoryScreen from './Screens/History/HistoryScreen';
 import PhotoReviewScreen from './Screens/Photos/PhotoReviewScreen';
@@ -61,6 +65,9 @@ const RootStack = () => {
         <Stack.Screen name="Files" component={FilesScreen} />
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="HandOver" component={HandOverScreen} />
+        <Stack.Screen name="MergePreview" component={MergePreviewScreen} />
+        <Stack.Screen name="UpdateCsv" component={UpdateCsvScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="NewReport" component={NewReportScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />
@@ -92,6 +99,7 @@ const RootStack = () => {
         <Stack.Screen name="Problems" component={ProblemsScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />
       </Stack.Navigator>
+      <IncomingFileHost />
     </NavigationContainer>
   );
 };

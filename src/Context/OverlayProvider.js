@@ -2,6 +2,8 @@ import { createContext, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 export const OverlayContext = createContext(null);
+/** Whether any sheet, dialog or task is open. */
+export const HasOverlayContext = createContext(false);
 
 /**
  * Stacks sheets, dialogs and task progress above `children`, oldest first.
@@ -42,7 +44,9 @@ const OverlayProvider = ({ children }) => {
         collapsable={false}
         aria-hidden={topModalIndex >= 0}
       >
-        {children}
+        <HasOverlayContext value={overlays.length > 0}>
+          {children}
+        </HasOverlayContext>
       </View>
       {overlays.map(({ id, element }, index) => (
         <View

@@ -3,7 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import useStyles from '../Hooks/useStyles';
 import useTheme from '../Hooks/useTheme';
+import { formatInteger } from '../Utils/Format';
 import AppText from './AppText';
+
+export const createCountTile = (count, singular) => ({
+  value: formatInteger(count),
+  label: count === 1 ? singular : `${singular}s`,
+});
 
 /** `tiles` is three `{ value, label }`. `children` are drawn above the tiles. */
 const SummaryCard = ({ title, subtitle, tiles, children, style }) => {

@@ -2,6 +2,7 @@ import moment from 'moment';
 
 const BYTE_UNITS = ['B', 'KB', 'MB', 'GB'];
 const BYTES_PER_UNIT = 1024;
+const MAX_LISTED_NAMES = 5;
 
 /** 50000 → "50,000". */
 export const formatInteger = integer =>
@@ -10,6 +11,14 @@ export const formatInteger = integer =>
 /** (1, 'row') → "1 row"; (2, 'entry', 'entries') → "2 entries". */
 export const formatCount = (count, singular, plural = `${singular}s`) =>
   `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+
+/** "A, B, C, D, E and 2 more". `names` may be only the first of `totalCount`. */
+export const formatNames = (names, totalCount = names.length) => {
+  const listedNames = names.slice(0, MAX_LISTED_NAMES);
+  const otherCount = totalCount - listedNames.length;
+  const suffix = otherCount > 0 ? ` and ${formatInteger(otherCount)} more` : '';
+  return listedNames.join(', ') + suffix;
+};
 
 /** 1536 → "1.5 KB". */
 export const formatBytes = byteCount => {

@@ -1,10 +1,10 @@
 import { openZip } from '../support/ArchiveImport';
 import { launchTestApp } from '../support/TestApp';
 import {
+  createOversizeZip,
   createZip,
-  markFirstEntryEncrypted,
+  markEncrypted,
   renameEntries,
-  setFirstEntrySize,
 } from '../support/Zips';
 
 const CSV = 'Cable,Loss\nC1,0.3\n';
@@ -17,7 +17,6 @@ const HAND_OVER_ENTRIES = {
 let app;
 beforeEach(async () => {
   app = await launchTestApp();
-  app.device.files.setFreeSpace(1024 ** 3);
 });
 
 const createCsvZip = otherEntries =>
@@ -33,12 +32,12 @@ test.each([
   [
     'an encrypted ZIP',
     'archiveEncrypted',
-    async () => markFirstEntryEncrypted(await createCsvZip()),
+    async () => markEncrypted(await createCsvZip()),
   ],
   [
     'a ZIP larger than the free space',
     'archiveExceedsFreeSpace',
-    async () => setFirstEntrySize(await createCsvZip(), 2 * 1024 ** 3),
+    createOversizeZip,
   ],
   ...['../a.jpg', 'photos\\..\\..\\a.jpg', '/a.jpg', 'C:\\a.jpg'].map(name => [
     `the entry ${name}`,

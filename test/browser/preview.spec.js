@@ -66,6 +66,25 @@ test('the guide downloads the sample CSV', async ({ page }) => {
   expect(content).toEqual(fs.readFileSync(SAMPLE_CSV_PATH));
 });
 
+test('the guide opens the sample in the framed app', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 960 });
+  await page.goto('/');
+
+  await page.locator('#open-sample').click();
+
+  await expect(
+    page.frameLocator('iframe').getByLabel('First rows'),
+  ).toContainText('Millbrook North');
+});
+
+test('the guide alone launches the app with the sample', async ({ page }) => {
+  await page.goto('/?view=guide');
+
+  await page.locator('#open-sample').click();
+
+  await expect(page.getByLabel('First rows')).toContainText('Millbrook North');
+});
+
 test('the guide has no serious accessibility violation', async ({ page }) => {
   await page.goto('/?view=guide');
 

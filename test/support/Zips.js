@@ -32,19 +32,31 @@ export const renameEntries = (contentByName, renameEntry) =>
     ]),
   );
 
-const patchFirstHeader = (buffer, { value, offset, byteCount }) => {
+const patchHeaders = (buffer, { value, offset, byteCount }) => {
   const patched = Buffer.from(buffer);
-  patched.writeUIntLE(
-    value,
-    patched.indexOf(CENTRAL_HEADER_SIGNATURE) + offset,
-    byteCount,
-  );
+  let start = patched.indexOf(CENTRAL_HEADER_SIGNATURE);
+  while (start !== -1) {
+    patched.writeUIntLE(value, start + offset, byteCount);
+    start = patched.indexOf(CENTRAL_HEADER_SIGNATURE, start + 1);
+  }
   return patched;
 };
 
-export const markFirstEntryEncrypted = buffer =>
-  patchFirstHeader(buffer, { value: 1, offset: FLAGS_OFFSET, byteCount: 2 });
+export const markEncrypted = buffer =>
+  patchHeaders(buffer, { value: 1, offset: FLAGS_OFFSET, byteCount: 2 });
 
-/** Sets the uncompressed size that the first entry declares. */
-export const setFirstEntrySize = (buffer, size) =>
-  patchFirstHeader(buffer, { value: size, offset: SIZE_OFFSET, byteCount: 4 });
+/** A small ZIP whose entries declare 2 TB in total. */
+export const createOversizeZip = async () => {
+  const names = [
+    'Job.csv',
+    ...Array.from({ length: 1023 }, (_, index) => `${index}.jpg`),
+  ];
+  const zip = await createZip(
+    Object.fromEntries(names.map(name => [name, ''])),
+  );
+  return patchHeaders(zip, {
+    value: 2 ** 31,
+    offset: SIZE_OFFSET,
+    byteCount: 4,
+  });
+};

@@ -8,6 +8,7 @@ import useDialogs from '../../Hooks/useDialogs';
 import useFileOutput from '../../Hooks/useFileOutput';
 import useShareEntries from '../../Hooks/useShareEntries';
 import useTask from '../../Hooks/useTask';
+import useZipOpening from '../../Hooks/useZipOpening';
 import { formatCount } from '../../Utils/Format';
 import { showToast } from '../../Utils/Toasts';
 
@@ -21,6 +22,7 @@ const useFileActions = ({ directory, entries, onCompleted }) => {
   const { chooseOption, confirmAction, promptText } = useDialogs();
   const { writeOutput, outputSheetProps } = useFileOutput();
   const shareSelection = useShareEntries();
+  const { openZip } = useZipOpening();
   const runTask = useTask();
 
   const shareEntries = names => shareSelection({ directory, names });
@@ -76,20 +78,25 @@ const useFileActions = ({ directory, entries, onCompleted }) => {
     }
   };
 
-  const getOpenOptions = ({ name, path, size }) =>
-    getEntryKind({ name }) === 'csv'
-      ? [
-          {
-            label: 'Open as import',
-            hint: 'Makes a new report from this file',
-            icon: 'file-import-outline',
-            value: () =>
-              navigation.push('Import', {
-                files: [{ storedPath: path, name, size }],
-              }),
-          },
-        ]
-      : [];
+  const getOpenOptions = ({ name, path, size }) => {
+    const file = { storedPath: path, name, size };
+    const optionsByKind = {
+      csv: {
+        label: 'Open as import',
+        hint: 'Makes a new report from this file',
+        icon: 'file-import-outline',
+        value: () => navigation.push('Import', { files: [file] }),
+      },
+      zip: {
+        label: 'Open ZIP',
+        hint: 'Makes a report from it, or merges a hand-over',
+        icon: 'folder-zip-outline',
+        value: () => openZip(file),
+      },
+    };
+    const option = optionsByKind[getEntryKind(file)];
+    return option ? [option] : [];
+  };
 
   const showFileMenu = async file => {
     const runAction = await chooseOption({

@@ -11,6 +11,7 @@ import SectionTitle from '../../Controls/SectionTitle';
 import useControllers from '../../Hooks/useControllers';
 import useCsvImport from '../../Hooks/useCsvImport';
 import useStoredData from '../../Hooks/useStoredData';
+import useZipOpening from '../../Hooks/useZipOpening';
 import { SPACING } from '../../Themes/Metrics';
 import { formatCount } from '../../Utils/Format';
 import ReportItem from './Items/ReportItem';
@@ -20,6 +21,7 @@ import useReportMenu from './useReportMenu';
 const HomeScreen = ({ navigation }) => {
   const { locations, summaries } = useControllers();
   const startImport = useCsvImport();
+  const { pickZip } = useZipOpening();
   const openReportMenu = useReportMenu();
   const { data, error, reload } = useStoredData(
     useCallback(
@@ -37,6 +39,14 @@ const HomeScreen = ({ navigation }) => {
       label="Import CSV"
       icon="file-import-outline"
       onPress={() => startImport({})}
+    />
+  );
+  const openZipButton = (
+    <Button
+      label="Open ZIP"
+      icon="folder-zip-outline"
+      variant="outlined"
+      onPress={() => pickZip()}
     />
   );
   const newReportButton = (
@@ -80,9 +90,10 @@ const HomeScreen = ({ navigation }) => {
         <EmptyState
           icon="clipboard-text-outline"
           title="No reports yet"
-          hint="Import a CSV from the office, or start a report of your own."
+          hint="Import a CSV from the office, open a ZIP from a crew, or start a report of your own."
         >
           {importButton}
+          {openZipButton}
           {newReportButton}
           {fileBrowserButton}
         </EmptyState>
@@ -124,6 +135,7 @@ const HomeScreen = ({ navigation }) => {
         hasReports ? (
           <ButtonRow>
             {newReportButton}
+            {openZipButton}
             {importButton}
           </ButtonRow>
         ) : null

@@ -3,21 +3,38 @@ import { Keyboard } from 'react-native';
 import Button from '../../Controls/Button';
 import Screen from '../../Controls/Screen';
 import { isCsvError } from '../../Core/Csv/CsvErrors';
+import { isPhotoFile } from '../../Core/Zip/ArchivePhotos';
+import useArchiveRelease from '../../Hooks/useArchiveRelease';
 import useCsvImport from '../../Hooks/useCsvImport';
+import useCsvSources from '../../Hooks/useCsvSources';
 import useDiscardGuard from '../../Hooks/useDiscardGuard';
+import useZipOpening from '../../Hooks/useZipOpening';
 import { formatCount } from '../../Utils/Format';
 import FileTabs from './Sections/FileTabs';
 import NameFields from './Sections/NameFields';
 import SourceEditor from './Sections/SourceEditor';
-import useImportSources from './useImportSources';
 import useSaveImport from './useSaveImport';
 
+const describeFiles = (sources, archive) => {
+  if (archive) {
+    const photoCount = archive.files.filter(isPhotoFile).length;
+    return `${formatCount(sources.length, 'CSV file')} · ${formatCount(photoCount, 'photo')}`;
+  }
+  return sources.length > 1
+    ? formatCount(sources.length, 'file')
+    : sources[0].fileName;
+};
+
+/** With the param `archive`, `files` are the CSV files of that plain ZIP. */
 const ImportScreen = ({ navigation, route }) => {
-  const { files, reportId } = route.params;
+  const { files, reportId, archive } = route.params;
   const startImport = useCsvImport();
+  const { pickZip } = useZipOpening();
   const saveImport = useSaveImport();
-  const { sources, changeChoices, editSource, removeSource } =
-    useImportSources(files);
+  const { sources, changeChoices, editSource, removeSource } = useCsvSources(
+    files,
+    archive,
+  );
   const [selectedKey, setSelectedKey] = useState(null);
   const [typedReportName, setTypedReportName] = useState(null);
   const allowLeave = useDiscardGuard(
@@ -35,6 +52,7 @@ const ImportScreen = ({ navigation, route }) => {
   const handleSave = async () => {
     Keyboard.dismiss();
     const { report, error } = await saveImport({
+      archive,
       reportId,
       reportName,
       sources,
@@ -51,6 +69,13 @@ const ImportScreen = ({ navigation, route }) => {
       }
     }
   };
+
+  const handleChooseAnother = () =>
+    archive
+      ? pickZip({ replacesScreen: true })
+      : startImport({ reportId, replacesScreen: true });
+
+  useArchiveRelease(archive);
 
   const renderFooter = () => {
     if (source.error === null) {
@@ -73,17 +98,15 @@ const ImportScreen = ({ navigation, route }) => {
       <Button
         label="Choose another file"
         variant="outlined"
-        onPress={() => startImport({ reportId, replacesScreen: true })}
+        onPress={handleChooseAnother}
       />
     );
   };
 
   return (
     <Screen
-      title="Import CSV"
-      subtitle={
-        hasSeveralFiles ? formatCount(sources.length, 'file') : source.fileName
-      }
+      title={archive ? 'Open ZIP' : 'Import CSV'}
+      subtitle={describeFiles(sources, archive)}
       footer={renderFooter()}
     >
       {hasSeveralFiles ? (

@@ -1,7 +1,9 @@
 import { isCsvError } from '../../Core/Csv/CsvErrors';
 import useControllers from '../../Hooks/useControllers';
+import useDialogs from '../../Hooks/useDialogs';
 import useTask from '../../Hooks/useTask';
 import { showToast } from '../../Utils/Toasts';
+import { describeAttachment, listArchiveNotes } from './ArchiveSummary';
 
 const announceRevisedTypes = (sources, report) => {
   const storedTypesById = new Map(
@@ -27,12 +29,31 @@ const announceRevisedTypes = (sources, report) => {
  * The caller shows an error in a CSV's content; any other is shown here.
  */
 const useSaveImport = () => {
-  const { imports } = useControllers();
+  const { archives, imports } = useControllers();
+  const { showMessage } = useDialogs();
   const runTask = useTask();
+
+  const announceArchive = summary => {
+    const title = describeAttachment(summary);
+    const notes = listArchiveNotes(summary);
+    if (notes.length > 0) {
+      showMessage({ title, message: notes.join('\n\n') });
+    } else if (summary.attachedCount > 0) {
+      showToast({ title });
+    }
+  };
+
+  const importArchive = async (request, task) => {
+    const { report, summary } = await archives.importArchive(request, task);
+    announceArchive(summary);
+    return report;
+  };
 
   const importFiles = async (request, task) => {
     try {
-      const report = await imports.importFiles(request, task);
+      const report = request.archive
+        ? await importArchive(request, task)
+        : await imports.importFiles(request, task);
       announceRevisedTypes(request.sources, report);
       return { report };
     } catch (error) {

@@ -5,7 +5,7 @@ export class ExportPage {
     this.page = page;
     this.nameInput = page.getByRole('textbox', { name: 'File name' });
     this.exportButton = page.getByRole('button', {
-      name: /^Export (CSV|ZIP)$/,
+      name: /^Export (CSV|ZIP|hand-over)$/,
     });
     this.successSheet = page.getByRole('dialog', { name: 'Export saved' });
   }

@@ -8,6 +8,7 @@ export class HomePage {
     this.page = page;
     this.emptyTitle = page.getByRole('heading', { name: 'No reports yet' });
     this.importButton = getButton('Import CSV');
+    this.openZipButton = getButton('Open ZIP');
     this.newReportButton = getButton('New report');
     this.fileBrowserButton = getButton('File browser');
     this.settingsButton = getButton('Settings');
@@ -18,6 +19,10 @@ export class HomePage {
   async importCsv(files) {
     await pickFiles(this.page, files, () => this.importButton.click());
     await new ImportPage(this.page).save();
+  }
+
+  openZip(file) {
+    return pickFiles(this.page, file, () => this.openZipButton.click());
   }
 
   getReport(name) {

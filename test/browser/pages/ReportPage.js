@@ -12,6 +12,7 @@ export class ReportPage {
     this.addTableButton = getButton('Add table');
     this.exportCsvButton = getButton('Export CSV');
     this.exportZipButton = getButton('Export ZIP');
+    this.handOverButton = getButton('Hand over');
     this.nextMissingButton = getButton('Next missing');
   }
 

@@ -1,14 +1,23 @@
 import ColumnEditor from '../../../Controls/ColumnEditor/ColumnEditor';
+import PreviewSection from '../../../Controls/Csv/PreviewSection';
 import ReadingErrorBanner from '../../../Controls/Csv/ReadingErrorBanner';
 import ErrorState from '../../../Controls/ErrorState';
 import FormScrollView from '../../../Controls/FormScrollView';
 import LoadingState from '../../../Controls/LoadingState';
 import useControllers from '../../../Hooks/useControllers';
 import useDialogs from '../../../Hooks/useDialogs';
-import PreviewSection from './PreviewSection';
+import { formatCount } from '../../../Utils/Format';
 import RememberedBanner from './RememberedBanner';
 
 const getFillRatio = column => column.fillRatio;
+
+const describeSize = ({ columnNames, sampleRowCount, hasAllRows }) => {
+  const columnCount = formatCount(columnNames.length, 'column');
+  const rowCount = formatCount(sampleRowCount, 'row');
+  return hasAllRows
+    ? `The file has ${columnCount} and ${rowCount}.`
+    : `The file has ${columnCount}. The types and percentages below are based on its first ${rowCount}.`;
+};
 
 const findRemovedColumn = (oldColumns, newColumns) => {
   const keptIds = new Set(newColumns.map(column => column.id));
@@ -68,7 +77,11 @@ const SourceEditor = ({
   }
 
   const previewSection = (
-    <PreviewSection source={source} onChangeOptions={handleChoicesChange} />
+    <PreviewSection
+      source={source}
+      hint={source.error === null ? describeSize(source) : null}
+      onChangeOptions={handleChoicesChange}
+    />
   );
   if (source.error !== null) {
     return (

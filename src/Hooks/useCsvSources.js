@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
-import { updateSourceNames } from '../../Core/Csv/ImportColumns';
-import useControllers from '../../Hooks/useControllers';
+import { updateSourceNames } from '../Core/Csv/ImportColumns';
+import useControllers from './useControllers';
 
 const createSource = (pickedFile, key) => ({
   key,
@@ -34,10 +34,11 @@ const applyPreview = (source, preview) => {
 
 /**
  * Stages and previews `pickedFiles`, and releases them on unmount. A source is
- * a file's preview with the user's edits.
+ * a file's preview with the user's edits. `archive` is the extracted ZIP that
+ * holds the files, if one does.
  */
-const useImportSources = pickedFiles => {
-  const { imports } = useControllers();
+const useCsvSources = (pickedFiles, archive) => {
+  const { archives, imports } = useControllers();
   const [sources, setSources] = useState(() => pickedFiles.map(createSource));
 
   const updateSource = useCallback(
@@ -48,6 +49,14 @@ const useImportSources = pickedFiles => {
     [],
   );
 
+  const previewFile = useCallback(
+    (file, choices) =>
+      archive
+        ? archives.previewFile(archive, file, choices)
+        : imports.previewFile(file, choices),
+    [archive, archives, imports],
+  );
+
   useEffect(() => {
     let isMounted = true;
     const stagedFiles = [];
@@ -55,7 +64,7 @@ const useImportSources = pickedFiles => {
     const stageAndPreview = async pickedFile => {
       const file = await imports.stageFile(pickedFile);
       stagedFiles.push(file);
-      return imports.previewFile(file);
+      return previewFile(file);
     };
 
     const previewFiles = async () => {
@@ -72,7 +81,7 @@ const useImportSources = pickedFiles => {
       isMounted = false;
       previewsPromise.then(() => stagedFiles.forEach(imports.releaseFile));
     };
-  }, [imports, pickedFiles, updateSource]);
+  }, [imports, pickedFiles, previewFile, updateSource]);
 
   return {
     sources,
@@ -86,9 +95,9 @@ const useImportSources = pickedFiles => {
         isLoading: true,
         hasColumnEdits: source.hasColumnEdits && 'encoding' in changes,
       }));
-      const preview = await imports
-        .previewFile(file, choices)
-        .catch(error => ({ error }));
+      const preview = await previewFile(file, choices).catch(error => ({
+        error,
+      }));
       updateSource(key, source =>
         source.choices === choices ? applyPreview(source, preview) : source,
       );
@@ -102,4 +111,4 @@ const useImportSources = pickedFiles => {
   };
 };
 
-export default useImportSources;
+export default useCsvSources;

@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../Controls/AppText';
+import Card from '../../../Controls/Card';
+import RadioCard from '../../../Controls/RadioCard';
+import RadioGroup from '../../../Controls/RadioGroup';
+import StatusTag from '../../../Controls/StatusTag';
+import { MAX_PHOTOS_PER_CELL } from '../../../Core/Limits';
+import { SPACING } from '../../../Themes/Metrics';
+import {
+  describeAuthor,
+  describeLocation,
+  describeSubject,
+  describeValue,
+} from './ItemTexts';
+
+const PHOTOS_HINT = `A field holds ${MAX_PHOTOS_PER_CELL} photos. The side that you choose keeps all of its own, and the other fills what room is left.`;
+
+/** `choice` is 'local', 'incoming' or null. */
+const ConflictItem = ({ item, choice, incomingLabel, onChoose }) => {
+  const subject = describeSubject(item);
+  const location = describeLocation(item);
+  const labelsBySide = { local: 'On this phone', incoming: incomingLabel };
+
+  return (
+    <Card
+      testID="merge-item"
+      tone={choice === null ? 'warning' : undefined}
+      style={styles.card}
+    >
+      <View>
+        <View style={styles.header}>
+          <AppText variant="title" style={styles.subject}>
+            {subject}
+          </AppText>
+          {choice === null ? (
+            <StatusTag
+              label="Choose"
+              icon="help-circle-outline"
+              tone="warning"
+            />
+          ) : (
+            <StatusTag label="Chosen" icon="check" tone="success" />
+          )}
+        </View>
+        <AppText variant="caption">{location}</AppText>
+      </View>
+      <RadioGroup
+        label={`${subject}, ${location}`}
+        isLabelHidden
+        hint={item.type === 'photos' ? PHOTOS_HINT : null}
+      >
+        {Object.entries(labelsBySide).map(([side, label]) => (
+          <RadioCard
+            key={side}
+            title={describeValue(item, side)}
+            aria-label={`${label}: ${describeValue(item, side)}`}
+            hint={[label, describeAuthor(item[side])]
+              .filter(Boolean)
+              .join('\n')}
+            isSelected={side === choice}
+            onPress={() => onChoose(item, side)}
+          />
+        ))}
+      </RadioGroup>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { marginBottom: SPACING.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  subject: { flex: 1 },
+});
+
+export default ConflictItem;

@@ -1,0 +1,52 @@
+import { formatCount, formatNames } from '../../Utils/Format';
+
+/** The words that differ between the two kinds of preview. */
+export const TEXTS_BY_KIND = {
+  merge: {
+    title: 'Merge preview',
+    applyLabel: 'Apply merge',
+    progressTitle: 'Merging',
+    doneTitle: 'Merged',
+    incomingLabel: 'In the hand-over',
+    incomingAllLabel: 'Take theirs',
+    emptyHint: 'This phone already has everything in this hand-over.',
+  },
+  update: {
+    title: 'Update preview',
+    applyLabel: 'Apply update',
+    progressTitle: 'Updating',
+    doneTitle: 'Updated',
+    incomingLabel: 'In the file',
+    incomingAllLabel: 'Take the file’s',
+    emptyHint: 'The table already has everything in this file.',
+  },
+};
+
+const describeNames = (names, noun, verb) =>
+  names.length > 0 &&
+  `${formatCount(names.length, noun)} ${verb}: ${formatNames(names)}`;
+
+const describeCount = (count, noun, predicate) =>
+  count > 0 && `${formatCount(count, noun)} ${predicate}`;
+
+const getColumnNames = columns => columns.map(column => column.columnName);
+
+/** One phrase for each effect of `preview`, apart from its conflicts. */
+export const listEffects = ({
+  counts,
+  addedTables,
+  addedColumns,
+  changedColumns,
+}) =>
+  [
+    describeNames(addedTables, 'table', 'added'),
+    describeNames(getColumnNames(addedColumns), 'column', 'added'),
+    describeNames(getColumnNames(changedColumns), 'column', 'changed'),
+    describeCount(counts.addedRows, 'row', 'added'),
+    describeCount(counts.matchedRows, 'row', 'matched by key'),
+    describeCount(counts.changedCells, 'value', 'changed'),
+    describeCount(counts.deletedRows, 'row', 'deleted'),
+    describeCount(counts.goneRows, 'row', 'flagged as not in the design'),
+    describeCount(counts.addedPhotos, 'photo', 'added'),
+    describeCount(counts.renamedPhotos, 'photo', 'given the next number'),
+  ].filter(Boolean);
