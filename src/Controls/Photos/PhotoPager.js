@@ -13,7 +13,7 @@ import PhotoImage from './PhotoImage';
 
 // The current photo and one on each side.
 const MOUNTED_PHOTO_COUNT = 3;
-const DEFAULT_ASPECT_RATIO = 4 / 3;
+const MISSING_FILE_ASPECT_RATIO = 4 / 3;
 const SOURCE_LABELS = { camera: 'Camera', gallery: 'Gallery' };
 
 const describeOrigin = ({ uri, takenAt, source }) =>
@@ -21,8 +21,15 @@ const describeOrigin = ({ uri, takenAt, source }) =>
     ? 'The file is not on this phone'
     : `${formatDateTime(takenAt)} · ${SOURCE_LABELS[source] ?? 'Imported'}`;
 
-const getAspectRatio = ({ widthPx, heightPx }) =>
-  widthPx && heightPx ? widthPx / heightPx : DEFAULT_ASPECT_RATIO;
+/** An imported photo's dimensions are unknown, so it may use the whole window. */
+const getPhotoSize = ({ uri, widthPx, heightPx }, windowSize) => {
+  if (uri === null) {
+    return fitContainer(MISSING_FILE_ASPECT_RATIO, windowSize);
+  }
+  return widthPx > 0
+    ? fitContainer(widthPx / heightPx, windowSize)
+    : windowSize;
+};
 
 /**
  * A full-screen viewer with swipe and zoom; a tap hides its bars. `photos` must
@@ -50,7 +57,7 @@ const PhotoPager = ({
         resizeMode="contain"
         // Decodes at full resolution on Android, so that zoom shows the detail.
         resizeMethod="scale"
-        style={fitContainer(getAspectRatio(item), { width, height })}
+        style={getPhotoSize(item, { width, height })}
       />
     ),
     [width, height],
