@@ -11,6 +11,7 @@ export const EXISTS_FIELD = '@exists';
 export const REVIEW_FIELD = '@review';
 /** FLAG_SET while the row is absent from the latest revised design. */
 export const GONE_FROM_DESIGN_FIELD = '@goneFromDesign';
+export const ROW_FIELDS = [EXISTS_FIELD, REVIEW_FIELD, GONE_FROM_DESIGN_FIELD];
 export const FLAG_SET = 'yes';
 
 export const isCellField = field => !field.startsWith('@');

@@ -1,3 +1,4 @@
+import CRC32 from 'crc-32';
 import uuid from 'react-native-uuid';
 
 export const createId = () => uuid.v4();
@@ -11,3 +12,12 @@ export const createIdSequence = () => {
   let nextIndex = 0;
   return () => `${prefix}-${(nextIndex++).toString(36).padStart(4, '0')}`;
 };
+
+const formatChecksum = text => (CRC32.str(text) + 2 ** 31).toString(36);
+
+/**
+ * Returns the same id for the same `text` on every phone. One checksum would
+ * collide within a large table, so the reversed text supplies a second.
+ */
+export const deriveId = text =>
+  `${formatChecksum(text)}-${formatChecksum([...text].reverse().join(''))}`;

@@ -7,14 +7,15 @@ import { createTimestamp } from './Timestamps';
 
 const NAME_SEPARATOR = '|';
 
+export const splitNameList = value =>
+  value
+    .split(NAME_SEPARATOR)
+    .map(name => name.trim())
+    .filter(name => name !== '');
+
 /** The file names that a photo cell lists, with or without a file. */
 export const splitPhotoNames = (column, value) =>
-  isNotApplicable(column, value)
-    ? []
-    : value
-        .split(NAME_SEPARATOR)
-        .map(name => name.trim())
-        .filter(name => name !== '');
+  isNotApplicable(column, value) ? [] : splitNameList(value);
 
 export const joinPhotoNames = names => names.join(NAME_SEPARATOR);
 

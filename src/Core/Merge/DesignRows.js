@@ -1,0 +1,167 @@
+import { isDate, isNumber, toStoredValue } from '../Cells';
+import { convertDate, DATE_ORDERS } from '../DateConversion';
+import { EXISTS_FIELD, FLAG_SET, GONE_FROM_DESIGN_FIELD } from '../Fields';
+import { getCellValue } from '../Rows';
+import { isBlank, toComparisonKey } from '../Text';
+import { INCOMING, removeUndonePairs } from './Histories';
+import { ADDED_ROW_ITEM, createFieldItem } from './PreviewItems';
+
+// An update is `{ row, valuesByField, declinedChanges, items }`: the edit that a
+// revised design makes to a row, the values that the user declined, and the
+// preview's items.
+
+const AUTOMATIC_KINDS = ['design', 'converted'];
+const TRAILING_ZEROS = /\.0*$|(\.\d*[1-9])0+$/;
+
+/** The distinct dates that `text` can mean. */
+const listDateReadings = text => [
+  ...new Set(DATE_ORDERS.map(order => convertDate(text, order)).filter(isDate)),
+];
+
+/** A date in another spelling is converted only when it has one reading. */
+export const readFileValue = (column, fields) => {
+  const text = fields[column.sourceIndex] ?? '';
+  if (column.type === 'date' && text !== '' && !isDate(text)) {
+    const dates = listDateReadings(text);
+    return dates.length === 1 ? dates[0] : text;
+  }
+  return toStoredValue(column, text);
+};
+
+/** Ignores the respelling of numbers and dates by a spreadsheet. */
+const isEquivalent = (column, storedValue, fileValue) => {
+  if (storedValue === fileValue) {
+    return true;
+  }
+  switch (column.type) {
+    case 'number':
+      return (
+        isNumber(storedValue) &&
+        storedValue.trim().replace(TRAILING_ZEROS, '$1') ===
+          fileValue.trim().replace(TRAILING_ZEROS, '$1')
+      );
+    case 'date':
+      return listDateReadings(fileValue).some(date =>
+        listDateReadings(storedValue).includes(date),
+      );
+    case 'choice':
+      return toComparisonKey(storedValue) === toComparisonKey(fileValue);
+    default:
+      return false;
+  }
+};
+
+const getFieldChanges = (row, field) =>
+  row.changes.filter(change => change.field === field);
+
+const compareField = (row, { field, column }, storedValue, fileValue) => ({
+  field,
+  column,
+  local: { value: storedValue, changes: getFieldChanges(row, field) },
+  incoming: { value: fileValue, changes: [] },
+});
+
+const isFieldWork = ({ local }) =>
+  removeUndonePairs(local.changes).some(({ kind }) => !AUTOMATIC_KINDS.includes(kind));
+
+const wasDeclined = ({ local, incoming }) =>
+  local.changes.some(({ kind, oldValue }) => kind === 'kept' && oldValue === incoming.value);
+
+/** A file can name photos but not supply them, so it never replaces any. */
+const holdsPhotos = (row, difference) =>
+  row.photos.some(photo => photo.columnId === difference.field) ||
+  (difference.column.type === 'photo' && isFieldWork(difference));
+
+const findDifferences = (fileColumns, row, { fields, exportedFields }) => {
+  const differences = [];
+  // The loop runs once for each cell on an interpreter, so it is indexed.
+  for (let index = 0; index < fileColumns.length; index++) {
+    const column = fileColumns[index];
+    const storedValue = getCellValue(row, column);
+    const value = readFileValue(column, fields);
+    const isUnchanged =
+      isEquivalent(column, storedValue, value) ||
+      isBlank(value) ||
+      (exportedFields !== null &&
+        isEquivalent(column, readFileValue(column, exportedFields), value));
+    if (!isUnchanged) {
+      differences.push(compareField(row, { field: column.id, column }, storedValue, value));
+    }
+  }
+  return differences.filter(
+    difference => !wasDeclined(difference) && !holdsPhotos(row, difference),
+  );
+};
+
+const createUpdate = (row, { accepted, declined = [], items }) => ({
+  row,
+  valuesByField: Object.fromEntries(
+    accepted.map(({ field, incoming }) => [field, incoming.value]),
+  ),
+  declinedChanges: declined.map(({ field, local, incoming }) => ({
+    rowId: row.id,
+    field,
+    oldValue: incoming.value,
+    newValue: local.value,
+  })),
+  items,
+});
+
+const createItems = (list, differences) =>
+  differences.map(difference => createFieldItem(list, difference));
+
+/** A row that someone deleted returns only if the design changed it, by choice. */
+const updateDeletedRow = (row, { accepted, declined, conflicts }, choices) => {
+  const restoration = compareField(row, { field: EXISTS_FIELD }, '', FLAG_SET);
+  const restoringChanges = { accepted: [restoration, ...accepted], declined };
+  const wasAdditionUndone = !isFieldWork(restoration);
+  if (wasAdditionUndone) {
+    const items = [ADDED_ROW_ITEM, ...createItems('conflict', conflicts)];
+    return createUpdate(row, { ...restoringChanges, items });
+  }
+  const differences = [...accepted, ...declined].filter(difference => !wasDeclined(difference));
+  const items =
+    differences.length > 0 ? createItems('conflict', [restoration, ...conflicts]) : [];
+  return choices?.get(EXISTS_FIELD) === INCOMING
+    ? createUpdate(row, { ...restoringChanges, items })
+    : createUpdate(row, { accepted: [], declined: differences, items });
+};
+
+/**
+ * Updates `row` from the file's `record`, which is `{ fields, exportedFields }`.
+ * `exportedFields` is the record as a hand-over wrote it, or null; a field that
+ * still equals it is ignored. `choices` maps a conflicting field to a side.
+ */
+export const updateRow = (fileColumns, row, record, choices) => {
+  const differences = findDifferences(fileColumns, row, record);
+  const conflicts = differences.filter(isFieldWork);
+  const changes = differences.filter(difference => !conflicts.includes(difference));
+  if (row.isGoneFromDesign && record.exportedFields === null) {
+    changes.push(compareField(row, { field: GONE_FROM_DESIGN_FIELD }, FLAG_SET, ''));
+  }
+  const isChosen = ({ field }) => choices?.get(field) === INCOMING;
+  const accepted = [...changes, ...conflicts.filter(isChosen)];
+  const declined = conflicts.filter(conflict => !isChosen(conflict));
+  if (row.isDeleted) {
+    return updateDeletedRow(row, { accepted, declined, conflicts }, choices);
+  }
+  const items = [...createItems('changed', changes), ...createItems('conflict', conflicts)];
+  return createUpdate(row, { accepted, declined, items });
+};
+
+/** The `values` of a row that has only the file's `fields`. */
+export const toRowValues = (fileColumns, fields) => {
+  const values = [];
+  for (const column of fileColumns) {
+    while (values.length < column.slot) {
+      values.push('');
+    }
+    values[column.slot] = readFileValue(column, fields);
+  }
+  return values;
+};
+
+export const flagGoneRow = row => {
+  const accepted = [compareField(row, { field: GONE_FROM_DESIGN_FIELD }, '', FLAG_SET)];
+  return createUpdate(row, { accepted, items: createItems('changed', accepted) });
+};
