@@ -6,6 +6,8 @@ import {
   getRowLabel,
 } from '../Core/Hierarchy';
 import { createInverseEdits } from '../Core/Undo';
+import { getDeclinedActionId } from './Merge/DesignUpdates';
+import { revertLastMerge } from './Merge/MergeReverter';
 import { createActionRecorder } from './Shared/ActionRecorder';
 
 const sumRowCounts = scopes =>
@@ -48,9 +50,43 @@ export const createUndoController = ({ storage, settings }) => {
     fill: revertRowChanges,
     addRows: revertRowChanges,
     deleteRow: revertRowChanges,
+    merge: ({ signal, onProgress, ...request }) =>
+      revertLastMerge({ ...request, storage }, { signal, onProgress }),
+    update: request => {
+      request.transaction.deleteAction(getDeclinedActionId(request.action.id));
+      return revertRowChanges(request);
+    },
+  };
+
+  /** The report's newest merge as an action, or null. */
+  const loadLastMerge = async reportId => {
+    const merge = await storage.loadLastMerge(reportId);
+    return (
+      merge && {
+        id: merge.actionId,
+        kind: 'merge',
+        createdAt: merge.createdAt,
+        handOverName: merge.handOverName,
+        crew: merge.crew,
+        rowCount: sumRowCounts(merge.tables),
+      }
+    );
+  };
+
+  const requireUndoableAction = async (reportId, actionId) => {
+    const action = [
+      await storage.loadUndoableAction(reportId),
+      await loadLastMerge(reportId),
+    ].find(candidate => candidate !== null && candidate.id === actionId);
+    if (action === undefined) {
+      throw new AppError('undoOutdated', { actionId });
+    }
+    return action;
   };
 
   return {
+    loadLastMerge,
+
     canUndo: async reportId =>
       (await storage.loadUndoableAction(reportId)) !== null,
 
@@ -63,6 +99,9 @@ export const createUndoController = ({ storage, settings }) => {
       const action = await storage.loadUndoableAction(reportId);
       if (action === null) {
         return null;
+      }
+      if (action.kind === 'merge') {
+        return loadLastMerge(reportId);
       }
       const scopes = await storage.loadActionScopes(action.id);
       const [{ tableId, minPath, maxPath }] = scopes;
@@ -86,15 +125,12 @@ export const createUndoController = ({ storage, settings }) => {
     },
 
     /**
-     * Records the inverse of `actionId`, which must still be the report's last
-     * action. Resolves `{ revertedRowCount, keptRowCount }`.
+     * Reverts `actionId`, which must still be the report's last action or its
+     * last merge. Resolves `{ revertedRowCount, keptRowCount }`.
      */
     undoAction: ({ reportId, actionId }, { signal, onProgress } = {}) =>
       storage.runTransaction(async transaction => {
-        const action = await storage.loadUndoableAction(reportId);
-        if (action === null || action.id !== actionId) {
-          throw new AppError('undoOutdated', { actionId });
-        }
+        const action = await requireUndoableAction(reportId, actionId);
         const recorder = createActionRecorder(transaction, {
           reportId,
           kind: 'undo',
@@ -104,6 +140,7 @@ export const createUndoController = ({ storage, settings }) => {
         const revertAction = revertersByKind[action.kind] ?? revertRowChanges;
         transaction.markActionUndone(actionId);
         return revertAction({
+          reportId,
           action,
           transaction,
           recorder,

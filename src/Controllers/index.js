@@ -5,9 +5,12 @@ import { createExportController } from './ExportController';
 import { createFiberController } from './FiberController';
 import { createFilesController } from './FilesController';
 import { createFillController } from './FillController';
+import { createHandOverController } from './HandOverController';
 import { createHistoryController } from './HistoryController';
 import { createImportController } from './ImportController';
 import { createLocationController } from './LocationController';
+import { createPreviews } from './Merge/Previews';
+import { createMergeController } from './MergeController';
 import { createPhotoController } from './PhotoController';
 import { createPhotoListController } from './PhotoListController';
 import { createProblemController } from './ProblemController';
@@ -22,12 +25,18 @@ import { createSummaryController } from './SummaryController';
 import { createTableController } from './TableController';
 import { createTreeController } from './TreeController';
 import { createUndoController } from './UndoController';
+import { createUpdateController } from './UpdateController';
 import { createUsageController } from './UsageController';
 
 /** Everything that the app can do, without its screens. */
 export const createControllers = (device, storage = createStorage(device)) => {
   const settings = createSettingsController({ device });
-  const context = { device, storage, settings };
+  const context = {
+    device,
+    storage,
+    settings,
+    previews: createPreviews(storage),
+  };
 
   return {
     /** Must resolve before any other call. Resolves the settings. */
@@ -45,9 +54,11 @@ export const createControllers = (device, storage = createStorage(device)) => {
     history: createHistoryController(context),
     imports: createImportController(context),
     fills: createFillController(context),
+    handOvers: createHandOverController(context),
     route: createRouteController(context),
     runs: createRunController(context),
     locations: createLocationController(context),
+    merges: createMergeController(context),
     reports: createReportController(context),
     photos: createPhotoController(context),
     photoLists: createPhotoListController(context),
@@ -60,6 +71,7 @@ export const createControllers = (device, storage = createStorage(device)) => {
     tables: createTableController(context),
     tree: createTreeController(context),
     undo: createUndoController(context),
+    updates: createUpdateController(context),
     usage: createUsageController(context),
   };
 };

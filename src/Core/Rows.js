@@ -29,19 +29,22 @@ export const setCellValue = (row, column, value) => {
   return { ...row, values };
 };
 
+/** The distance between the orders that `allocateRowOrders` returns. */
+export const getRowOrderStep = ({ previousOrder, nextOrder }, count) =>
+  nextOrder === null
+    ? ROW_ORDER_GAP
+    : Math.min(
+        INSERTED_ROW_ORDER_GAP,
+        Math.floor((nextOrder - previousOrder) / (count + 1)),
+      );
+
 /**
  * Returns `count` ascending orders after `previousOrder` and before
  * `nextOrder`, which is null at the end of the table. Where no room is left
  * they equal `previousOrder`, and rows then sort by id.
  */
 export const allocateRowOrders = ({ previousOrder, nextOrder }, count) => {
-  const step =
-    nextOrder === null
-      ? ROW_ORDER_GAP
-      : Math.min(
-          INSERTED_ROW_ORDER_GAP,
-          Math.floor((nextOrder - previousOrder) / (count + 1)),
-        );
+  const step = getRowOrderStep({ previousOrder, nextOrder }, count);
   return Array.from(
     { length: count },
     (_, index) => previousOrder + step * (index + 1),

@@ -5,6 +5,7 @@ import {
   TRASH_DIRECTORY,
 } from '../Core/Paths';
 import { DELETE_STAGED_PAYLOADS } from './StatementBatch';
+import { DELETE_PREVIEWS } from './Stores/PreviewStore';
 import { purgeUnfinishedTables } from './TablePurge';
 
 const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
@@ -26,7 +27,7 @@ export const recoverAtLaunch = async ({ database, journal, storage }) => {
     for (const path of [REPORTS_DIRECTORY, TEMP_DIRECTORY, TRASH_DIRECTORY]) {
       await storage.makeDirectory(path);
     }
-    await database.batch([DELETE_STAGED_PAYLOADS]);
+    await database.batch([DELETE_STAGED_PAYLOADS, ...DELETE_PREVIEWS]);
     await purgeUnfinishedTables(database);
     await deleteExpiredPhotos(storage);
   } catch (error) {

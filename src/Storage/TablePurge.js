@@ -6,6 +6,7 @@ const RECORDS_PER_COMMIT = 500;
 const KEYS_BY_SQL_TABLE = {
   row_search: 'table_key, position, row_id',
   changes: 'change_key',
+  merged_rows: 'merged_row_key',
   table_rows: 'row_key',
 };
 

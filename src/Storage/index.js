@@ -6,13 +6,19 @@ import { MIGRATIONS } from './Migrations';
 import * as changeStore from './Stores/ChangeStore';
 import * as columnStore from './Stores/ColumnStore';
 import * as copyStore from './Stores/CopyStore';
+import * as designStore from './Stores/DesignStore';
 import * as exportStore from './Stores/ExportStore';
+import * as handOverStore from './Stores/HandOverStore';
 import * as headerStore from './Stores/HeaderStore';
 import * as historyStore from './Stores/HistoryStore';
+import * as mergeStore from './Stores/MergeStore';
 import * as photoStore from './Stores/PhotoStore';
+import * as previewStore from './Stores/PreviewStore';
 import * as problemStore from './Stores/ProblemStore';
 import * as progressStore from './Stores/ProgressStore';
 import * as reportStore from './Stores/ReportStore';
+import * as rowHistoryStore from './Stores/RowHistoryStore';
+import * as rowMatchStore from './Stores/RowMatchStore';
 import * as rowStore from './Stores/RowStore';
 import * as siblingStore from './Stores/SiblingStore';
 import * as tableStore from './Stores/TableStore';
@@ -29,13 +35,19 @@ const STORES = [
   changeStore,
   columnStore,
   copyStore,
+  designStore,
   exportStore,
+  handOverStore,
   headerStore,
   historyStore,
+  mergeStore,
   photoStore,
+  previewStore,
   problemStore,
   progressStore,
   reportStore,
+  rowHistoryStore,
+  rowMatchStore,
   rowStore,
   siblingStore,
   tableStore,

@@ -71,14 +71,27 @@ const DESCRIBERS_BY_KIND = {
     name: 'restoring a row',
     effect: 'The row is deleted again.',
   }),
+  update: ({ rowCount }) => ({
+    name: 'update from CSV',
+    effect: `The file’s changes to ${formatCount(rowCount, 'row')} are taken back. Any columns that it added stay.`,
+  }),
   deleteRow: () => ({
     name: 'deleting a row',
     effect: 'The row comes back with its values and photos.',
   }),
 };
 
+const describeMerge = ({ crew, handOverName }) => ({
+  name: 'merge',
+  effect: `What came from ${crew || 'the hand-over'} is taken out, photos included. Edits made since stay, and the ZIP can be merged again.`,
+  location: handOverName,
+});
+
 /** Words for `controllers.undo.loadLastAction`: `{ name, effect, location }`. */
 export const describeUndo = action => {
+  if (action.kind === 'merge') {
+    return describeMerge(action);
+  }
   const describeAction =
     DESCRIBERS_BY_KIND[action.kind] ??
     (action.column?.type === 'photo'

@@ -8,7 +8,7 @@ import { listEntries } from './Directories';
 export const getRecordedChecksum = (photo, fileSize) =>
   photo?.sizeBytes === fileSize ? photo.crc32 : undefined;
 
-const toZipEntry = (photo, file) => ({
+export const toZipEntry = (photo, file) => ({
   name: `${PHOTOS_DIRECTORY_NAME}/${photo.fileName}`,
   path: file.path,
   size: file.size,

@@ -9,7 +9,7 @@ export const createProgressTracker = ({ signal, onProgress }, totalAmount) => {
   return amount => {
     completedAmount += amount;
     if (totalAmount > 0) {
-      onProgress?.(completedAmount / totalAmount);
+      onProgress?.(Math.min(completedAmount / totalAmount, 1));
     }
     throwIfCancelled(signal);
   };
@@ -21,3 +21,9 @@ export const scaleProgress = (options, start, end) => ({
   onProgress: fraction =>
     options.onProgress?.(start + (end - start) * fraction),
 });
+
+/** Returns `options` for each of `stepCount` steps of equal length. */
+export const splitProgress = (options, stepCount) =>
+  Array.from({ length: stepCount }, (_, index) =>
+    scaleProgress(options, index / stepCount, (index + 1) / stepCount),
+  );

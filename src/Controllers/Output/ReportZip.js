@@ -19,23 +19,34 @@ export const createFileEntry = async (storage, name, path) => ({
   modifiedAt: Date.now(),
 });
 
+export const createPhotosEntry = () => ({
+  name: `${PHOTOS_DIRECTORY_NAME}/`,
+  size: 0,
+  modifiedAt: Date.now(),
+});
+
+export const requirePhotoFiles = (missingNames, { allowsMissingPhotos }) => {
+  if (missingNames.length > 0 && !allowsMissingPhotos) {
+    throw new AppError('photosMissing', {
+      missingPhotoCount: missingNames.length,
+      fileNames: missingNames.slice(0, MAX_REPORTED_MISSING_NAMES),
+    });
+  }
+};
+
 /**
- * Writes the CSV files and `photos/` of `scope`, then `extraEntries`, to
+ * Writes the CSV files and `photos/` of `scope` to
  * `zipPath`. Unless `options.allowsMissingPhotos`, a photo without a file throws
  * kind `photosMissing` before anything is written.
  */
 export const writeReportZip = async (
   context,
-  { scope, format, zipPath, tempDirectory, extraEntries = [] },
+  { scope, format, zipPath, tempDirectory },
   options,
 ) => {
   const { storage } = context;
   const photos = await collectPhotoEntries(storage, scope, options);
-  const otherEntries = [
-    { name: `${PHOTOS_DIRECTORY_NAME}/`, size: 0, modifiedAt: Date.now() },
-    ...photos.entries,
-    ...extraEntries,
-  ];
+  const otherEntries = [createPhotosEntry(), ...photos.entries];
   const csvNames = scope.tables.map(table => table.exportFileName);
   // `writeZip` repeats both checks once the CSV files' exact sizes are known.
   const otherBytes = measureArchive([
@@ -46,13 +57,7 @@ export const writeReportZip = async (
   // Each CSV file exists twice until the archive is complete.
   await storage.requireFreeSpace(otherBytes + 2 * csvPlan.estimatedBytes);
 
-  const missingPhotoCount = photos.missingNames.length;
-  if (missingPhotoCount > 0 && !options.allowsMissingPhotos) {
-    throw new AppError('photosMissing', {
-      missingPhotoCount,
-      fileNames: photos.missingNames.slice(0, MAX_REPORTED_MISSING_NAMES),
-    });
-  }
+  requirePhotoFiles(photos.missingNames, options);
 
   // Zipping a CSV file takes about as long as formatting it.
   const csvCost = csvPlan.estimatedBytes * CSV_COST;
@@ -75,6 +80,6 @@ export const writeReportZip = async (
   return {
     ...csvSummary,
     photoCount: photos.entries.length,
-    missingPhotoCount,
+    missingPhotoCount: photos.missingNames.length,
   };
 };

@@ -1,7 +1,7 @@
-import CRC32 from 'crc-32';
 import { sumBy } from '../../Core/Sums';
 import { measureArchive } from '../../Core/Zip/ZipLimits';
 import { createEndRecord, createEntryRecords } from '../../Core/Zip/ZipRecords';
+import { computeFileChecksum } from '../Shared/Checksums';
 import { createProgressTracker } from './ProgressTracker';
 
 const COPY_CHUNK_BYTES = 1024 * 1024;
@@ -14,14 +14,11 @@ const needsChecksum = entry => entry.size > 0 && entry.crc32 === undefined;
 const getEntryCost = entry =>
   entry.size * (needsChecksum(entry) ? 1 + CHECKSUM_COST : 1);
 
-const computeChecksum = async (storage, path, addProgress) => {
-  let crc32 = 0;
-  await storage.readFileInChunks(path, binary => {
-    crc32 = CRC32.bstr(binary, crc32);
-    addProgress(binary.length * CHECKSUM_COST);
+const computeChecksum = (storage, path, addProgress) =>
+  computeFileChecksum(storage, path, {
+    onProgress: (_fraction, chunkBytes) =>
+      addProgress(chunkBytes * CHECKSUM_COST),
   });
-  return crc32;
-};
 
 const appendContent = async (storage, zipPath, entry, addProgress) => {
   for (let position = 0; position < entry.size; position += COPY_CHUNK_BYTES) {

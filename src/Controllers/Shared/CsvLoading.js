@@ -10,12 +10,7 @@ import { createRow, ROW_ORDER_GAP } from '../../Core/Rows';
 import { createTimestamp } from '../../Core/Timestamps';
 import { getPageSize } from '../../Storage/Stores/RowStore';
 import { readCsvFile } from './CsvReading';
-
-const runSilentTransaction = (storage, work) =>
-  storage.runTransaction(transaction => {
-    transaction.setCommitEvent(null);
-    return work(transaction);
-  });
+import { runSilentTransaction } from './SilentTransaction';
 
 /** Never rejects: the next launch deletes any unfinished table that is left. */
 export const discardUnfinishedTables = (storage, tables) =>

@@ -17,16 +17,28 @@ export const CONTENTS = Object.keys(NAME_SUFFIXES_BY_CONTENT);
 export const isTemplateContent = content =>
   content === 'template' || content === 'emptyTemplate';
 
-export const getRowsPath = tableIndex => `splicebook/rows-${tableIndex + 1}.jsonl`;
+export const getRowsPath = tableIndex =>
+  `splicebook/rows-${tableIndex + 1}.jsonl`;
 
 const pickMembers = keys => source =>
   Object.fromEntries(keys.map(key => [key, source[key]]));
 
 const SOURCE_KEYS = ['sourceFileName', 'delimiter', 'encoding'];
 
-export const toReportRecord = pickMembers(['id', 'name', 'source', ...SOURCE_KEYS, 'createdAt']);
+export const toReportRecord = pickMembers([
+  'id',
+  'name',
+  'source',
+  ...SOURCE_KEYS,
+  'createdAt',
+]);
 
-const toTableFields = pickMembers(['id', 'name', 'exportFileName', ...SOURCE_KEYS]);
+const toTableFields = pickMembers([
+  'id',
+  'name',
+  'exportFileName',
+  ...SOURCE_KEYS,
+]);
 
 const toColumnRecord = column => ({
   id: column.id,
@@ -37,16 +49,20 @@ const toColumnRecord = column => ({
 export const toTableRecord = (table, content) => ({
   ...toTableFields(table),
   columns: table.columns.map(toColumnRecord),
-  deletedColumns: isTemplateContent(content) ? [] : table.deletedColumns.map(toColumnRecord),
+  deletedColumns: isTemplateContent(content)
+    ? []
+    : table.deletedColumns.map(toColumnRecord),
 });
 
 /** A column's slot is its index in the record, which is how rows list values. */
 export const fromTableRecord = record => {
-  const columns = [...record.columns, ...record.deletedColumns].map((column, index) => ({
-    ...toColumnRecord(column),
-    order: index,
-    slot: index,
-  }));
+  const columns = [...record.columns, ...record.deletedColumns].map(
+    (column, index) => ({
+      ...toColumnRecord(column),
+      order: index,
+      slot: index,
+    }),
+  );
   return {
     ...toTableFields(record),
     columns: columns.slice(0, record.columns.length),
@@ -69,7 +85,6 @@ const toPhotoRecord = pickMembers([
 
 const toChangeRecord = change => ({
   id: change.id,
-  sequence: change.sequence,
   field: change.field,
   oldValue: change.oldValue,
   newValue: change.newValue,
@@ -102,7 +117,9 @@ export const createTemplateFilter = table => {
   );
   return row => ({
     ...row,
-    values: row.values.map((value, slot) => (retainedSlots.has(slot) ? value : '')),
+    values: row.values.map((value, slot) =>
+      retainedSlots.has(slot) ? value : '',
+    ),
     review: null,
     updatedAt: row.createdAt,
     photos: [],

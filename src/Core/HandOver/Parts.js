@@ -27,7 +27,9 @@ const includesCoverage = (outer, inner) =>
   outer.isWholeReport ||
   (inner.tableIds.every(id => outer.tableIds.includes(id)) &&
     inner.path.startsWith(outer.path) &&
-    outer.nodeColumnIds.every((id, level) => id === inner.nodeColumnIds[level]));
+    outer.nodeColumnIds.every(
+      (id, level) => id === inner.nodeColumnIds[level],
+    ));
 
 export const getLastPart = ({ parts }) => parts[parts.length - 1];
 
@@ -43,7 +45,11 @@ export const listParts = (manifest, { isDesignOnly = false } = {}) => {
 /** The newest of `checkpoints` that covers `scope`, or null. */
 export const findBaseline = (checkpoints, scope) => {
   const coverage = getCoverage(scope);
-  return checkpoints.findLast(checkpoint => includesCoverage(checkpoint, coverage)) ?? null;
+  return (
+    checkpoints.findLast(checkpoint =>
+      includesCoverage(checkpoint, coverage),
+    ) ?? null
+  );
 };
 
 /** The ids of the earlier hand-overs that a complete one of `scope` replaces. */
@@ -58,15 +64,29 @@ export const listSupersededIds = (checkpoints, receivedIds, scope) => {
 /** `receivedIds` is null when the report is not on this phone. */
 export const findMissingParts = ({ earlierParts }, receivedIds) =>
   earlierParts
-    .filter(part => receivedIds === null || !(part.isDesignOnly || receivedIds.includes(part.id)))
-    .map(({ number, crew, createdAt, name }) => ({ number, crew, createdAt, name }));
+    .filter(
+      part =>
+        receivedIds === null ||
+        !(part.isDesignOnly || receivedIds.includes(part.id)),
+    )
+    .map(({ number, crew, createdAt, name }) => ({
+      number,
+      crew,
+      createdAt,
+      name,
+    }));
 
 export const getPartNumber = baseline => (baseline?.parts.length ?? 0) + 1;
 
 export const getHandOverName = (scope, content, baseline) => {
   const number = content === 'changes' ? `-${getPartNumber(baseline)}` : '';
   const suffix = `_${NAME_SUFFIXES_BY_CONTENT[content]}${number}`;
-  return truncateText(getDefaultExportName(scope), MAX_OUTPUT_NAME_LENGTH - suffix.length) + suffix;
+  return (
+    truncateText(
+      getDefaultExportName(scope),
+      MAX_OUTPUT_NAME_LENGTH - suffix.length,
+    ) + suffix
+  );
 };
 
 /**
@@ -79,5 +99,7 @@ export const wasPhotoOmitted = (baseline, row, photo) =>
       sequence > baseline.lastKeys.change &&
       (field === EXISTS_FIELD ||
         baseline.nodeColumnIds.includes(field) ||
-        (field === photo.columnId && splitNameList(newValue).includes(photo.fileName) && !splitNameList(oldValue).includes(photo.fileName))),
+        (field === photo.columnId &&
+          splitNameList(newValue).includes(photo.fileName) &&
+          !splitNameList(oldValue).includes(photo.fileName))),
   );

@@ -4,7 +4,8 @@ import { encodeUtf8 } from '../Bytes';
 // A schema maps each member of a record to a predicate.
 
 const ID = /^[a-z0-9][\w-]{0,63}$/i;
-const TIMESTAMP = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3])(:[0-5]\d){2}\.\d{3}Z$/;
+const TIMESTAMP =
+  /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3])(:[0-5]\d){2}\.\d{3}Z$/;
 const PATH_SYNTAX = /[/\\\0]|^\.\.?$/;
 const MAX_FILE_NAME_BYTES = 255;
 
@@ -54,7 +55,9 @@ export const allowRecord = (recordName, schema) => {
     requireValid(typeof record === 'object' && record !== null, recordName);
     const invalidKey = keys.find(key => !schema[key](record[key]));
     if (invalidKey !== undefined) {
-      throw new AppError('handOverInvalid', { member: `${recordName}.${invalidKey}` });
+      throw new AppError('handOverInvalid', {
+        member: `${recordName}.${invalidKey}`,
+      });
     }
     return true;
   };

@@ -75,7 +75,9 @@ const validateManifest = allowRecord('manifest', {
   content: allowOnly(CONTENTS),
   isWholeReport: isBoolean,
   hierarchyValues: allowListOf(isString),
-  earlierParts: allowListOf(allowRecord('part', { ...PART_SCHEMA, isDesignOnly: isBoolean })),
+  earlierParts: allowListOf(
+    allowRecord('part', { ...PART_SCHEMA, isDesignOnly: isBoolean }),
+  ),
   supersededIds: allowListOf(isId),
   report: allowRecord('report', {
     id: isId,
@@ -102,7 +104,6 @@ const validatePhoto = allowRecord('photo', {
 
 const validateChange = allowRecord('change', {
   id: isId,
-  sequence: isCount,
   oldValue: isString,
   newValue: isString,
   kind: isId,
@@ -116,7 +117,10 @@ const validateRow = allowRecord('row', {
   order: isCount,
   values: allowListOf(isString),
   review: allowNull(
-    allowRecord('review', { status: allowOnly(['approved', 'redo']), note: isString }),
+    allowRecord('review', {
+      status: allowOnly(['approved', 'redo']),
+      note: isString,
+    }),
   ),
   isDeleted: isBoolean,
   isGoneFromDesign: isBoolean,
@@ -135,14 +139,19 @@ const parseJson = (binary, member) => {
 };
 
 const hasUniqueIds = records =>
-  records.length < 2 || new Set(records.map(record => record.id)).size === records.length;
+  records.length < 2 ||
+  new Set(records.map(record => record.id)).size === records.length;
 
-const hasValidLength = (records, limit) => records.length > 0 && records.length <= limit;
+const hasValidLength = (records, limit) =>
+  records.length > 0 && records.length <= limit;
 
 /** Throws kind `handOverTooNew`, `handOverInvalid` or `handOverUnsafe`. */
 export const parseManifest = binary => {
   const manifest = parseJson(binary, 'manifest');
-  if (isCount(manifest?.formatVersion) && manifest.formatVersion > FORMAT_VERSION) {
+  if (
+    isCount(manifest?.formatVersion) &&
+    manifest.formatVersion > FORMAT_VERSION
+  ) {
     throw new AppError('handOverTooNew');
   }
   validateManifest(manifest);
@@ -183,12 +192,14 @@ export const createRowParser = ({ columns, deletedColumns }) => {
     const row = parseJson(line, 'row');
     validateRow(row);
     requireValid(
-      row.order > previousRow.order || (row.order === previousRow.order && row.id > previousRow.id),
+      row.order > previousRow.order ||
+        (row.order === previousRow.order && row.id > previousRow.id),
       'row.order',
     );
     requireValid(row.values.length === columns.length, 'row.values');
     requireValid(
-      hasUniqueIds(row.changes) && row.changes.every(change => fields.has(change.field)),
+      hasUniqueIds(row.changes) &&
+        row.changes.every(change => fields.has(change.field)),
       'row.changes',
     );
     row.photos.forEach(requireNewPhoto);

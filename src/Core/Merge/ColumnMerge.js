@@ -11,7 +11,10 @@ import { INCOMING } from './Histories';
 export const indexColumns = ({ columns, deletedColumns }) =>
   new Map([
     ...columns.map(column => [column.id, { ...column, isDeleted: false }]),
-    ...deletedColumns.map(column => [column.id, { ...column, isDeleted: true }]),
+    ...deletedColumns.map(column => [
+      column.id,
+      { ...column, isDeleted: true },
+    ]),
   ]);
 
 const getLiveColumn = column => (column?.isDeleted ? undefined : column);

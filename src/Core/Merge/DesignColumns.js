@@ -18,12 +18,21 @@ const findImportColumn = (source, sourceIndex) =>
  * an import gave the same header. `namedColumns` are the columns as the file's
  * author knew them. Returns the `fileColumns` and the `newFields`.
  */
-export const matchFileColumns = (table, source, namedColumns = table.columns) => {
+export const matchFileColumns = (
+  table,
+  source,
+  namedColumns = table.columns,
+) => {
   const storedColumns = indexColumns(table);
   const idsByKey = new Map(
-    [...table.columns, ...namedColumns].map(({ id, name }) => [toComparisonKey(name), id]),
+    [...table.columns, ...namedColumns].map(({ id, name }) => [
+      toComparisonKey(name),
+      id,
+    ]),
   );
-  const headerIds = source.columnNames.map(name => idsByKey.get(toComparisonKey(name)));
+  const headerIds = source.columnNames.map(name =>
+    idsByKey.get(toComparisonKey(name)),
+  );
   const matchedIds = new Set();
   const fileColumns = [];
   const newFields = [];
@@ -32,7 +41,8 @@ export const matchFileColumns = (table, source, namedColumns = table.columns) =>
     const importColumn = findImportColumn(source, sourceIndex);
     const renamedId = idsByKey.get(toComparisonKey(importColumn?.name ?? name));
     const id =
-      headerIds[sourceIndex] ?? (headerIds.includes(renamedId) ? undefined : renamedId);
+      headerIds[sourceIndex] ??
+      (headerIds.includes(renamedId) ? undefined : renamedId);
     const column = matchedIds.has(id) ? undefined : storedColumns.get(id);
     matchedIds.add(id);
     if (column === undefined) {
@@ -61,7 +71,9 @@ export const addFileColumns = (table, source, newFields) => {
       id = deriveId(id);
     }
     drafts.push({
-      ...getColumnDefinition(createColumn(findImportColumn(source, sourceIndex))),
+      ...getColumnDefinition(
+        createColumn(findImportColumn(source, sourceIndex)),
+      ),
       id,
       name: findFreeName(name, drafts),
       required: false,
@@ -75,6 +87,9 @@ export const addFileColumns = (table, source, newFields) => {
   ]);
   const addedColumns = updatedTable.columns
     .slice(storedCount)
-    .map((column, index) => ({ ...column, sourceIndex: newFields[index].sourceIndex }));
+    .map((column, index) => ({
+      ...column,
+      sourceIndex: newFields[index].sourceIndex,
+    }));
   return { table: updatedTable, addedColumns };
 };

@@ -62,10 +62,14 @@ const compareField = (row, { field, column }, storedValue, fileValue) => ({
 });
 
 const isFieldWork = ({ local }) =>
-  removeUndonePairs(local.changes).some(({ kind }) => !AUTOMATIC_KINDS.includes(kind));
+  removeUndonePairs(local.changes).some(
+    ({ kind }) => !AUTOMATIC_KINDS.includes(kind),
+  );
 
 const wasDeclined = ({ local, incoming }) =>
-  local.changes.some(({ kind, oldValue }) => kind === 'kept' && oldValue === incoming.value);
+  local.changes.some(
+    ({ kind, oldValue }) => kind === 'kept' && oldValue === incoming.value,
+  );
 
 /** A file can name photos but not supply them, so it never replaces any. */
 const holdsPhotos = (row, difference) =>
@@ -85,7 +89,9 @@ const findDifferences = (fileColumns, row, { fields, exportedFields }) => {
       (exportedFields !== null &&
         isEquivalent(column, readFileValue(column, exportedFields), value));
     if (!isUnchanged) {
-      differences.push(compareField(row, { field: column.id, column }, storedValue, value));
+      differences.push(
+        compareField(row, { field: column.id, column }, storedValue, value),
+      );
     }
   }
   return differences.filter(
@@ -119,9 +125,13 @@ const updateDeletedRow = (row, { accepted, declined, conflicts }, choices) => {
     const items = [ADDED_ROW_ITEM, ...createItems('conflict', conflicts)];
     return createUpdate(row, { ...restoringChanges, items });
   }
-  const differences = [...accepted, ...declined].filter(difference => !wasDeclined(difference));
+  const differences = [...accepted, ...declined].filter(
+    difference => !wasDeclined(difference),
+  );
   const items =
-    differences.length > 0 ? createItems('conflict', [restoration, ...conflicts]) : [];
+    differences.length > 0
+      ? createItems('conflict', [restoration, ...conflicts])
+      : [];
   return choices?.get(EXISTS_FIELD) === INCOMING
     ? createUpdate(row, { ...restoringChanges, items })
     : createUpdate(row, { accepted: [], declined: differences, items });
@@ -135,9 +145,13 @@ const updateDeletedRow = (row, { accepted, declined, conflicts }, choices) => {
 export const updateRow = (fileColumns, row, record, choices) => {
   const differences = findDifferences(fileColumns, row, record);
   const conflicts = differences.filter(isFieldWork);
-  const changes = differences.filter(difference => !conflicts.includes(difference));
+  const changes = differences.filter(
+    difference => !conflicts.includes(difference),
+  );
   if (row.isGoneFromDesign && record.exportedFields === null) {
-    changes.push(compareField(row, { field: GONE_FROM_DESIGN_FIELD }, FLAG_SET, ''));
+    changes.push(
+      compareField(row, { field: GONE_FROM_DESIGN_FIELD }, FLAG_SET, ''),
+    );
   }
   const isChosen = ({ field }) => choices?.get(field) === INCOMING;
   const accepted = [...changes, ...conflicts.filter(isChosen)];
@@ -145,7 +159,10 @@ export const updateRow = (fileColumns, row, record, choices) => {
   if (row.isDeleted) {
     return updateDeletedRow(row, { accepted, declined, conflicts }, choices);
   }
-  const items = [...createItems('changed', changes), ...createItems('conflict', conflicts)];
+  const items = [
+    ...createItems('changed', changes),
+    ...createItems('conflict', conflicts),
+  ];
   return createUpdate(row, { accepted, declined, items });
 };
 
@@ -162,6 +179,11 @@ export const toRowValues = (fileColumns, fields) => {
 };
 
 export const flagGoneRow = row => {
-  const accepted = [compareField(row, { field: GONE_FROM_DESIGN_FIELD }, '', FLAG_SET)];
-  return createUpdate(row, { accepted, items: createItems('changed', accepted) });
+  const accepted = [
+    compareField(row, { field: GONE_FROM_DESIGN_FIELD }, '', FLAG_SET),
+  ];
+  return createUpdate(row, {
+    accepted,
+    items: createItems('changed', accepted),
+  });
 };

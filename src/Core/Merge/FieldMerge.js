@@ -1,4 +1,5 @@
 import { isNumber } from '../Cells';
+import { toComparisonKey } from '../Text';
 import {
   findNewerSide,
   getInitialValue,
@@ -49,12 +50,25 @@ const fillOmittedValue = (state, other) => {
 const isSameNumber = (first, second) =>
   isNumber(first) && first.replace(',', '.') === second.replace(',', '.');
 
-/** With `ignoresDecimalMark`, `1,5` equals `1.5`. */
-export const mergeCell = (local, incoming, { ignoresDecimalMark } = {}) =>
-  local.value === incoming.value ||
-  (ignoresDecimalMark && isSameNumber(local.value, incoming.value))
-    ? local.value
-    : mergeField(
-        fillOmittedValue(local, incoming),
-        fillOmittedValue(incoming, local),
-      );
+const ignoresCase = column =>
+  column.hierarchyLevel !== null || column.type === 'choice';
+
+/** `columns` are the cell's column as each side defines it. */
+export const mergeCell = (local, incoming, columns) => {
+  const isSameValue =
+    local.value === incoming.value ||
+    (columns.some(column => column.type === 'number') &&
+      isSameNumber(local.value, incoming.value));
+  if (isSameValue) {
+    return local.value;
+  }
+  const value = mergeField(
+    fillOmittedValue(local, incoming),
+    fillOmittedValue(incoming, local),
+  );
+  const differsOnlyInSpelling =
+    value === null &&
+    columns.some(ignoresCase) &&
+    toComparisonKey(local.value) === toComparisonKey(incoming.value);
+  return differsOnlyInSpelling ? local.value : value;
+};

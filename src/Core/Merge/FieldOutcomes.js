@@ -76,9 +76,9 @@ export const resolveCell = (comparison, mapping, registry) => {
   if (!mapping.local) {
     return toOutcome(comparison, incoming.value);
   }
-  const ignoresDecimalMark = types.includes('number');
+  const columns = [mapping.local, mapping.incoming];
   return recordImportedValue(
-    toOutcome(comparison, mergeCell(local, incoming, { ignoresDecimalMark })),
+    toOutcome(comparison, mergeCell(local, incoming, columns)),
   );
 };
 

@@ -86,7 +86,8 @@ const countInheritedChanges = (state, other) => {
     return 0;
   }
   const { changes } = state;
-  const count = changes.findIndex(change => change.newValue === initialValue) + 1;
+  const count =
+    changes.findIndex(change => change.newValue === initialValue) + 1;
   const isLinear = changes
     .slice(1, count)
     .every((change, index) => change.oldValue === changes[index].newValue);
@@ -123,7 +124,10 @@ export const findPrevailingSide = (localChanges, incomingChanges) =>
 /** The side whose state supersedes the other's, or null when neither does. */
 export const findNewerSide = (local, incoming) => {
   const localCount = getUnseenChanges(local.changes, incoming.changes).length;
-  const incomingCount = getUnseenChanges(incoming.changes, local.changes).length;
+  const incomingCount = getUnseenChanges(
+    incoming.changes,
+    local.changes,
+  ).length;
   return localCount === 0 || incomingCount === 0
     ? findGreaterSide(localCount, incomingCount)
     : findGreaterSide(

@@ -15,6 +15,10 @@ import { groupChangesByField, hasEdit } from './Histories';
 // phone has then never seen them: the hand-over can be merged again, and no
 // later hand-over from here supersedes the crew's work.
 
+/** `revisionCounts` maps each column id to its count just after the merge. */
+export const isRevisedSince = (column, revisionCounts) =>
+  column.revisionIds.length !== revisionCounts.get(column.id);
+
 /**
  * Returns the `table` as it was before the merge that `record` describes, and
  * its `removedColumns`. A column that was revised since stays as it is, and so
@@ -25,15 +29,17 @@ export const revertColumns = (table, record, editedFields) => {
   const revisionCounts = new Map(record.revisionCounts);
   const columns = [...indexColumns(table).values()].flatMap(column => {
     const previous = previousColumns.get(column.id);
-    const isRevised = column.revisionIds.length !== revisionCounts.get(column.id);
-    const wasAdded = revisionCounts.has(column.id) && (previous?.isDeleted ?? true);
+    const isRevised = isRevisedSince(column, revisionCounts);
+    const wasAdded =
+      revisionCounts.has(column.id) && (previous?.isDeleted ?? true);
     const isRetained = wasAdded
       ? !column.isDeleted && (isRevised || editedFields.includes(column.id))
       : isRevised;
     return isRetained ? column : (previous ?? []);
   });
 
-  const isRestored = ({ id, isDeleted }) => !isDeleted && !findColumn(table, id);
+  const isRestored = ({ id, isDeleted }) =>
+    !isDeleted && !findColumn(table, id);
   const orderedColumns = columns.filter(column => !isRestored(column));
   columns
     .filter(isRestored)
@@ -43,7 +49,9 @@ export const revertColumns = (table, record, editedFields) => {
   const revertedTable = replaceColumns(table, orderedColumns);
   return {
     table: revertedTable,
-    removedColumns: table.columns.filter(({ id }) => !findColumn(revertedTable, id)),
+    removedColumns: table.columns.filter(
+      ({ id }) => !findColumn(revertedTable, id),
+    ),
     retypedColumns: table.columns
       .map(source => ({ source, target: findColumn(revertedTable, source.id) }))
       .filter(({ source, target }) => target && target.type !== source.type),
@@ -94,7 +102,9 @@ const restoreField = ({ table, previousTable }, row, [field, value]) => {
  */
 export const revertMergedRow = (context, row, previous) => {
   const { actionId, lastChangeKey } = context.merge;
-  const recentChanges = row.changes.filter(({ sequence }) => sequence > lastChangeKey);
+  const recentChanges = row.changes.filter(
+    ({ sequence }) => sequence > lastChangeKey,
+  );
   const retainedFields = findRetainedFields(
     recentChanges.filter(change => change.actionId !== actionId),
     new Map(previous?.values),
@@ -107,7 +117,8 @@ export const revertMergedRow = (context, row, previous) => {
   const isReverted = field => !retainedFields.includes(field);
   const entries = previous.values.filter(([field]) => isReverted(field));
   const photos = row.photos.filter(
-    ({ id, columnId }) => !(previous.addedPhotoIds.includes(id) && isReverted(columnId)),
+    ({ id, columnId }) =>
+      !(previous.addedPhotoIds.includes(id) && isReverted(columnId)),
   );
   const mergedFields = new Set([
     ...previous.values.map(([field]) => field),

@@ -27,7 +27,9 @@ const isImportedName = ({ changes }, name) => {
 
 /** Both copies of a shared change list the same photos in the same order. */
 const pairNamesByHistory = (local, incoming) => {
-  const localChanges = new Map(local.changes.map(change => [change.id, change]));
+  const localChanges = new Map(
+    local.changes.map(change => [change.id, change]),
+  );
   const localNamesByName = new Map();
   for (const { id, newValue } of incoming.changes) {
     const localNames = splitNameList(localChanges.get(id)?.newValue ?? '');

@@ -1,5 +1,4 @@
-import {
-getFieldValue, ROW_FIELDS} from '../Fields';
+import { getFieldValue, ROW_FIELDS } from '../Fields';
 import { getCellValue, setCellValue } from '../Rows';
 import { convertCellValue } from './ColumnMerge';
 
@@ -43,7 +42,10 @@ export const getReplacedValues = ({ table, mappings }, previousRow, row) => {
   const entries = [];
   for (let index = 0; index < mappings.length; index++) {
     const column = mappings[index].merged ?? mappings[index].local;
-    if (column && getCellValue(previousRow, column) !== getCellValue(row, column)) {
+    if (
+      column &&
+      getCellValue(previousRow, column) !== getCellValue(row, column)
+    ) {
       entries.push([column.id, getCellValue(previousRow, column)]);
     }
   }

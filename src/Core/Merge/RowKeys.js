@@ -55,11 +55,13 @@ export const createMatchRecords = (keyColumns, row) => {
 export const suggestKeyColumnIds = (columns, samples) => {
   const rows = samples.flat();
   const isMostlyFilled = column =>
-    2 * rows.filter(row => !isBlank(getCellValue(row, column))).length >= rows.length;
+    2 * rows.filter(row => !isBlank(getCellValue(row, column))).length >=
+    rows.length;
   const extendKeys = (keyLists, column) =>
     keyLists.map((keys, sampleIndex) =>
       keys.map(
-        (key, index) => `${key}\n${getCellValue(samples[sampleIndex][index], column)}`,
+        (key, index) =>
+          `${key}\n${getCellValue(samples[sampleIndex][index], column)}`,
       ),
     );
   const countDistinct = keyLists => sumBy(keyLists, keys => new Set(keys).size);
@@ -76,7 +78,10 @@ export const suggestKeyColumnIds = (columns, samples) => {
   );
   for (const column of candidates.filter(isMostlyFilled)) {
     const extendedLists = extendKeys(keyLists, column);
-    if (keyColumns.length === 0 || countDistinct(extendedLists) > countDistinct(keyLists)) {
+    if (
+      keyColumns.length === 0 ||
+      countDistinct(extendedLists) > countDistinct(keyLists)
+    ) {
       keyColumns.push(column);
       keyLists = extendedLists;
     }

@@ -33,7 +33,9 @@ const EMPTY_STATE = { value: '', changes: [], photos: [] };
 const createStateReader = (table, row) => {
   const changesByField = groupChangesByField(row.changes);
   return (field, column) => ({
-    value: column ? getCellValue(row, column) : getFieldValue(table, row, field),
+    value: column
+      ? getCellValue(row, column)
+      : getFieldValue(table, row, field),
     changes: changesByField.get(field) ?? [],
     photos: row.photos.filter(photo => photo.columnId === field),
   });
@@ -113,14 +115,20 @@ const createItems = (row, outcomes) =>
     }
     const isVisible = !row.isDeleted || field === EXISTS_FIELD;
     return isVisible && value !== local.value
-      ? createFieldItem('changed', { ...outcome, incoming: { ...incoming, value } })
+      ? createFieldItem('changed', {
+          ...outcome,
+          incoming: { ...incoming, value },
+        })
       : [];
   });
 
 const addRow = ({ plan, registry }, row) => {
   const readState = createStateReader(plan.table, row);
   const outcomes = plan.mappings
-    .filter(({ id, merged }) => merged && row.photos.some(photo => photo.columnId === id))
+    .filter(
+      ({ id, merged }) =>
+        merged && row.photos.some(photo => photo.columnId === id),
+    )
     .map(mapping => {
       const { id: field, merged: column } = mapping;
       const incoming = readState(field, column);
@@ -158,7 +166,8 @@ export const mergeRow = (context, storedRow, handOverRow, choices) => {
   const rows = { localRow, incomingRow, unseenChanges };
   const outcomes = resolveFields(context, rows, choices);
   const result = applyOutcomes(plan.table, localRow, unseenChanges, outcomes);
-  return result.decisions.length === 0 && addsNothing(result.row, result.newPhotos)
+  return result.decisions.length === 0 &&
+    addsNothing(result.row, result.newPhotos)
     ? null
     : { ...result, storedRow, items: createItems(result.row, outcomes) };
 };

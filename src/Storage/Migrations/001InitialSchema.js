@@ -80,7 +80,7 @@ export default [
   ) WITHOUT ROWID`,
 
   `CREATE TABLE photos (
-    photo_key INTEGER PRIMARY KEY,
+    photo_key INTEGER PRIMARY KEY AUTOINCREMENT,
     table_key INTEGER NOT NULL REFERENCES report_tables ON DELETE CASCADE,
     id TEXT NOT NULL,
     row_id TEXT NOT NULL,
@@ -131,6 +131,83 @@ export default [
   )`,
   'CREATE INDEX changes_by_action ON changes (action_id)',
   'CREATE INDEX changes_by_time ON changes (created_at)',
+  `CREATE INDEX existence_changes ON changes (table_key, row_id)
+    WHERE field = '@exists'`,
+
+  // The merges that can still be undone.
+  `CREATE TABLE merges (
+    merge_key INTEGER PRIMARY KEY,
+    report_key INTEGER NOT NULL REFERENCES reports ON DELETE CASCADE,
+    action_id TEXT NOT NULL UNIQUE,
+    -- JSON: the hand-over's name and crew, and each table's earlier columns.
+    details TEXT NOT NULL
+  )`,
+
+  `CREATE TABLE merged_rows (
+    merged_row_key INTEGER PRIMARY KEY AUTOINCREMENT,
+    table_key INTEGER NOT NULL REFERENCES report_tables ON DELETE CASCADE,
+    row_id TEXT NOT NULL,
+    action_id TEXT NOT NULL,
+    -- JSON: the replaced values and the added photos, or null for a new row.
+    previous TEXT NOT NULL,
+    UNIQUE (table_key, row_id, action_id)
+  )`,
+  'CREATE INDEX merged_rows_by_action ON merged_rows (action_id)',
+
+  `CREATE TABLE hand_over_checkpoints (
+    checkpoint_key INTEGER PRIMARY KEY,
+    report_key INTEGER NOT NULL REFERENCES reports ON DELETE CASCADE,
+    -- JSON: see Core/HandOver/Parts.
+    details TEXT NOT NULL
+  )`,
+
+  `CREATE TABLE hand_over_receipts (
+    report_key INTEGER NOT NULL REFERENCES reports ON DELETE CASCADE,
+    hand_over_id TEXT NOT NULL,
+    merge_key INTEGER REFERENCES merges ON DELETE CASCADE,
+    PRIMARY KEY (report_key, hand_over_id)
+  ) WITHOUT ROWID`,
+
+  // The preview tables are emptied at launch.
+  `CREATE TABLE preview_items (
+    preview_id TEXT NOT NULL,
+    list TEXT NOT NULL,
+    last_index INTEGER NOT NULL,
+    table_id TEXT NOT NULL,
+    row_id TEXT NOT NULL,
+    field TEXT NOT NULL,
+    choice TEXT CHECK (choice IN ('local', 'incoming')),
+    details TEXT NOT NULL,
+    PRIMARY KEY (preview_id, list, last_index)
+  )`,
+  `CREATE INDEX preview_conflicts
+    ON preview_items (preview_id, table_id, row_id, field, choice)
+    WHERE list = 'conflict'`,
+
+  `CREATE TABLE preview_rows (
+    position INTEGER PRIMARY KEY,
+    preview_id TEXT NOT NULL,
+    table_id TEXT NOT NULL,
+    side TEXT NOT NULL,
+    match_key TEXT NOT NULL,
+    row_id TEXT,
+    is_identity INTEGER NOT NULL,
+    is_deleted INTEGER NOT NULL,
+    fields TEXT
+  )`,
+  `CREATE INDEX preview_rows_by_key
+    ON preview_rows (preview_id, table_id, match_key, side)`,
+  `CREATE INDEX preview_rows_by_row
+    ON preview_rows (preview_id, table_id, row_id, side)`,
+
+  `CREATE TABLE preview_matches (
+    preview_id TEXT NOT NULL,
+    table_id TEXT NOT NULL,
+    incoming_id TEXT NOT NULL,
+    local_id TEXT NOT NULL,
+    PRIMARY KEY (preview_id, table_id, incoming_id),
+    UNIQUE (preview_id, table_id, local_id)
+  ) WITHOUT ROWID`,
 
   `CREATE TABLE export_records (
     export_key INTEGER PRIMARY KEY,

@@ -15,3 +15,6 @@ export const ATTACHED_PHOTOS_UNDER_NODE = `
   photos p CROSS JOIN table_rows r ON r.table_key = p.table_key AND r.id = p.row_id
   WHERE p.table_key = ${TABLE_KEY} AND p.removed_at IS NULL
     AND r.path >= ? AND r.path < ?`;
+
+export const LAST_CHANGE_KEY =
+  '(SELECT coalesce(max(change_key), 0) FROM changes)';

@@ -29,9 +29,9 @@ export const createReader = database => ({
     const [action = null] = await database.query(
       `SELECT id, kind, created_at AS createdAt FROM actions
        WHERE report_key = ${REPORT_KEY} AND NOT is_undone AND kind <> 'undo'
-         AND EXISTS (
+         AND (kind = 'merge' OR EXISTS (
            SELECT 1 FROM changes c
-           WHERE c.action_id = actions.id AND ${IS_REVERSIBLE})
+           WHERE c.action_id = actions.id AND ${IS_REVERSIBLE}))
        ORDER BY action_key DESC LIMIT 1`,
       [reportId],
     );

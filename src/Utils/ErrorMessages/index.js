@@ -3,6 +3,7 @@ import auditMessages from './AuditMessages';
 import columnMessages from './ColumnMessages';
 import editMessages from './EditMessages';
 import exportMessages from './ExportMessages';
+import handOverMessages from './HandOverMessages';
 import importMessages from './ImportMessages';
 import photoMessages from './PhotoMessages';
 import storageMessages from './StorageMessages';
@@ -14,6 +15,7 @@ const MESSAGES_BY_KIND = {
   ...columnMessages,
   ...editMessages,
   ...exportMessages,
+  ...handOverMessages,
   ...importMessages,
   ...photoMessages,
   ...storageMessages,

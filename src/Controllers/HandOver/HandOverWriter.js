@@ -1,0 +1,191 @@
+import { encodeUtf8 } from '../../Core/Bytes';
+import { getDefaultDelimiter } from '../../Core/ExportOptions';
+import {
+  createTemplateFilter,
+  getRowsPath,
+  isTemplateContent,
+  MANIFEST_PATH,
+  toRowRecord,
+  toTableRecord,
+} from '../../Core/HandOver/Format';
+import { wasPhotoOmitted } from '../../Core/HandOver/Parts';
+import { createId } from '../../Core/Ids';
+import { getPhotosDirectory } from '../../Core/Paths';
+import { listCellPhotos } from '../../Core/Photos';
+import { sumBy } from '../../Core/Sums';
+import { createCsvFile } from '../Output/CsvWriter';
+import { toZipEntry } from '../Output/PhotoEntries';
+import {
+  createProgressTracker,
+  scaleProgress,
+  splitProgress,
+} from '../Output/ProgressTracker';
+import {
+  createFileEntry,
+  createPhotosEntry,
+  requirePhotoFiles,
+} from '../Output/ReportZip';
+import { writeZip } from '../Output/ZipWriter';
+import { computeFileChecksum } from '../Shared/Checksums';
+import { createFileFinder } from './HandOverReader';
+
+// Shares of the progress: the tables in the whole, and the rows in a table.
+const TABLES_FRACTION = 0.5;
+const ROWS_FRACTION = 0.9;
+
+/** A table that `baseline` did not include is selected whole. */
+export const getRowSelection = ({ scope, content, baseline }, table) => ({
+  path: scope.path,
+  includeDeleted: !isTemplateContent(content),
+  lastKeys: baseline?.tableIds.includes(table.id) ? baseline.lastKeys : null,
+});
+
+const createPhotoCollector = async (storage, output, table) => {
+  const { path, lastKeys } = getRowSelection(output, table);
+  const newIds = new Set(await storage.listNewPhotoIds(table, path, lastKeys));
+  const photoColumns = table.columns.filter(column => column.type === 'photo');
+  const entries = [];
+  const missingNames = [];
+
+  const addRow = row => {
+    const photos = row.photos.filter(
+      photo =>
+        photo.removedAt === null &&
+        (newIds.has(photo.id) || wasPhotoOmitted(output.baseline, row, photo)),
+    );
+    for (const photo of photos) {
+      const file = output.findPhotoFile(photo.fileName);
+      if (file === undefined) {
+        missingNames.push(photo.fileName);
+      } else {
+        entries.push(toZipEntry(photo, file));
+      }
+    }
+    photoColumns
+      .filter(column => row.values[column.slot])
+      .flatMap(column => listCellPhotos(row, column))
+      .filter(photo => photo.uri === null)
+      .forEach(photo => missingNames.push(photo.fileName));
+  };
+  return { entries, missingNames, addRow };
+};
+
+/** Writes the CSV and the rows of `table`, and collects its photos. */
+const writeTableFiles = async ({ storage, settings }, output, table, task) => {
+  const { content, format, tempDirectory } = output;
+  const csvPath = `${tempDirectory}/${createId()}`;
+  const rowsPath = `${tempDirectory}/${createId()}`;
+  const selection = getRowSelection(output, table);
+  const photos = await createPhotoCollector(storage, output, table);
+  const filterRow = isTemplateContent(content)
+    ? createTemplateFilter(table)
+    : row => row;
+  const counts = { recordCount: 0, rowCount: 0, changeCount: 0 };
+  const addProgress = createProgressTracker(
+    scaleProgress(task, 0, ROWS_FRACTION),
+    await storage.countRowHistories(table, selection),
+  );
+  const csvFile = await createCsvFile(storage, csvPath, table.columns, {
+    delimiter:
+      format.delimiter ??
+      getDefaultDelimiter(table, settings.getSettings().lastDelimiter),
+    decimalMark: format.decimalMark,
+  });
+
+  const appendPage = async storedRows => {
+    const rows = storedRows.map(filterRow);
+    const liveRows = rows.filter(row => !row.isDeleted);
+    await csvFile.appendRows(liveRows.map(row => row.values));
+    const lines = rows.map(
+      row => `${JSON.stringify(toRowRecord(table, row))}\n`,
+    );
+    await storage.appendFile(rowsPath, encodeUtf8(lines.join('')));
+    liveRows.forEach(photos.addRow);
+    counts.recordCount += rows.length;
+    counts.rowCount += liveRows.length;
+    counts.changeCount += sumBy(rows, row => row.changes.length);
+    addProgress(rows.length);
+  };
+  await storage.writeFile(rowsPath, '');
+  if (content !== 'emptyTemplate') {
+    await storage.forEachRowHistoryPage(table, selection, appendPage);
+  }
+
+  const csvEntry = {
+    ...(await createFileEntry(storage, table.exportFileName, csvPath)),
+    crc32: await computeFileChecksum(
+      storage,
+      csvPath,
+      scaleProgress(task, ROWS_FRACTION, 1),
+    ),
+  };
+  const record = {
+    ...toTableRecord(table, content),
+    ...counts,
+    photoCount: photos.entries.length,
+    csvBytes: csvEntry.size,
+    csvCrc32: csvEntry.crc32,
+  };
+  const guardedCellCount = csvFile.getGuardedCellCount();
+  return { record, csvEntry, rowsPath, photos, guardedCellCount };
+};
+
+/**
+ * Writes the ZIP of `output`, which is `{ scope, content, baseline, format,
+ * manifest, zipPath, tempDirectory }`. This adds the manifest's `tables`.
+ * Takes the options of `writeReportZip`, and resolves the same summary.
+ */
+export const writeHandOverZip = async (context, output, options) => {
+  const { storage } = context;
+  const { scope, manifest, zipPath, tempDirectory } = output;
+  const findPhotoFile = await createFileFinder(
+    storage,
+    getPhotosDirectory(scope.report.directory),
+  );
+  const tasks = splitProgress(
+    scaleProgress(options, 0, TABLES_FRACTION),
+    scope.tables.length,
+  );
+  const results = [];
+  const rowEntries = [];
+  for (const [index, table] of scope.tables.entries()) {
+    const result = await writeTableFiles(
+      context,
+      { ...output, findPhotoFile },
+      table,
+      tasks[index],
+    );
+    results.push(result);
+    rowEntries.push(
+      await createFileEntry(storage, getRowsPath(index), result.rowsPath),
+    );
+  }
+  const missingNames = results.flatMap(result => result.photos.missingNames);
+  requirePhotoFiles(missingNames, options);
+
+  const tables = results.map(result => result.record);
+  const manifestPath = `${tempDirectory}/${createId()}`;
+  await storage.writeFile(
+    manifestPath,
+    encodeUtf8(JSON.stringify({ ...manifest, tables })),
+  );
+  const entries = [
+    ...results.map(result => result.csvEntry),
+    createPhotosEntry(),
+    ...results.flatMap(result => result.photos.entries),
+    await createFileEntry(storage, MANIFEST_PATH, manifestPath),
+    ...rowEntries,
+  ];
+  await writeZip(
+    storage,
+    zipPath,
+    entries,
+    scaleProgress(options, TABLES_FRACTION, 1),
+  );
+  return {
+    rowCount: sumBy(tables, table => table.rowCount),
+    photoCount: sumBy(tables, table => table.photoCount),
+    guardedCellCount: sumBy(results, result => result.guardedCellCount),
+    missingPhotoCount: missingNames.length,
+  };
+};

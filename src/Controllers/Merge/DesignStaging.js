@@ -1,0 +1,134 @@
+import { AppError } from '../../Core/AppError';
+import { findColumn } from '../../Core/Columns';
+import { createColumnNames } from '../../Core/Csv/ColumnNames';
+import { createRowConverter } from '../../Core/Csv/RowConverter';
+import { getNodeLabel } from '../../Core/Hierarchy';
+import { readFileValue } from '../../Core/Merge/DesignRows';
+import { buildKey, buildRowKey } from '../../Core/Merge/RowKeys';
+import { getCellValue } from '../../Core/Rows';
+import { isBlank } from '../../Core/Text';
+import {
+  createProgressTracker,
+  splitProgress,
+} from '../Output/ProgressTracker';
+import { readCsvFile } from '../Shared/CsvReading';
+import { runSilentTransaction } from '../Shared/SilentTransaction';
+
+// A `design` is `{ storage, staging, table, source, fileColumns, newFields,
+// keyColumns, origin }`. `origin` is `{ handOver, tableIndex }` when the file
+// is a hand-over's edited CSV, and otherwise null.
+
+const stageRecords = ({ storage, staging }, side, records) =>
+  runSilentTransaction(storage, transaction =>
+    transaction.stageRowKeys(staging, side, records),
+  );
+
+/** Resolves the source with the column names and types that suit the whole file. */
+const stageFile = async (design, task) => {
+  const { storage, source, keyColumns, newFields } = design;
+  const newColumns = source.columns.filter(column =>
+    newFields.some(field => field.sourceIndex === column.sourceIndex),
+  );
+  const converter = createRowConverter(newColumns, source.columnNames.length);
+  const toRecord = fields => {
+    // The converter gathers the statistics that decide a new column's type.
+    converter.convertFields(fields, source.columnNames.length);
+    return {
+      key: buildKey(keyColumns, column => readFileValue(column, fields)),
+      fields,
+    };
+  };
+  const headerFields = await readCsvFile(
+    storage,
+    { ...task, path: source.file.path, options: source.options },
+    fieldLists => stageRecords(design, 'file', fieldLists.map(toRecord)),
+  );
+  return {
+    ...source,
+    columnNames: createColumnNames(headerFields),
+    columns: [
+      ...source.columns.filter(column => !newColumns.includes(column)),
+      ...converter.getRevisedColumns(),
+    ],
+  };
+};
+
+const stageTable = async (design, task) => {
+  const { storage, table, keyColumns } = design;
+  const allRows = { includeDeleted: true };
+  const addProgress = createProgressTracker(
+    task,
+    await storage.countRows(table, allRows),
+  );
+  const toRecord = row => ({
+    key: buildRowKey(keyColumns, row),
+    rowId: row.id,
+    isDeleted: row.isDeleted,
+  });
+  await storage.forEachRowPage(table, allRows, async rows => {
+    await stageRecords(design, 'local', rows.map(toRecord));
+    addProgress(rows.length);
+  });
+};
+
+const stageExportedRows = (design, task) => {
+  const { handOver, tableIndex } = design.origin;
+  const columnPairs = design.fileColumns.map(({ id, sourceIndex }) => [
+    sourceIndex,
+    findColumn(handOver.tables[tableIndex], id),
+  ]);
+  const toRecord = row => {
+    const fields = [];
+    for (const [sourceIndex, column] of columnPairs) {
+      fields[sourceIndex] = column ? getCellValue(row, column) : '';
+    }
+    const key = buildKey(design.keyColumns, column =>
+      readFileValue(column, fields),
+    );
+    return { key, rowId: row.id, fields };
+  };
+  // A CSV reader skips a record without any value.
+  const isInFile = row => !row.isDeleted && !row.values.every(isBlank);
+  return handOver.forEachRowPage(tableIndex, task, rows =>
+    stageRecords(design, 'exported', rows.filter(isInFile).map(toRecord)),
+  );
+};
+
+const requireUniqueKeys = async ({ storage, staging, keyColumns }, side) => {
+  const { keyCount, fieldLists } = await storage.findDuplicateKeys(
+    staging,
+    side,
+  );
+  if (keyCount > 0) {
+    const columns = [...keyColumns].sort(
+      (first, second) => first.order - second.order,
+    );
+    const keys = fieldLists.map(fields =>
+      columns
+        .map(column => getNodeLabel(fields[column.sourceIndex] ?? ''))
+        .join(' · '),
+    );
+    throw new AppError('duplicateKeys', {
+      side: side === 'file' ? 'file' : 'table',
+      keys,
+      keyCount,
+    });
+  }
+};
+
+/** Stages and matches the records of `design`. Resolves as `stageFile` does. */
+export const stageDesign = async (design, task) => {
+  const { storage, staging, origin } = design;
+  const [tableTask, fileTask, originTask] = splitProgress(task, origin ? 3 : 2);
+  await stageTable(design, tableTask);
+  const source = await stageFile(design, fileTask);
+  await requireUniqueKeys(design, 'file');
+  await requireUniqueKeys(design, 'local');
+  if (origin) {
+    await stageExportedRows(design, originTask);
+  }
+  await runSilentTransaction(storage, transaction =>
+    transaction.matchFileRecords(staging),
+  );
+  return source;
+};

@@ -1,0 +1,160 @@
+import { throwIfCancelled } from '../../Core/AppError';
+import { createRowAddition } from '../../Core/Fields';
+import { createId, createIdSequence, deriveId } from '../../Core/Ids';
+import {
+  flagGoneRow,
+  toRowValues,
+  updateRow,
+} from '../../Core/Merge/DesignRows';
+import { ADDED_ROW_ITEM } from '../../Core/Merge/PreviewItems';
+import { getRowOrderStep } from '../../Core/Rows';
+import { createTimestamp } from '../../Core/Timestamps';
+import { getHistoryPageSize } from '../../Storage/Stores/RowHistoryStore';
+import { createProgressTracker } from '../Output/ProgressTracker';
+import { createActionRecorder } from '../Shared/ActionRecorder';
+
+// `design` is as in DesignStaging, staged, and with the file's new columns.
+
+/** Groups an update's declined values, which its undo deletes and never inverts. */
+export const getDeclinedActionId = actionId => `${actionId}-declined`;
+
+const forEachStagedPage = async (table, loadPage, onPage) => {
+  const limit = getHistoryPageSize(table);
+  let records = await loadPage({ afterPosition: 0, limit });
+  while (records.length > 0) {
+    await onPage(records);
+    records = await loadPage({
+      afterPosition: records[records.length - 1].position,
+      limit,
+    });
+  }
+};
+
+/**
+ * Returns `compareRecords(records)`, to be called with each page in turn. A new
+ * row follows the row before it in the file. Its id derives from its key, so
+ * phones that apply the same design add the same rows.
+ */
+const createRecordComparer = ({ storage, staging, table, fileColumns }) => {
+  let previousOrder = 0;
+  let orderStep = null;
+
+  const addRow = async ({ position, fields }, id) => {
+    if (orderStep === null) {
+      const { nextOrder, recordCount } = await storage.measureInsertion(
+        staging,
+        { position, previousOrder },
+      );
+      orderStep = getRowOrderStep({ previousOrder, nextOrder }, recordCount);
+    }
+    previousOrder += orderStep;
+    const values = toRowValues(fileColumns, fields);
+    return {
+      ...createRowAddition(table, {
+        id,
+        order: previousOrder,
+        hierarchyValues: [],
+        values,
+      }),
+      declinedChanges: [],
+      items: [ADDED_ROW_ITEM],
+    };
+  };
+
+  return async records => {
+    const rowIds = records.map(record => record.rowId ?? deriveId(record.key));
+    const rowsById = await storage.loadRowsWithHistory(table, rowIds);
+    const choices = await storage.loadConflictChoices(
+      staging.previewId,
+      table,
+      rowIds,
+    );
+    const updates = [];
+    for (const [index, record] of records.entries()) {
+      const row = rowsById.get(rowIds[index]);
+      if (record.rowId === null) {
+        updates.push(await addRow(record, row ? createId() : rowIds[index]));
+      } else {
+        previousOrder = row.order;
+        orderStep = null;
+        updates.push(updateRow(fileColumns, row, record, choices.get(row.id)));
+      }
+    }
+    return updates;
+  };
+};
+
+/** Awaits `onPage(updates)` for the file's records, then for the absent rows. */
+export const forEachUpdatePage = async (design, task, onPage) => {
+  const { storage, staging, table, origin } = design;
+  const compareRecords = createRecordComparer(design);
+  const addProgress = createProgressTracker(
+    task,
+    await storage.countFileRecords(staging),
+  );
+  await forEachStagedPage(
+    table,
+    page => storage.loadFileRecords(staging, page),
+    async records => {
+      await onPage(await compareRecords(records));
+      addProgress(records.length);
+    },
+  );
+  await forEachStagedPage(
+    table,
+    page =>
+      storage.listUnmatchedRows(staging, {
+        ...page,
+        exportedOnly: origin !== null,
+      }),
+    async records => {
+      const rowsById = await storage.loadRowsWithHistory(
+        table,
+        records.map(record => record.rowId),
+      );
+      await onPage(
+        [...rowsById.values()]
+          .filter(row => !row.isGoneFromDesign)
+          .map(flagGoneRow),
+      );
+      throwIfCancelled(task.signal);
+    },
+  );
+};
+
+/** Adds the update to `transaction`. Resolves its action's id, or null. */
+export const writeUpdate = async (design, { transaction, crew }, task) => {
+  const { table } = design;
+  const { actionId, editRows } = createActionRecorder(transaction, {
+    reportId: table.reportId,
+    kind: 'update',
+    changeKind: 'design',
+    crew,
+  });
+  const createChangeId = createIdSequence();
+  const declinedFields = {
+    kind: 'kept',
+    crew,
+    createdAt: createTimestamp(),
+    actionId: getDeclinedActionId(actionId),
+  };
+  let rowCount = 0;
+
+  await transaction.saveTable(table);
+  transaction.markReportUpdated(table.reportId);
+  await forEachUpdatePage(design, task, async allUpdates => {
+    const updates = allUpdates.filter(update => update.items.length > 0);
+    rowCount += (await editRows(table, updates)).length;
+    await transaction.saveChanges(
+      table,
+      updates
+        .flatMap(update => update.declinedChanges)
+        .map(change => ({
+          ...change,
+          ...declinedFields,
+          id: createChangeId(),
+        })),
+    );
+  });
+  return rowCount > 0 ? actionId : null;
+};

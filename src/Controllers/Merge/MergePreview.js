@@ -1,0 +1,153 @@
+import { throwIfCancelled } from '../../Core/AppError';
+import { hasSameDefinition } from '../../Core/Columns';
+import { findMissingParts } from '../../Core/HandOver/Parts';
+import { createColumnConflictItem } from '../../Core/Merge/PreviewItems';
+import { hasUnseenCellEdit, mergeRow } from '../../Core/Merge/RowMerge';
+import { sumBy } from '../../Core/Sums';
+import { scaleProgress, splitProgress } from '../Output/ProgressTracker';
+import { forEachPairPage, loadPhotoRegistry, planTables } from './MergePlan';
+import { matchAddedRows } from './RowMatching';
+
+// The share of a table's progress that matching its added rows takes.
+const MATCHING_FRACTION = 0.25;
+
+/** Finds the columns that one side deleted without having seen an edit in them. */
+const createDeletionChecker = async (storage, plan, { signal }) => {
+  const mappings = plan.mappings.filter(
+    ({ local, incoming, merged }) => !merged && (local || incoming),
+  );
+  const editedRowCounts = mappings.map(() => 0);
+  const addCounts = (items, countItem) =>
+    mappings.forEach((mapping, index) => {
+      editedRowCounts[index] += sumBy(items, item => countItem(item, mapping));
+    });
+  const countEdit = (row, otherRow, { id }) =>
+    row && hasUnseenCellEdit(row, otherRow, id) ? 1 : 0;
+
+  // A part may omit a row, so a local edit is unseen until its row shows otherwise.
+  if (mappings.some(mapping => mapping.local)) {
+    await storage.forEachRowHistoryPage(
+      plan.localTable,
+      { includeDeleted: true },
+      rows => {
+        throwIfCancelled(signal);
+        addCounts(rows, (row, mapping) =>
+          mapping.local ? countEdit(row, undefined, mapping) : 0,
+        );
+      },
+    );
+  }
+
+  return {
+    addPairs: pairs =>
+      addCounts(pairs, ({ storedRow, handOverRow }, mapping) =>
+        mapping.local
+          ? countEdit(storedRow, handOverRow, mapping) -
+            countEdit(storedRow, undefined, mapping)
+          : countEdit(handOverRow, storedRow, mapping),
+      ),
+    getEditedIds: () =>
+      mappings
+        .filter((_, index) => editedRowCounts[index] > 0)
+        .map(({ id }) => id),
+  };
+};
+
+const countNewPhotos = (counts, results) => {
+  const photos = results
+    .filter(result => !result.row.isDeleted)
+    .flatMap(result => result.newPhotos);
+  counts.addedPhotos += photos.length;
+  counts.renamedPhotos += photos.filter(
+    photo => photo.fileName !== photo.incomingName,
+  ).length;
+};
+
+/** Saves the items of one table, and resolves the mappings without a conflict. */
+const compareTable = async (context, plan, task) => {
+  const { storage, recorder, registry } = context;
+  const checker = await createDeletionChecker(storage, plan, task);
+  await forEachPairPage(context, plan, task, pairs => {
+    const results = pairs
+      .map(pair =>
+        mergeRow({ plan, registry }, pair.storedRow, pair.handOverRow),
+      )
+      .filter(result => result !== null);
+    checker.addPairs(pairs);
+    countNewPhotos(recorder.counts, results);
+    return recorder.saveItems(plan.table, results);
+  });
+
+  const conflictingIds = [...plan.conflictingIds, ...checker.getEditedIds()];
+  const isConflicting = mapping => conflictingIds.includes(mapping.id);
+  const items = plan.mappings
+    .filter(isConflicting)
+    .map(createColumnConflictItem);
+  await recorder.saveItems(plan.table, [{ row: null, items }]);
+  return plan.mappings.filter(mapping => !isConflicting(mapping));
+};
+
+const summarizeColumns = (summary, { name: tableName }, mappings) => {
+  for (const { local, merged } of mappings) {
+    if (merged && !local) {
+      summary.addedColumns.push({ tableName, columnName: merged.name });
+    } else if (local && !(merged && hasSameDefinition(local, merged))) {
+      summary.changedColumns.push({
+        tableName,
+        columnName: local.name,
+        isDeleted: !merged,
+      });
+    }
+  }
+};
+
+/** Compares `handOver` with its report, and resolves the preview's summary. */
+export const compareHandOver = async (
+  { storage, handOver, recorder },
+  keyColumnIdsByTableId,
+  task,
+) => {
+  const { manifest } = handOver;
+  const report = await storage.loadReport(manifest.report.id);
+  const { previewId } = recorder;
+  const plans = await planTables(storage, { report, handOver, previewId });
+  const registry = await loadPhotoRegistry(storage, report);
+  const context = { storage, handOver, recorder, registry };
+  const acceptedKeys = new Map(Object.entries(keyColumnIdsByTableId));
+  const tasks = splitProgress(task, plans.length);
+  const summary = {
+    tableIds: plans.map(plan => plan.table.id),
+    addedTables: [],
+    addedColumns: [],
+    changedColumns: [],
+    matchOffers: [],
+    missingParts: findMissingParts(
+      manifest,
+      await storage.listReceivedHandOverIds(report.id),
+    ),
+  };
+
+  for (const [index, plan] of plans.entries()) {
+    const offer = await matchAddedRows(
+      context,
+      plan,
+      acceptedKeys.get(plan.table.id),
+      scaleProgress(tasks[index], 0, MATCHING_FRACTION),
+    );
+    if (offer !== null) {
+      summary.matchOffers.push(offer);
+      recorder.counts.matchedRows += offer.isApplied ? offer.rowCount : 0;
+    }
+    const mappings = await compareTable(
+      context,
+      plan,
+      scaleProgress(tasks[index], MATCHING_FRACTION, 1),
+    );
+    if (plan.localTable === null) {
+      summary.addedTables.push(plan.table.name);
+    } else {
+      summarizeColumns(summary, plan.table, mappings);
+    }
+  }
+  return summary;
+};

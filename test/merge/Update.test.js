@@ -1,0 +1,263 @@
+import { previewCsv } from '../support/CsvImport';
+import {
+  addPhoto,
+  deleteRow,
+  exportHandOver,
+  inspectZip,
+  loadColumns,
+  loadRow,
+  loadRows,
+  mergeFrom,
+  mergeZip,
+  readColumn,
+  readPhotoContents,
+  rewriteEntry,
+  startJob,
+  typeValue,
+  undoLastAction,
+  updateFromCsv,
+  updateFromSource,
+  withExtractedZip,
+} from '../support/HandOvers';
+import { expectTotalsToMatchCells } from '../support/Snapshot';
+
+const REVISED_DESIGN = [
+  'Fiber;Area;Note;Length',
+  '1;North;;12,5',
+  '9;North;spare;8,5',
+  '2;North;rerouted;',
+].join('\n');
+
+const readGoneFibers = async phone =>
+  (await loadRows(phone))
+    .filter(row => row.isGoneFromDesign)
+    .map(row => row.cells.Fiber);
+
+test('the file is described, with a suggested key', async () => {
+  const [phone] = await startJob([]);
+  const source = await previewCsv(phone, REVISED_DESIGN);
+  const [area, fiber] = await loadColumns(phone);
+  expect(
+    await phone.controllers.updates.describeUpdate({
+      tableId: phone.tableId,
+      source,
+    }),
+  ).toMatchObject({
+    newColumnNames: ['Length'],
+    absentColumnNames: ['Loss', 'Photo'],
+    suggestedKeyColumnIds: [area.id, fiber.id],
+  });
+});
+
+test('rows and columns are added in the file’s order, and imported values change', async () => {
+  const [phone] = await startJob([]);
+  const { counts } = await updateFromCsv(phone, REVISED_DESIGN);
+  expect(counts).toMatchObject({ addedRows: 1, changedCells: 2, goneRows: 1 });
+  expect(await readColumn(phone, 'Fiber')).toEqual(['1', '9', '2', '3']);
+  expect(await readColumn(phone, 'Length')).toEqual(['12.5', '8.5', '', '']);
+  expect((await loadRow(phone, 2)).changes).toMatchObject([
+    { kind: 'design', newValue: 'rerouted' },
+  ]);
+  await expectTotalsToMatchCells(phone);
+});
+
+test('a run of new rows that spans pages keeps its order', async () => {
+  const [phone] = await startJob([]);
+  const fibers = [
+    '0',
+    '1',
+    ...Array.from({ length: 300 }, (_, index) => `n${index}`),
+    '2',
+  ];
+  await updateFromCsv(
+    phone,
+    ['Area,Fiber', ...fibers.map(fiber => `North,${fiber}`)].join('\n'),
+  );
+  expect(await readColumn(phone, 'Fiber')).toEqual([...fibers, '3']);
+});
+
+test('a row is flagged while it is gone from the file', async () => {
+  const [phone] = await startJob([]);
+  await updateFromCsv(phone, REVISED_DESIGN);
+  expect(await readGoneFibers(phone)).toEqual(['3']);
+  await updateFromCsv(phone, `${REVISED_DESIGN}\n3;South`);
+  expect(await readGoneFibers(phone)).toEqual([]);
+});
+
+test('an empty cell never clears field work, and a name never replaces a photo', async () => {
+  const [phone] = await startJob([]);
+  await typeValue(phone, 1, 'Loss', '0.05');
+  await addPhoto(phone, 1, 'tray');
+  await updateFromCsv(
+    phone,
+    'Area,Fiber,Loss,Photo\nNorth,1,,other.jpg\nNorth,2,,',
+  );
+  expect((await loadRow(phone, 1)).cells.Loss).toBe('0.05');
+  expect(await readPhotoContents(phone, 1)).toEqual(['tray']);
+});
+
+test('a spreadsheet’s respelling of numbers and dates changes nothing', async () => {
+  const [phone] = await startJob([], {
+    columns: [
+      { name: 'Fiber' },
+      { name: 'Loss', type: 'number' },
+      { name: 'Day', type: 'date' },
+    ],
+    rows: [['1', '0.10', '2026-04-03']],
+  });
+  expect(
+    (await updateFromCsv(phone, 'Fiber;Loss;Day\n1;0,1;03/04/2026')).isEmpty,
+  ).toBe(true);
+});
+
+describe('a cell that was changed on any phone', () => {
+  const editOnOtherPhone = async () => {
+    const [office, crew] = await startJob(['A']);
+    await typeValue(crew, 2, 'Note', 'spliced');
+    await mergeFrom(office, crew);
+    return [office, crew];
+  };
+
+  test.each([
+    ['local', 'spliced'],
+    ['incoming', 'rerouted'],
+  ])(
+    'conflicts, and once settled as %s does not return',
+    async (choice, value) => {
+      const [office] = await editOnOtherPhone();
+      const { items } = await updateFromCsv(office, REVISED_DESIGN, { choice });
+      expect(items.conflict).toMatchObject([
+        {
+          local: { value: 'spliced', crew: 'A' },
+          incoming: { value: 'rerouted' },
+        },
+      ]);
+      expect((await loadRow(office, 2)).cells.Note).toBe(value);
+      expect((await updateFromCsv(office, REVISED_DESIGN)).isEmpty).toBe(true);
+    },
+  );
+
+  test('still takes the crew’s next edit after the file’s value was declined', async () => {
+    const [office, crew] = await editOnOtherPhone();
+    await updateFromCsv(office, REVISED_DESIGN, { choice: 'local' });
+    await typeValue(crew, 2, 'Note', 'tested');
+    await mergeFrom(office, crew);
+    expect((await loadRow(office, 2)).cells.Note).toBe('tested');
+  });
+
+  test('conflicts again after the update is undone', async () => {
+    const [office] = await editOnOtherPhone();
+    await updateFromCsv(office, REVISED_DESIGN, { choice: 'local' });
+    await undoLastAction(office);
+    expect(await readColumn(office, 'Note')).toEqual(['', 'spliced', '']);
+    const { counts } = await updateFromCsv(office, REVISED_DESIGN, {
+      choice: 'incoming',
+    });
+    expect(counts).toMatchObject({ addedRows: 1, conflicts: 1 });
+  });
+});
+
+describe('a deleted row', () => {
+  test('stays deleted when the file does not change it', async () => {
+    const [phone] = await startJob([]);
+    await deleteRow(phone, 2);
+    const { isEmpty } = await updateFromCsv(
+      phone,
+      'Area,Fiber\nNorth,1\nNorth,2\nSouth,3',
+    );
+    expect(isEmpty).toBe(true);
+  });
+
+  test('conflicts with a change in the file', async () => {
+    const [phone] = await startJob([]);
+    await deleteRow(phone, 2);
+    const { items } = await updateFromCsv(phone, REVISED_DESIGN, {
+      choice: 'incoming',
+    });
+    expect(items.conflict).toMatchObject([
+      { type: 'deletion', local: { value: 'deleted' } },
+    ]);
+    expect(await readColumn(phone, 'Note')).toContain('rerouted');
+  });
+});
+
+test('the same design applied on two phones merges without duplicates or conflicts', async () => {
+  const [office, crew] = await startJob(['A']);
+  await updateFromCsv(office, REVISED_DESIGN);
+  await updateFromCsv(crew, REVISED_DESIGN);
+  await typeValue(crew, 2, 'Note', 'spliced');
+  await deleteRow(crew, 9);
+  expect((await mergeFrom(office, crew)).addedColumns).toEqual([]);
+  expect(await readColumn(office, 'Note')).toEqual(['', 'spliced', '']);
+});
+
+test.each([
+  ['file', 'Area,Fiber\nNorth,1\nnorth ,1', ['Area', 'Fiber'], 'North · 1'],
+  ['table', 'Area,Fiber\nNorth,1', ['Area'], 'North'],
+])('duplicate keys in the %s are named', async (side, text, keyNames, key) => {
+  const [phone] = await startJob([]);
+  await expect(updateFromCsv(phone, text, { keyNames })).rejects.toMatchObject({
+    kind: 'duplicateKeys',
+    details: { side, keys: [key], keyCount: 1 },
+  });
+});
+
+test('a file without any of the table’s columns is refused', async () => {
+  const [phone] = await startJob([]);
+  await expect(updateFromCsv(phone, 'Pole,Height\n1,9')).rejects.toMatchObject({
+    kind: 'noSharedColumns',
+  });
+});
+
+describe('a hand-over’s CSV', () => {
+  const exportEditedNorth = async (crew, editText) =>
+    rewriteEntry(
+      await exportHandOver(crew, {
+        tableId: crew.tableId,
+        hierarchyValues: ['North'],
+      }),
+      'Splices.csv',
+      editText,
+    );
+
+  const applyEditedCsv = (phone, zipBytes) =>
+    withExtractedZip(phone, zipBytes, async directory => {
+      const { handOvers, imports } = phone.controllers;
+      const [{ file, tableIndex }] = (
+        await handOvers.inspectHandOver(directory)
+      ).editedTables;
+      const source = await imports.previewFile(await imports.stageFile(file));
+      return updateFromSource(phone, source, {
+        handOver: { directory, tableIndex },
+      });
+    });
+
+  test('is not reported as edited when it is untouched', async () => {
+    const [phone] = await startJob([]);
+    expect(
+      (await inspectZip(phone, await exportHandOver(phone))).editedTables,
+    ).toEqual([]);
+  });
+
+  test('changes only the cells that were edited after export', async () => {
+    const [office, crew] = await startJob(['A']);
+    await typeValue(crew, 1, 'Loss', '0.2');
+    await typeValue(office, 1, 'Loss', '0.1');
+    const zipBytes = await exportEditedNorth(crew, text =>
+      text.replace('planned', 'PLANNED'),
+    );
+    await mergeZip(office, zipBytes, { choice: 'local' });
+    const { itemCounts } = await applyEditedCsv(office, zipBytes);
+    expect(itemCounts).toEqual({ added: 0, changed: 1, conflict: 0 });
+    expect(await readColumn(office, 'Note')).toEqual(['', 'PLANNED', '']);
+  });
+
+  test('flags a row that was removed from it, but none that the part left out', async () => {
+    const [office, crew] = await startJob(['A']);
+    await applyEditedCsv(
+      office,
+      await exportEditedNorth(crew, text => text.replace(/North,2.*\r\n/, '')),
+    );
+    expect(await readGoneFibers(office)).toEqual(['2']);
+  });
+});
