@@ -77,15 +77,30 @@ export const createTreeController = ({ storage }) => {
     const listsRows = parentValues =>
       !isBlank(query) || parentValues.length >= levelCount;
 
+    const loadPage = (parentValues, offset, limit) =>
+      cache.getOrLoad(`${offset}${buildPath(parentValues)}`, () =>
+        loadChildItems(table, parentValues, { ...filter, offset, limit }),
+      );
+
+    // The count resumes after the first page, so the table is scanned once.
+    const countSearchHits = async (parentValues, options) => {
+      const items = await loadPage(parentValues, 0, ROW_PAGE_SIZE);
+      if (items.length < ROW_PAGE_SIZE) {
+        return items.length;
+      }
+      const after = items[items.length - 1].row;
+      const laterCount = await storage.countSearchHits(table, { ...options, after });
+      return items.length + laterCount;
+    };
+
     const loadOutline = async (parentValues, expandedNodes) => {
       const options = { ...filter, path: buildPath(parentValues) };
       const cacheKey = `outline${options.path}`;
       if (listsRows(parentValues)) {
-        const countRows = isBlank(query)
-          ? storage.countRows
-          : storage.countSearchHits;
         const count = await cache.getOrLoad(cacheKey, () =>
-          countRows(table, options),
+          isBlank(query)
+            ? storage.countRows(table, options)
+            : countSearchHits(parentValues, options),
         );
         return [{ parentValues, offset: 0, count }];
       }
@@ -118,15 +133,7 @@ export const createTreeController = ({ storage }) => {
     const loadItem = async ({ parentValues, childIndex }) => {
       const limit = listsRows(parentValues) ? ROW_PAGE_SIZE : NODE_PAGE_SIZE;
       const offset = childIndex - (childIndex % limit);
-      const page = await cache.getOrLoad(
-        `${offset}${buildPath(parentValues)}`,
-        () =>
-          loadChildItems(table, parentValues, {
-            ...filter,
-            offset,
-            limit,
-          }),
-      );
+      const page = await loadPage(parentValues, offset, limit);
       return page[childIndex - offset];
     };
 

@@ -9,6 +9,33 @@ import { foldForSearch } from './Text';
 // it can be rebuilt from the cells. These functions run once for each imported
 // cell on an interpreter, so they use indexed loops.
 
+const MAX_CACHED_STATUSES_PER_COLUMN = 500;
+// A longer substring can keep the whole text that it was cut from in memory.
+const MAX_CACHED_VALUE_LENGTH = 12;
+const statusCachesByColumn = new WeakMap();
+
+/** Returns `getStatus(value, rowPhotos)`. Readings repeat, so it caches them. */
+const createStatusGetter = column => {
+  if (column.type === 'text' || column.type === 'photo') {
+    return getCellStatus.bind(null, column);
+  }
+  const statusesByValue = statusCachesByColumn.get(column) ?? new Map();
+  statusCachesByColumn.set(column, statusesByValue);
+  return value => {
+    let status = statusesByValue.get(value);
+    if (status === undefined) {
+      status = getCellStatus(column, value);
+      if (
+        statusesByValue.size < MAX_CACHED_STATUSES_PER_COLUMN &&
+        value.length <= MAX_CACHED_VALUE_LENGTH
+      ) {
+        statusesByValue.set(value, status);
+      }
+    }
+    return status;
+  };
+};
+
 const countUnattachedNames = (row, column) =>
   listCellPhotos(row, column).filter(photo => photo.uri === null).length;
 
@@ -24,6 +51,7 @@ export const createRowCounter = table => {
     column => countedColumns.has(column) || column.type !== 'text',
   );
   const weights = columns.map(column => (countedColumns.has(column) ? 1 : 0));
+  const statusGetters = columns.map(createStatusGetter);
 
   return row => {
     let filledCount = 0;
@@ -34,7 +62,7 @@ export const createRowCounter = table => {
     for (let index = 0; index < columns.length; index++) {
       const column = columns[index];
       const value = getCellValue(row, column);
-      const status = getCellStatus(column, value, row.photos);
+      const status = statusGetters[index](value, row.photos);
       if (status === 'filled') {
         filledCount += weights[index];
       } else if (status === 'outOfRange') {

@@ -54,16 +54,26 @@ export const truncateText = (text, maxLength) =>
 export const normalizeName = (name, maxLength) =>
   truncateText(name.replace(/[\s\0]+/g, ' ').trim(), maxLength).trim();
 
+/** Returns a `findUniqueName` that also reserves each name that it returns. */
+export const createNameAllocator = (takenNames, maxLength = Infinity) => {
+  const takenKeys = new Set(takenNames.map(toComparisonKey));
+  const nextNumbersByName = new Map();
+  return name => {
+    let candidate = name;
+    let number = nextNumbersByName.get(name) ?? 2;
+    while (takenKeys.has(toComparisonKey(candidate))) {
+      const suffix = `_${number++}`;
+      candidate = truncateText(name, maxLength - suffix.length) + suffix;
+    }
+    nextNumbersByName.set(name, number);
+    takenKeys.add(toComparisonKey(candidate));
+    return candidate;
+  };
+};
+
 /**
  * Returns `name`, or `name` with the first free suffix from `_2`, truncated so
  * that the result fits `maxLength`. `takenNames` is compared without case.
  */
-export const findUniqueName = (name, takenNames, maxLength = Infinity) => {
-  const takenKeys = new Set(takenNames.map(toComparisonKey));
-  let candidate = name;
-  for (let number = 2; takenKeys.has(toComparisonKey(candidate)); number++) {
-    const suffix = `_${number}`;
-    candidate = truncateText(name, maxLength - suffix.length) + suffix;
-  }
-  return candidate;
-};
+export const findUniqueName = (name, takenNames, maxLength) =>
+  createNameAllocator(takenNames, maxLength)(name);

@@ -10,7 +10,7 @@ export const DELETE_STAGED_PAYLOADS = { sql: 'DELETE FROM staged_payloads' };
  * in a single call, so large payloads are staged in the database meanwhile,
  * which keeps memory flat.
  */
-export const createStatementBatch = database => {
+export const createStatementBatch = (database, { canStage = true } = {}) => {
   const statements = [];
   let unstagedIndexes = [];
   let unstagedLength = 0;
@@ -44,7 +44,7 @@ export const createStatementBatch = database => {
       if (items.length === 0) {
         return;
       }
-      if (unstagedLength > MAX_PAYLOAD_LENGTH_IN_MEMORY) {
+      if (canStage && unstagedLength > MAX_PAYLOAD_LENGTH_IN_MEMORY) {
         await stagePayloads();
       }
       const payload = JSON.stringify(items);

@@ -1,3 +1,4 @@
+import { runBulkInsert } from './BulkInsert';
 import { createDatabase } from './Database';
 import { createFileJournal, ignoreCleanupError } from './FileJournal';
 import { createFileStore } from './FileStore';
@@ -77,6 +78,8 @@ export const createStorage = device => {
      * moves files out of it must finish inside `work`.
      */
     withTempDirectory: journal.withTempDirectory,
+
+    runBulkInsert: work => runBulkInsert(database, work),
 
     saveReport: report =>
       storage.runTransaction(transaction => transaction.saveReport(report)),

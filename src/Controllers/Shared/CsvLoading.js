@@ -26,7 +26,7 @@ const createSourceTable = ({ file, options, tableName }, columns) =>
   });
 
 /** Returns `appendRows(table, fieldLists, toValues)`, which commits each page. */
-const createRowAppender = (storage, signal) => {
+const createRowAppender = (insertRows, signal) => {
   const createRowId = createIdSequence();
   const createdAt = createTimestamp();
   let rowCount = 0;
@@ -43,9 +43,7 @@ const createRowAppender = (storage, signal) => {
           createdAt,
         }),
       );
-      await runSilentTransaction(storage, transaction =>
-        transaction.saveRows(table, rows),
-      );
+      await insertRows(table, rows);
     }
   };
 };
@@ -62,17 +60,28 @@ export const loadUnfinishedTable = async (storage, source, task = {}) => {
   const sourceColumnCount = source.columnNames.length;
   const columns = requireValidColumns(source.columns);
   const converter = createRowConverter(columns, sourceColumnCount);
-  const appendRows = createRowAppender(storage, task.signal);
   let table = createSourceTable(source, columns);
   let lateColumns = [];
 
-  const saveBatch = (fieldLists, { headerFields }) => {
+  const addLateColumns = headerFields => {
     if (headerFields.length > sourceColumnCount + lateColumns.length) {
       lateColumns = createLateColumns(columns, sourceColumnCount, headerFields);
       table = createTable({ ...table, columns: [...columns, ...lateColumns] });
     }
-    return appendRows(table, fieldLists, fields =>
-      converter.convertFields(fields, sourceColumnCount + lateColumns.length),
+  };
+
+  const toValues = fields =>
+    converter.convertFields(fields, sourceColumnCount + lateColumns.length);
+
+  const insertFileRows = insertRows => {
+    const appendRows = createRowAppender(insertRows, task.signal);
+    return readCsvFile(
+      storage,
+      { ...task, path: source.file.path, options: source.options },
+      (fieldLists, { headerFields }) => {
+        addLateColumns(headerFields);
+        return appendRows(table, fieldLists, toValues);
+      },
     );
   };
 
@@ -80,11 +89,7 @@ export const loadUnfinishedTable = async (storage, source, task = {}) => {
     await runSilentTransaction(storage, transaction =>
       transaction.saveTable(table),
     );
-    await readCsvFile(
-      storage,
-      { ...task, path: source.file.path, options: source.options },
-      saveBatch,
-    );
+    await storage.runBulkInsert(insertFileRows);
     if (!converter.hasStaleRows()) {
       const finalColumns = [...converter.getRevisedColumns(), ...lateColumns];
       return createTable({

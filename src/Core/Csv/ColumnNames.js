@@ -1,5 +1,5 @@
 import { MAX_COLUMN_NAME_LENGTH } from '../Limits';
-import { findUniqueName, normalizeName, toComparisonKey } from '../Text';
+import { createNameAllocator, normalizeName, toComparisonKey } from '../Text';
 
 /** Returns a valid, unique column name for each of `headerFields`. */
 export const createColumnNames = headerFields => {
@@ -8,18 +8,11 @@ export const createColumnNames = headerFields => {
   );
   const keys = writtenNames.map(toComparisonKey);
   // A generated name never displaces one that the header spells out.
-  const takenNames = [...new Set(writtenNames)];
+  const allocateName = createNameAllocator(writtenNames, MAX_COLUMN_NAME_LENGTH);
 
-  return writtenNames.map((writtenName, index) => {
-    if (writtenName !== '' && keys.indexOf(keys[index]) === index) {
-      return writtenName;
-    }
-    const name = findUniqueName(
-      writtenName || `Column ${index + 1}`,
-      takenNames,
-      MAX_COLUMN_NAME_LENGTH,
-    );
-    takenNames.push(name);
-    return name;
-  });
+  return writtenNames.map((writtenName, index) =>
+    writtenName !== '' && keys.indexOf(keys[index]) === index
+      ? writtenName
+      : allocateName(writtenName || `Column ${index + 1}`),
+  );
 };

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { isNumber } from '../Cells';
-import { guardValue } from './FormulaGuard';
+import { FORMULA_START, guardValue } from './FormulaGuard';
 
 const BOM = '\ufeff';
 const LINE_ENDING = '\r\n';
@@ -21,7 +21,13 @@ export const createCsvFormatter = (
 
   const createFieldFormatter = quotedDelimiters => {
     const needsQuotes = new RegExp(`["\r\n${quotedDelimiters}]`);
+    const needsEscaping = new RegExp(
+      `${FORMULA_START.source}|${needsQuotes.source}`,
+    );
     return value => {
+      if (!needsEscaping.test(value)) {
+        return value;
+      }
       const text = guardValue(value);
       if (text !== value) {
         guardedCellCount++;

@@ -1,6 +1,6 @@
 // A spreadsheet runs a cell that starts with one of these characters, unless an
 // apostrophe precedes it.
-const FORMULA_START = /^'*[=+\-@\t\r]/;
+export const FORMULA_START = /^'*[=+\-@\t\r]/;
 const GUARDED_START = /^'+[=+\-@\t\r]/;
 const NUMBER_OR_DASHES = /^(-+|[+-](\d+([.,]\d*)?|[.,]\d+)([eE][+-]?\d+)?) *$/;
 

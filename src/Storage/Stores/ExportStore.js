@@ -50,8 +50,11 @@ export const createReader = database => {
       let records = await loadCellsPage(table, { path });
       while (records.length > 0) {
         const after = records[records.length - 1];
-        await onPage(records.map(record => JSON.parse(record.cells)));
-        records = await loadCellsPage(table, { path, after });
+        const valueLists = records.map(record => JSON.parse(record.cells));
+        [records] = await Promise.all([
+          loadCellsPage(table, { path, after }),
+          onPage(valueLists),
+        ]);
       }
     },
 
