@@ -89,7 +89,10 @@ export const createTreeController = ({ storage }) => {
         return items.length;
       }
       const after = items[items.length - 1].row;
-      const laterCount = await storage.countSearchHits(table, { ...options, after });
+      const laterCount = await storage.countSearchHits(table, {
+        ...options,
+        after,
+      });
       return items.length + laterCount;
     };
 

@@ -50,14 +50,11 @@ export const createDecimalMarkCounter = columns => {
   );
 
   return {
-    addRows: rows => {
-      for (const column of columns) {
-        const counts = countsById.get(column.id);
-        const values = rows.map(row => getCellValue(row, column));
-        for (const value of values.filter(isNumber)) {
-          counts.commaCount += value.includes(',') ? 1 : 0;
-          counts.dotCount += value.includes('.') ? 1 : 0;
-        }
+    addValues: (column, values) => {
+      const counts = countsById.get(column.id);
+      for (const value of values.filter(isNumber)) {
+        counts.commaCount += value.includes(',') ? 1 : 0;
+        counts.dotCount += value.includes('.') ? 1 : 0;
       }
     },
 

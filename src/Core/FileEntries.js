@@ -1,4 +1,5 @@
 import { getPhotosDirectory } from './Paths';
+import { mapInBlocks } from './Scheduling';
 import { foldForSearch, toComparisonKey } from './Text';
 
 const FILE_KINDS_BY_EXTENSION = new Map([
@@ -35,11 +36,15 @@ const getSortKey = ({ name, isDirectory }) =>
   );
 
 /** Directories first, then by name, with `day2` before `day10`. */
-export const sortEntries = entries =>
-  entries
-    .map(entry => ({ entry, key: getSortKey(entry) }))
+export const sortEntries = async entries => {
+  const keyedEntries = await mapInBlocks(entries, entry => ({
+    entry,
+    key: getSortKey(entry),
+  }));
+  return keyedEntries
     .sort((first, second) => (first.key < second.key ? -1 : 1))
     .map(({ entry }) => entry);
+};
 
 // Paths are compared in NFC, because iOS may list a stored name in NFD.
 export const isSamePath = (first, second) =>

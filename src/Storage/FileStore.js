@@ -1,4 +1,5 @@
 import { AppError } from '../Core/AppError';
+import { mapInBlocks } from '../Core/Scheduling';
 
 const CHUNK_BYTES = 64 * 1024;
 // Android reports free blocks, including those that an app cannot use.
@@ -83,7 +84,7 @@ export const createFileStore = files => {
 
     listDir: async path => {
       const entries = await files.listDirectory(getAbsolutePath(path));
-      return entries.map(entry => ({
+      return mapInBlocks(entries, entry => ({
         ...entry,
         path: `${path}/${entry.name}`,
       }));

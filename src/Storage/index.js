@@ -21,6 +21,7 @@ import * as reportStore from './Stores/ReportStore';
 import * as rowHistoryStore from './Stores/RowHistoryStore';
 import * as rowMatchStore from './Stores/RowMatchStore';
 import * as rowStore from './Stores/RowStore';
+import * as searchStore from './Stores/SearchStore';
 import * as siblingStore from './Stores/SiblingStore';
 import * as tableStore from './Stores/TableStore';
 import * as treeStore from './Stores/TreeStore';
@@ -50,6 +51,7 @@ const STORES = [
   rowHistoryStore,
   rowMatchStore,
   rowStore,
+  searchStore,
   siblingStore,
   tableStore,
   treeStore,

@@ -10,12 +10,15 @@ import {
   requiresIndexRebuild,
 } from '../../Core/ColumnChanges';
 import { setColumns } from '../../Core/Columns';
-import { scaleProgress } from '../Output/ProgressTracker';
+import {
+  createProgressTracker,
+  scaleProgress,
+} from '../Output/ProgressTracker';
 import { createActionRecorder } from '../Shared/ActionRecorder';
 import { rememberTableColumns } from '../Shared/RememberedColumns';
 
 // The share of the progress that reading the decimal marks takes.
-const MARK_SCAN_FRACTION = 0.2;
+const MARK_SCAN_FRACTION = 0.1;
 
 /** Visits every row, deleted ones too, since undo can restore them. */
 const scanRows = async (storage, table, { signal, onProgress }, onPage) => {
@@ -29,18 +32,33 @@ const scanRows = async (storage, table, { signal, onProgress }, onPage) => {
   });
 };
 
+const countDecimalMarks = async (storage, table, columns, task) => {
+  const markCounter = createDecimalMarkCounter(columns);
+  const filter = { includeDeleted: true };
+  const rowCount = await storage.countRows(table, filter);
+  const addProgress = createProgressTracker(task, rowCount * columns.length);
+  for (const column of columns) {
+    await storage.forEachColumnPage(table, { ...filter, column }, values => {
+      markCounter.addValues(column, values);
+      addProgress(values.length);
+    });
+  }
+  return markCounter;
+};
+
 /** Adds to `transaction` everything that gives `table` the valid `drafts`. */
 export const applyColumnChange = async (
   { storage, transaction, table, drafts, crew },
   task,
 ) => {
   const numberColumns = getColumnsBecomingNumbers(table, drafts);
-  const markCounter = createDecimalMarkCounter(numberColumns);
   const rewriteStart = numberColumns.length > 0 ? MARK_SCAN_FRACTION : 0;
-  if (numberColumns.length > 0) {
-    const subtask = scaleProgress(task, 0, rewriteStart);
-    await scanRows(storage, table, subtask, markCounter.addRows);
-  }
+  const markCounter = await countDecimalMarks(
+    storage,
+    table,
+    numberColumns,
+    scaleProgress(task, 0, rewriteStart),
+  );
 
   const changedTable = setColumns(
     table,

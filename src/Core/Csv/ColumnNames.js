@@ -8,7 +8,10 @@ export const createColumnNames = headerFields => {
   );
   const keys = writtenNames.map(toComparisonKey);
   // A generated name never displaces one that the header spells out.
-  const allocateName = createNameAllocator(writtenNames, MAX_COLUMN_NAME_LENGTH);
+  const allocateName = createNameAllocator(
+    writtenNames,
+    MAX_COLUMN_NAME_LENGTH,
+  );
 
   return writtenNames.map((writtenName, index) =>
     writtenName !== '' && keys.indexOf(keys[index]) === index

@@ -21,8 +21,12 @@ const createFinder = (text, character) => {
   };
 };
 
-/** Returns a function that finds the end of each consecutive record in `buffer`. */
-const createRecordScanner = (buffer, delimiter) => {
+/**
+ * Returns a function that finds the end of each consecutive record in `buffer`.
+ * `openField`, if not null, is the `{ start, end }` of a quoted field's part
+ * that is known to hold no closing quote.
+ */
+const createRecordScanner = (buffer, delimiter, openField) => {
   const findQuote = createFinder(buffer, QUOTE);
   const findLineFeed = createFinder(buffer, '\n');
   const findCarriageReturn = createFinder(buffer, '\r');
@@ -38,11 +42,19 @@ const createRecordScanner = (buffer, delimiter) => {
     while (index < end) {
       const opensField = index === start || buffer[index - 1] === delimiter;
       if (opensField) {
+        const fieldStart = index;
+        if (fieldStart === openField?.start) {
+          index = openField.end - 1;
+        }
         do {
           index = buffer.indexOf(QUOTE, index + 1) + 1;
         } while (index > 0 && buffer[index] === QUOTE);
         if (index === 0) {
-          return { end: buffer.length, errorKind: 'csvUnclosedQuote' };
+          return {
+            end: buffer.length,
+            errorKind: 'csvUnclosedQuote',
+            fieldStart,
+          };
         }
         if (index > end) {
           end = findLineEnd(index);
@@ -76,6 +88,7 @@ export const createRecordSplitter = ({
   let nextLine = 1;
   let hasLastChunk = false;
   let scanRecord;
+  let openField = null;
   const emptyLines = new RegExp(`[${delimiter}\r\n]*(\n|\r(?=[^\n]))`, 'y');
 
   // A spreadsheet can append a million lines that hold only delimiters.
@@ -97,7 +110,8 @@ export const createRecordSplitter = ({
       }
       position = 0;
       hasLastChunk = isLastChunk;
-      scanRecord = createRecordScanner(buffer, delimiter);
+      scanRecord = createRecordScanner(buffer, delimiter, openField);
+      openField = null;
     },
 
     /**
@@ -113,13 +127,16 @@ export const createRecordSplitter = ({
       if (skipEmptyLines()) {
         return { binary: '', line, errorKind: null };
       }
-      const { end, isMultiline, errorKind } = scanRecord(
+      const { end, isMultiline, errorKind, fieldStart } = scanRecord(
         position,
         line >= headerLine,
       );
       const isTooLong = end - position > maxRecordBytes;
       // The buffer's last byte may be the first half of a CRLF.
       if (end >= buffer.length - 1 && !hasLastChunk && !isTooLong) {
+        if (errorKind === 'csvUnclosedQuote') {
+          openField = { start: fieldStart - position, end: end - position };
+        }
         return null;
       }
       const binary = buffer.slice(position, end);

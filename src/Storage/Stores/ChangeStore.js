@@ -1,4 +1,4 @@
-import { REPORT_KEY, TABLE_KEY } from './SqlFragments';
+import { BULK_ITEMS, REPORT_KEY, TABLE_KEY } from './SqlFragments';
 
 /** The select list of a change, from `changes` aliased `c`. */
 export const CHANGE_COLUMNS = `
@@ -47,7 +47,7 @@ export const createWriter = batch => ({
          value ->> 'oldValue', value ->> 'newValue', value ->> 'kind',
          value ->> 'crew', value ->> 'createdAt',
          coalesce(value ->> 'isMerged', 0), value ->> 'actionId'
-       FROM json_each(?)`,
+       FROM ${BULK_ITEMS}`,
       [table.id],
       changes,
     ),

@@ -3,12 +3,38 @@ import {
   MAX_DISTINCT_VALUE_LENGTH,
   MAX_DISTINCT_VALUES,
 } from '../../Core/Limits';
+import { buildRowFilter } from './RowStore';
 import { TABLE_KEY } from './SqlFragments';
+
+const VALUES_PER_PAGE = 500;
 
 // Space, tab, LF, CR and no-break space.
 const WHITE_SPACE = 'char(32, 9, 10, 13, 160)';
 
+/**
+ * Awaits `onPage(values)` for the non-empty values of `options.column`, in the
+ * rows that `loadRows` gives for `options`.
+ */
+export const forEachColumnPage = async (database, table, options, onPage) => {
+  const loadPage = after => {
+    const filter = buildRowFilter(table, { ...options, after });
+    return database.query(
+      `SELECT position AS "order", id, cells ->> ? AS value
+       FROM ${filter.sql} AND value <> '' ORDER BY position, id LIMIT ?`,
+      [`$[${options.column.slot}]`, ...filter.params, VALUES_PER_PAGE],
+    );
+  };
+  let records = await loadPage();
+  while (records.length > 0) {
+    await onPage(records.map(record => record.value));
+    records = await loadPage(records[records.length - 1]);
+  }
+};
+
 export const createReader = database => ({
+  forEachColumnPage: (table, options, onPage) =>
+    forEachColumnPage(database, table, options, onPage),
+
   /** The first distinct, short, non-empty values of `column`, in file order. */
   loadDistinctValues: async (table, column) => {
     const records = await database.query(

@@ -1,4 +1,5 @@
 import { getPathRange } from '../../Core/Hierarchy';
+import { forEachColumnPage } from './ColumnStore';
 import { buildRowFilter, getPageSize } from './RowStore';
 import {
   ATTACHED_PHOTOS_UNDER_NODE,
@@ -7,13 +8,22 @@ import {
 } from './SqlFragments';
 
 const MAX_PAGE_BYTES = 128 * 1024;
+const PAGES_PER_QUERY = 4;
 const PHOTOS_PER_PAGE = 500;
 
 const isPhotoColumn = column => column.type === 'photo';
 
+const emitValuePages = async (records, onPage) => {
+  const pageSize = Math.ceil(records.length / PAGES_PER_QUERY);
+  for (let start = 0; start < records.length; start += pageSize) {
+    const page = records.slice(start, start + pageSize);
+    await onPage(page.map(record => JSON.parse(record.cells)));
+  }
+};
+
 export const createReader = database => {
   // A page is bounded in bytes as well, because one row may hold a megabyte.
-  const loadCellsPage = (table, options) => {
+  const loadCellPages = (table, options) => {
     const filter = buildRowFilter(table, options);
     return database.query(
       `SELECT position AS "order", id, cells FROM (
@@ -21,16 +31,11 @@ export const createReader = database => {
            OVER (ORDER BY position, id ROWS UNBOUNDED PRECEDING) AS endOffset
          FROM ${filter.sql} ORDER BY position, id LIMIT ?)
        WHERE endOffset - octet_length(cells) < ? ORDER BY position, id`,
-      [...filter.params, getPageSize(table), MAX_PAGE_BYTES],
-    );
-  };
-
-  const loadColumnPage = (table, column, options) => {
-    const filter = buildRowFilter(table, options);
-    return database.query(
-      `SELECT position AS "order", id, cells ->> ? AS value
-       FROM ${filter.sql} AND value <> '' ORDER BY position, id LIMIT ?`,
-      [`$[${column.slot}]`, ...filter.params, PHOTOS_PER_PAGE],
+      [
+        ...filter.params,
+        PAGES_PER_QUERY * getPageSize(table),
+        PAGES_PER_QUERY * MAX_PAGE_BYTES,
+      ],
     );
   };
 
@@ -45,15 +50,17 @@ export const createReader = database => {
       return size;
     },
 
-    /** Awaits `onPage(valueLists)` for the rows under `path`, in file order. */
+    /**
+     * Awaits `onPage(valueLists)` for the rows under `path`, in file order. The
+     * next query runs meanwhile, so `onPage` must yield to the event loop.
+     */
     forEachValuePage: async (table, path, onPage) => {
-      let records = await loadCellsPage(table, { path });
+      let records = await loadCellPages(table, { path });
       while (records.length > 0) {
         const after = records[records.length - 1];
-        const valueLists = records.map(record => JSON.parse(record.cells));
         [records] = await Promise.all([
-          loadCellsPage(table, { path, after }),
-          onPage(valueLists),
+          loadCellPages(table, { path, after }),
+          emitValuePages(records, onPage),
         ]);
       }
     },
@@ -61,12 +68,9 @@ export const createReader = database => {
     /** Calls `onCell(column, value)` for each non-empty photo cell under `path`. */
     forEachPhotoCell: async (table, path, onCell) => {
       for (const column of table.columns.filter(isPhotoColumn)) {
-        let records = await loadColumnPage(table, column, { path });
-        while (records.length > 0) {
-          const after = records[records.length - 1];
-          records.forEach(record => onCell(column, record.value));
-          records = await loadColumnPage(table, column, { path, after });
-        }
+        await forEachColumnPage(database, table, { column, path }, values =>
+          values.forEach(value => onCell(column, value)),
+        );
       }
     },
 

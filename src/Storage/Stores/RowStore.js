@@ -1,6 +1,5 @@
 import { AppError } from '../../Core/AppError';
 import { getPathRange, isLeafPath, ROOT_PATH } from '../../Core/Hierarchy';
-import { foldForSearch } from '../../Core/Text';
 import { buildCompletionCondition } from './RowConditions';
 import { ROW_COLUMNS, toRow } from './RowRecords';
 import { IS_UNDER_NODE, TABLE_KEY } from './SqlFragments';
@@ -49,43 +48,9 @@ export const buildRowFilter = (table, options) => {
   };
 };
 
-// Either decimal mark matches both, because numbers are stored with a dot.
-const toGlobPattern = query =>
-  `*${foldForSearch(query.trim())
-    .replace(/[*?[]/g, '[$&]')
-    .replace(/(\d)[.,]/g, '$1[.,]')}*`;
-
-const buildSearchFilter = (table, options) => {
-  const { query, path = ROOT_PATH, after } = options;
-  const completion = buildCompletionCondition(table, options);
-  return {
-    sql: `row_search s
-      CROSS JOIN table_rows r ON r.table_key = s.table_key AND r.id = s.row_id
-      WHERE s.table_key = ${TABLE_KEY} AND (s.position, s.row_id) > (?, ?)
-        AND s.folded_text GLOB ? AND r.is_deleted = 0
-        AND r.path >= ? AND r.path < ? AND ${completion.sql}`,
-    params: [
-      table.id,
-      after?.order ?? -1,
-      after?.id ?? '',
-      toGlobPattern(query),
-      ...getPathRange(path),
-      ...completion.params,
-    ],
-  };
-};
-
 export const createReader = database => {
   const queryRows = async (sql, params) =>
     (await database.query(sql, params)).map(toRow);
-
-  const queryCount = async ({ sql, params }) => {
-    const [{ count }] = await database.query(
-      `SELECT count(*) AS count FROM ${sql}`,
-      params,
-    );
-    return count;
-  };
 
   /**
    * One page of the rows under `path`, in file order. `after` and `before` take
@@ -133,21 +98,15 @@ export const createReader = database => {
       }
     },
 
-    /** One page of the rows under `path` that contain `query`, in file order. */
-    searchRows: (table, options) => {
-      const filter = buildSearchFilter(table, options);
-      return queryRows(
-        `SELECT ${ROW_COLUMNS} FROM ${filter.sql}
-         ORDER BY s.position, s.row_id LIMIT ? OFFSET ?`,
-        [...filter.params, options.limit, options.offset ?? 0],
-      );
-    },
-
-    countSearchHits: (table, options) =>
-      queryCount(buildSearchFilter(table, options)),
-
     /** The number of rows in all the pages of `loadRows`. */
-    countRows: (table, options) => queryCount(buildRowFilter(table, options)),
+    countRows: async (table, options) => {
+      const filter = buildRowFilter(table, options);
+      const [{ count }] = await database.query(
+        `SELECT count(*) AS count FROM ${filter.sql}`,
+        filter.params,
+      );
+      return count;
+    },
 
     /** The orders between which rows added under `path` belong. */
     loadInsertionGap: async (table, path) => {

@@ -5,7 +5,7 @@ import {
   getSearchText,
 } from '../../Core/RowIndex';
 import { savePhotoRecords } from './PhotoStore';
-import { TABLE_KEY } from './SqlFragments';
+import { BULK_ITEMS, TABLE_KEY } from './SqlFragments';
 
 const UPSERT_ROWS = `
   INSERT INTO table_rows (table_key, id, position, is_deleted,
@@ -16,7 +16,7 @@ const UPSERT_ROWS = `
     value ->> 4, value ->> 5, value ->> 6, value ->> 7, value ->> 8,
     value ->> 9, value ->> 10, value ->> 11, value ->> 12, value ->> 13,
     value -> 14
-  FROM json_each(?) WHERE true
+  FROM ${BULK_ITEMS} WHERE true
   ON CONFLICT (table_key, id) DO UPDATE SET is_deleted = excluded.is_deleted,
     is_gone_from_design = excluded.is_gone_from_design,
     review_status = excluded.review_status, review_note = excluded.review_note,
@@ -29,7 +29,7 @@ const UPSERT_ROWS = `
 
 const UPSERT_SEARCH_TEXTS = `
   INSERT OR REPLACE INTO row_search (table_key, position, row_id, folded_text)
-  SELECT ${TABLE_KEY}, value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`;
+  SELECT ${TABLE_KEY}, value ->> 0, value ->> 1, value ->> 2 FROM ${BULK_ITEMS}`;
 
 const toRowItems = (table, rows) => {
   const buildRowPath = createPathBuilder(table);

@@ -18,3 +18,9 @@ export const ATTACHED_PHOTOS_UNDER_NODE = `
 
 export const LAST_CHANGE_KEY =
   '(SELECT coalesce(max(change_key), 0) FROM changes)';
+
+/**
+ * Binds a JSON array, and yields each item as `value`. OFFSET keeps SQLite from
+ * flattening the subquery, which would serialize `value` again at each use.
+ */
+export const BULK_ITEMS = '(SELECT value FROM json_each(?) LIMIT -1 OFFSET 0)';

@@ -1,0 +1,72 @@
+import { getPathRange, ROOT_PATH } from '../../Core/Hierarchy';
+import { chooseSearchProbe } from '../../Core/SearchProbe';
+import { foldForSearch } from '../../Core/Text';
+import { buildCompletionCondition } from './RowConditions';
+import { ROW_COLUMNS, toRow } from './RowRecords';
+import { TABLE_KEY } from './SqlFragments';
+
+const SAMPLE_ROW_COUNT = 16;
+const SAMPLE_TEXT_LENGTH = 1000;
+const START_CURSOR = { order: -1, id: '' };
+
+// Either decimal mark matches both, because numbers are stored with a dot.
+const toGlobPattern = text =>
+  `*${text.replace(/[*?[]/g, '[$&]').replace(/(\d)[.,]/g, '$1[.,]')}*`;
+
+export const createReader = database => {
+  const loadSampleTexts = async table => {
+    const records = await database.query(
+      `SELECT substr(folded_text, 1, ?) AS text FROM row_search
+       WHERE table_key = ${TABLE_KEY} LIMIT ?`,
+      [SAMPLE_TEXT_LENGTH, table.id, SAMPLE_ROW_COUNT],
+    );
+    return records.map(record => record.text);
+  };
+
+  const buildSearchFilter = async (table, options) => {
+    const { path = ROOT_PATH, after = START_CURSOR } = options;
+    const query = foldForSearch(options.query.trim());
+    const probe = chooseSearchProbe(query, await loadSampleTexts(table));
+    const completion = buildCompletionCondition(table, options);
+    return {
+      sql: `row_search s
+        CROSS JOIN table_rows r ON r.table_key = s.table_key AND r.id = s.row_id
+        WHERE s.table_key = ${TABLE_KEY} AND s.position >= ?
+          AND s.folded_text GLOB ? AND s.folded_text GLOB ?
+          AND (r.position, r.id) > (?, ?) AND r.is_deleted = 0
+          AND r.path >= ? AND r.path < ? AND ${completion.sql}`,
+      params: [
+        table.id,
+        after.order,
+        toGlobPattern(probe),
+        toGlobPattern(query),
+        after.order,
+        after.id,
+        ...getPathRange(path),
+        ...completion.params,
+      ],
+    };
+  };
+
+  return {
+    /** One page of the rows under `path` that contain `query`, in file order. */
+    searchRows: async (table, options) => {
+      const filter = await buildSearchFilter(table, options);
+      const records = await database.query(
+        `SELECT ${ROW_COLUMNS} FROM ${filter.sql}
+         ORDER BY s.position, s.row_id LIMIT ? OFFSET ?`,
+        [...filter.params, options.limit, options.offset ?? 0],
+      );
+      return records.map(toRow);
+    },
+
+    countSearchHits: async (table, options) => {
+      const filter = await buildSearchFilter(table, options);
+      const [{ count }] = await database.query(
+        `SELECT count(*) AS count FROM ${filter.sql}`,
+        filter.params,
+      );
+      return count;
+    },
+  };
+};
