@@ -17,6 +17,7 @@ import { loadTableAndRow } from './Shared/Scopes';
 
 // A CSV record's approximate size without its two values.
 const ESTIMATED_RECORD_BYTES = 200;
+const MAX_ENTRIES_PER_PAGE = 100;
 
 /** A `target` is `{ reportId }`, with `tableId` and `rowId` for one row. */
 export const createHistoryController = ({ storage, settings }) => {
@@ -71,7 +72,10 @@ export const createHistoryController = ({ storage, settings }) => {
     const { lastDelimiter } = settings.getSettings();
     const file = await createHistoryFile(storage, path, lastDelimiter);
     const addProgress = createProgressTracker(task, changeCount);
-    const limit = Math.min(changeCount, ...report.tables.map(getPageSize));
+    const limit = Math.min(
+      MAX_ENTRIES_PER_PAGE,
+      ...report.tables.map(getPageSize),
+    );
 
     let entries = await loadEntryPage(report, target, { limit });
     while (entries.length > 0) {

@@ -1,29 +1,57 @@
+import { getHierarchyColumns } from '../Core/Columns';
+import { getPathDepth } from '../Core/Hierarchy';
+import { toComparisonKey } from '../Core/Text';
 import { loadScope, loadTableAndRow } from './Shared/Scopes';
 
 const PHOTOS_PER_PAGE = 500;
 
-export const createPhotoListController = ({ storage }) => ({
-  /**
-   * The records of the photos attached within `target` (see `loadScope`), by
-   * table and then in file order. Each has its row's `reviewStatus`.
-   */
-  listPhotos: async target => {
-    const { tables, path } = await loadScope(storage, target);
-    const photos = [];
-    for (const table of tables) {
-      let page = [];
-      do {
-        page = await storage.loadPhotoPage(table, {
-          path,
-          after: page[page.length - 1],
-          limit: PHOTOS_PER_PAGE,
+export const createPhotoListController = ({ storage }) => {
+  const loadTableGroups = async (table, path) => {
+    const groupColumn = getHierarchyColumns(table)[getPathDepth(path)];
+    const groupsByKey = new Map();
+    const addPhoto = photo => {
+      const key = `${table.id}/${toComparisonKey(photo.groupValue)}`;
+      if (!groupsByKey.has(key)) {
+        const nodeValue = groupColumn ? photo.groupValue : null;
+        groupsByKey.set(key, {
+          key,
+          tableName: table.name,
+          nodeValue,
+          photos: [],
         });
-        photos.push(...page);
-      } while (page.length === PHOTOS_PER_PAGE);
-    }
-    return photos;
-  },
+      }
+      groupsByKey.get(key).photos.push(photo);
+    };
 
-  /** Resolves the `{ table, row }` of one of those photos. */
-  loadPhotoRow: photo => loadTableAndRow(storage, photo),
-});
+    let page = [];
+    do {
+      page = await storage.loadPhotoPage(table, {
+        path,
+        groupColumn,
+        after: page[page.length - 1],
+        limit: PHOTOS_PER_PAGE,
+      });
+      page.forEach(addPhoto);
+    } while (page.length === PHOTOS_PER_PAGE);
+    return [...groupsByKey.values()];
+  };
+
+  return {
+    /**
+     * The records of the photos attached within `target` (see `loadScope`), as
+     * a `{ key, tableName, nodeValue, photos }` for each child node. Where there
+     * are no child nodes, a table has one group with a null `nodeValue`.
+     */
+    listPhotoGroups: async target => {
+      const { tables, path } = await loadScope(storage, target);
+      const groupLists = [];
+      for (const table of tables) {
+        groupLists.push(await loadTableGroups(table, path));
+      }
+      return groupLists.flat();
+    },
+
+    /** Resolves the `{ table, row }` of one of those photos. */
+    loadPhotoRow: photo => loadTableAndRow(storage, photo),
+  };
+};

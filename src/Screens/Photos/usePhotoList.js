@@ -1,17 +1,18 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import useControllers from '../../Hooks/useControllers';
 import useStoredData from '../../Hooks/useStoredData';
 
-/** The live result of `listPhotos`. `hierarchyValues` must be a stable array. */
-const usePhotoList = ({ reportId, tableId, hierarchyValues }) => {
+/** The live `groups` of `listPhotoGroups(target)`, and their `photos` in order. */
+const usePhotoList = target => {
   const { photoLists } = useControllers();
-  const { data: photos, ...loadState } = useStoredData(
-    useCallback(
-      () => photoLists.listPhotos({ reportId, tableId, hierarchyValues }),
-      [photoLists, reportId, tableId, hierarchyValues],
-    ),
+  const { data: groups, ...loadState } = useStoredData(
+    useCallback(() => photoLists.listPhotoGroups(target), [photoLists, target]),
   );
-  return { photos, ...loadState };
+  const photos = useMemo(
+    () => groups?.flatMap(group => group.photos),
+    [groups],
+  );
+  return { groups, photos, ...loadState };
 };
 
 export default usePhotoList;

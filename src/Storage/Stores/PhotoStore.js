@@ -38,18 +38,23 @@ export const createReader = database => ({
       [table.id],
     ),
 
-  /** The attached photos under `path` that follow the photo `after`, in file order. */
-  loadPhotoPage: (table, { path, after, limit }) =>
+  /**
+   * The attached photos under `path` that follow the photo `after`, in file
+   * order. `groupValue` is the row's value in `groupColumn`, or '' without one.
+   */
+  loadPhotoPage: (table, { path, groupColumn, after, limit }) =>
     database.query(
       `SELECT p.id, ? AS tableId, p.row_id AS rowId, p.column_id AS columnId,
          p.file_name AS fileName, p.uri, p.source, p.taken_at AS takenAt,
          p.width_px AS widthPx, p.height_px AS heightPx,
-         r.position AS rowOrder, r.review_status AS reviewStatus
+         r.position AS rowOrder, r.review_status AS reviewStatus,
+         coalesce(r.cells ->> ?, '') AS groupValue
        FROM ${ATTACHED_PHOTOS_UNDER_NODE}
          AND (r.position, r.id, p.file_name) > (?, ?, ?)
        ORDER BY r.position, r.id, p.file_name LIMIT ?`,
       [
         table.id,
+        groupColumn ? `$[${groupColumn.slot}]` : null,
         table.id,
         ...getPathRange(path),
         after?.rowOrder ?? -1,

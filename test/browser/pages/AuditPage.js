@@ -66,6 +66,8 @@ export class AuditPage {
 
   async swipeToNextPhoto() {
     const { width, height } = this.page.viewportSize();
+    // Hovering waits for the end of the screen's transition.
+    await this.getButton('Next photo').hover();
     await this.page.mouse.move(width - 30, height / 2);
     await this.page.mouse.down();
     await this.page.mouse.move(30, height / 2, { steps: 10 });

@@ -6,7 +6,7 @@ import { SPACING } from '../../../Themes/Metrics';
 
 const PhotoTile = ({ photo, onOpen }) => (
   <View testID="photo-tile" style={styles.tile}>
-    <PhotoThumbnail photo={photo} onPress={() => onOpen(photo)} />
+    <PhotoThumbnail isNameHidden photo={photo} onPress={() => onOpen(photo)} />
     {photo.reviewStatus === 'redo' ? (
       <StatusTag label="Redo" icon="replay" tone="danger" style={styles.tag} />
     ) : null}
@@ -14,7 +14,7 @@ const PhotoTile = ({ photo, onOpen }) => (
 );
 
 const styles = StyleSheet.create({
-  tile: { padding: SPACING.xs, paddingBottom: SPACING.sm },
+  tile: { padding: SPACING.xs },
   tag: {
     position: 'absolute',
     top: SPACING.sm,
