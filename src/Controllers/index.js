@@ -11,6 +11,7 @@ import { createImportController } from './ImportController';
 import { createLocationController } from './LocationController';
 import { createPreviews } from './Merge/Previews';
 import { createMergeController } from './MergeController';
+import { createPdfController } from './PdfController';
 import { createPhotoController } from './PhotoController';
 import { createPhotoListController } from './PhotoListController';
 import { createProblemController } from './ProblemController';
@@ -60,6 +61,7 @@ export const createControllers = (device, storage = createStorage(device)) => {
     locations: createLocationController(context),
     merges: createMergeController(context),
     reports: createReportController(context),
+    pdf: createPdfController(context),
     photos: createPhotoController(context),
     photoLists: createPhotoListController(context),
     problems: createProblemController(context),

@@ -46,7 +46,7 @@ export const hasRange = column =>
   column.type === 'number' &&
   (column.rangeMin !== null || column.rangeMax !== null);
 
-const isOutOfRange = (column, value) => {
+export const isOutOfRange = (column, value) => {
   const number = parseNumber(value);
   return (
     number < (column.rangeMin ?? -Infinity) ||

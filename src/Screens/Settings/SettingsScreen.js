@@ -64,6 +64,10 @@ const SettingsScreen = () => {
           to keep.
         </AppText>
         <SectionTitle title="Splicebook" hint={`Version ${version}`} />
+        <AppText variant="caption">
+          PDF reports are set in IBM Plex Sans, © 2017 IBM Corp., under the SIL
+          Open Font License 1.1.
+        </AppText>
       </FormScrollView>
     </Screen>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Button from '../../../Controls/Button';
 import ButtonRow from '../../../Controls/ButtonRow';
 import SectionTitle from '../../../Controls/SectionTitle';
+import PdfButton from './PdfButton';
 
 const ExportSection = ({ reportId }) => {
   const navigation = useNavigation();
@@ -24,6 +25,7 @@ const ExportSection = ({ reportId }) => {
           onPress={() => openExport('zip')}
         />
       </ButtonRow>
+      <PdfButton reportId={reportId} />
     </>
   );
 };
