@@ -1,3 +1,5 @@
+const { MISSING_MEMBERS } = require('./scripts/emptyContext/hermesBuiltIns');
+
 // A layer may import only the layers after it in this list.
 const LAYERS = [
   ['Screens'],
@@ -5,9 +7,10 @@ const LAYERS = [
   ['Redux'],
   ['Controllers'],
   ['Storage'],
+  ['Pdf'],
   ['Core'],
 ];
-const HEADLESS_DIRECTORIES = ['Controllers', 'Storage', 'Core'];
+const HEADLESS_DIRECTORIES = ['Controllers', 'Storage', 'Pdf', 'Core'];
 const FEATURES = require('fs').readdirSync(`${__dirname}/src/Screens`);
 
 const UNSHIPPED_CODE = {
@@ -70,6 +73,19 @@ const featureOverrides = FEATURES.map(feature =>
   ),
 );
 
+const HERMES_MESSAGE = 'Hermes does not define this.';
+const missingStaticMembers = Object.entries(MISSING_MEMBERS)
+  .filter(([object]) => !object.endsWith('.prototype'))
+  .flatMap(([object, names]) => names.map(property => ({ object, property })));
+// Only these owners' method names identify them without type information.
+const missingMethods = ['Array', 'Map', 'Uint8Array']
+  .flatMap(owner => MISSING_MEMBERS[`${owner}.prototype`])
+  .map(property => ({ property }));
+const ITERATOR_HELPER_CALL =
+  `MemberExpression[property.name=/^(${MISSING_MEMBERS['Iterator.prototype'].join('|')})$/]` +
+  '[object.callee.property.name=/^(entries|keys|matchAll|values)$/]' +
+  '[object.callee.object.name!="Object"]';
+
 module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
@@ -87,11 +103,25 @@ module.exports = {
         // Hermes does not define these.
         'no-restricted-globals': [
           'error',
+          'Atomics',
           'Buffer',
+          'FinalizationRegistry',
+          'SharedArrayBuffer',
           'TextDecoder',
           'document',
           'structuredClone',
           'window',
+        ],
+        'no-restricted-properties': [
+          'error',
+          ...[...missingStaticMembers, ...missingMethods].map(member => ({
+            ...member,
+            message: HERMES_MESSAGE,
+          })),
+        ],
+        'no-restricted-syntax': [
+          'error',
+          { selector: ITERATOR_HELPER_CALL, message: HERMES_MESSAGE },
         ],
       },
     },

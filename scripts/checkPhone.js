@@ -1,13 +1,18 @@
 // Runs the steps of a phone build that need neither the Android SDK nor Xcode.
 const assert = require('assert/strict');
-const { execFileSync } = require('child_process');
 const fs = require('fs');
 const os = require('os');
 const path = require('path');
 const { dependencies } = require('../package.json');
+const pdfFonts = require('../src/Pdf/Fonts.generated.json');
+const {
+  MODULES_DIRECTORY,
+  PROJECT_DIRECTORY,
+  runCommand,
+  runReactNative,
+  writeReleaseBundle,
+} = require('./reactNativeCli');
 
-const PROJECT_DIRECTORY = path.join(__dirname, '..');
-const MODULES_DIRECTORY = path.join(PROJECT_DIRECTORY, 'node_modules');
 const PLATFORMS = ['android', 'ios'];
 const HERMES_COMPILERS = {
   darwin: 'osx-bin/hermesc',
@@ -17,19 +22,6 @@ const HERMES_COMPILERS = {
 // The worklets Babel plugin assigns a numeric hash to each function it compiles.
 const COMPILED_WORKLET = /\.__workletHash\s*=\s*\d+/g;
 const UNSHIPPED_DIRECTORIES = ['bench', 'dev', 'test'];
-
-const runCommand = (command, args) =>
-  execFileSync(command, args, {
-    cwd: PROJECT_DIRECTORY,
-    encoding: 'utf8',
-    maxBuffer: Infinity,
-  });
-
-const runReactNative = (...args) =>
-  runCommand(process.execPath, [
-    path.join(MODULES_DIRECTORY, 'react-native/cli.js'),
-    ...args,
-  ]);
 
 const readJson = filePath => JSON.parse(fs.readFileSync(filePath, 'utf8'));
 
@@ -80,17 +72,7 @@ const checkCodegen = (platform, outputDirectory) => {
 
 const checkBundle = (platform, outputDirectory) => {
   const bundlePath = path.join(outputDirectory, `${platform}.bundle`);
-  runReactNative(
-    'bundle',
-    `--platform=${platform}`,
-    '--entry-file=index.js',
-    '--dev=false',
-    '--minify=false',
-    '--max-workers=2',
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${bundlePath}.map`,
-    `--assets-dest=${outputDirectory}`,
-  );
+  writeReleaseBundle({ platform, entryFile: 'index.js', bundlePath });
 
   const unshippedSources = readJson(`${bundlePath}.map`)
     .sources.map(source => path.relative(PROJECT_DIRECTORY, source))
@@ -99,7 +81,15 @@ const checkBundle = (platform, outputDirectory) => {
     );
   assert.deepEqual(unshippedSources, []);
 
-  const worklets = fs.readFileSync(bundlePath, 'utf8').match(COMPILED_WORKLET);
+  const bundle = fs.readFileSync(bundlePath, 'utf8');
+  for (const weight of ['regular', 'bold']) {
+    assert.ok(
+      bundle.includes(pdfFonts[weight]),
+      `The ${platform} bundle lacks the PDF's ${weight} font.`,
+    );
+  }
+
+  const worklets = bundle.match(COMPILED_WORKLET);
   assert.ok(worklets, 'react-native-worklets/plugin did not run.');
   console.log(`Release bundle (${platform}): ${worklets.length} worklets`);
   return bundlePath;
