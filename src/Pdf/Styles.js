@@ -20,7 +20,7 @@ export const TEXT_STYLES = {
   title: createTextStyle('bold', 24, 29, COLORS.onPrimary),
   titleCaption: createTextStyle('regular', 11, 16, COLORS.onPrimaryMuted),
   headline: createTextStyle('bold', 28, 34, COLORS.primaryText),
-  figure: createTextStyle('bold', 16, 20, COLORS.text),
+  figure: createTextStyle('bold', 15, 20, COLORS.text),
   heading: createTextStyle('bold', 14, 18, COLORS.primaryText),
   subheading: createTextStyle('bold', 10.5, 14, COLORS.text),
   body: createTextStyle('regular', 9.5, 13, COLORS.text),

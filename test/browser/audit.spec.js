@@ -1,3 +1,4 @@
+import { readPdf } from '../support/readPdf';
 import {
   openPlantedReport,
   PLANTED_COUNTS,
@@ -171,4 +172,41 @@ test('the overview shows completion by area, and charts a fill until it is undon
   await expect(today).toHaveAccessibleName(/: 0 fields$/);
   await audit.nodeProgress.last().click();
   await tree.expectLevel('South');
+});
+
+test('the PDF has the figures of the screens, and names the characters that it substitutes', async ({
+  page,
+}) => {
+  const getPercentage = text => text.match(/\d+%/)[0];
+  const { audit, report } = await openPlantedReport(page);
+  await report.renameReport('Αθήνα Київ 光');
+  const tableText = await report.getTable(PLANTED_NAME).innerText();
+  const [, filledCount, fieldCount] = tableText.match(/(\d+) \/ (\d+) fields/);
+  await expect(audit.nodeProgress).toHaveCount(2);
+  const nodeTexts = await audit.nodeProgress.allInnerTexts();
+  await audit.openScreen('Problems');
+  await audit.expectProblemCounts(PLANTED_COUNTS);
+  await audit.goBackTo('Report overview');
+
+  await audit.getButton('Progress report (PDF)').click();
+  await expect(
+    page.getByRole('dialog', { name: 'Progress report saved' }),
+  ).toContainText('font lacks 光.');
+  await expectAccessible(page);
+  const file = await captureSharedFile(page, () =>
+    audit.getButton('Share').click(),
+  );
+
+  const { lines } = await readPdf(file.content);
+  expect(lines).toEqual(
+    expect.arrayContaining([
+      'Αθήνα Київ \ufffd',
+      `${getPercentage(tableText)} complete`,
+      `${PLANTED_NAME} 8 ${filledCount} of ${fieldCount} ${getPercentage(tableText)}`,
+      ...Object.entries(PLANTED_COUNTS).map(entry => entry.join(': ')),
+    ]),
+  );
+  expect(
+    lines.filter(line => /^(North|South) /.test(line)).map(getPercentage),
+  ).toEqual(nodeTexts.map(getPercentage));
 });

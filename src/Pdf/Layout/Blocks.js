@@ -8,10 +8,17 @@ import { COLORS, CONTENT_WIDTH, MARGIN, TEXT_STYLES } from '../Styles';
 const CAP_HEIGHT_EMS = 0.7;
 const CONTENT_FRAME = { x: MARGIN, width: CONTENT_WIDTH };
 const TILE_GAP = 8;
-const TILE_PADDING = 10;
+const TILE_PADDING = 9;
 const TILE_RADIUS = 5;
 
-export const createRectangle = ({ x, y, width, height, color, radius = 0 }) => ({
+export const createRectangle = ({
+  x,
+  y,
+  width,
+  height,
+  color,
+  radius = 0,
+}) => ({
   type: 'rectangle',
   x,
   y,
@@ -112,8 +119,8 @@ export const layOutTiles = (typesetter, tiles) => {
     };
     const style = { ...TEXT_STYLES.figure, color: tone?.text ?? COLORS.text };
     return stackBlocks([
-      layOutText(typesetter, value, style, frame),
       layOutText(typesetter, label, TEXT_STYLES.caption, frame),
+      layOutText(typesetter, value, style, frame),
     ]);
   });
   return tiles.reduce(

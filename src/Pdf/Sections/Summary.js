@@ -11,11 +11,6 @@ import {
 } from '../Layout/Blocks';
 import { COLORS, PAGE_WIDTH, TEXT_STYLES } from '../Styles';
 
-const createCountTile = (count, singular) => ({
-  value: formatInteger(count),
-  label: count === 1 ? singular : `${singular}s`,
-});
-
 const layOutBanner = (typesetter, { name, generatedAt }) => {
   const caption = `Progress report · ${formatDateTime(generatedAt)}`;
   const texts = stackBlocks([
@@ -51,10 +46,10 @@ export function* layOutSummary(typesetter, figures) {
     layOutCompletionBar(totals, { height: 10 }),
     createSpacer(16),
     layOutTiles(typesetter, [
-      createCountTile(tables.length, 'Table'),
-      createCountTile(totals.rowCount, 'Row'),
-      createCountTile(totals.approvedCount, 'Approved row'),
-      createCountTile(problemCount, 'Open problem'),
+      { value: formatInteger(tables.length), label: 'Tables' },
+      { value: formatInteger(totals.rowCount), label: 'Rows' },
+      { value: formatInteger(totals.approvedCount), label: 'Rows approved' },
+      { value: formatInteger(problemCount), label: 'Open problems' },
     ]),
   ]);
 }
