@@ -11,7 +11,7 @@ const readInstalledFile = path => readProjectFile(`node_modules/${path}`);
 test.each(fs.readdirSync(getProjectPath('patches')))(
   '%s is for the pinned version',
   fileName => {
-    const [, packageName, version] = fileName.match(/^(.+)\+(.+)\.patch$/);
+    const [, packageName, version] = fileName.match(/^(.+?)\+(\d+\.\d+\.\d+)/);
 
     expect(dependencies[packageName.replace('+', '/')]).toBe(version);
   },
