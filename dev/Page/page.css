@@ -30,12 +30,12 @@ body {
 
 #root[data-view='app'] {
   display: flex;
-  overflow: hidden;
   -webkit-tap-highlight-color: transparent;
   user-select: none;
 }
 
 /* A phone never scrolls a clipped view; a browser does, to reveal the focus. */
+#root[data-view='app'],
 #root [data-testid='overlay-layer'] {
   overflow: clip;
 }
