@@ -37,8 +37,8 @@ const AutosaveBanner = ({ children }) => {
             </AppText>
             <AppText variant="caption" color={colors.onPrimary}>
               {error.kind === 'storageFull'
-                ? 'Free some space, and don’t close the app.'
-                : 'Trying again. Don’t close the app.'}
+                ? 'Free space. Keep the app open.'
+                : 'Trying again. Keep the app open.'}
             </AppText>
           </View>
         </View>

@@ -12,6 +12,11 @@ import IconButton from './IconButton';
 import SavedToast from './SavedToast';
 
 const MAX_FONT_SCALE = 1.4;
+// A phone's bar shows fewer characters than this on one line.
+const COMPARED_LENGTH = 50;
+
+const repeatsTitle = (subtitle, title) =>
+  subtitle.slice(0, COMPARED_LENGTH) === title?.slice(0, COMPARED_LENGTH);
 
 /** Returns null on the stack's first screen and outside the navigator. */
 const useDefaultBackHandler = () => {
@@ -75,7 +80,7 @@ const TopBar = ({
             {title}
           </AppText>
           <SavedToast>
-            {subtitle ? (
+            {subtitle && !repeatsTitle(subtitle, title) ? (
               <AppText
                 variant="small"
                 color={colors.onPrimaryMuted}

@@ -69,7 +69,18 @@ export const getLabelColumns = (table, row) =>
 export const getLabelValue = (row, column) =>
   normalizeName(getCellValue(row, column), MAX_LABEL_VALUE_LENGTH);
 
+const getFallbackLabel = (table, row) => {
+  const nodeValue = getHierarchyValues(table, row).filter(Boolean).pop();
+  if (nodeValue !== undefined) {
+    return `Row in ${normalizeName(nodeValue, MAX_LABEL_VALUE_LENGTH)}`;
+  }
+  const photoColumn = table.columns.find(
+    column => !isBlank(getCellValue(row, column)),
+  );
+  return photoColumn ? getLabelValue(row, photoColumn) : 'New row';
+};
+
 export const getRowLabel = (table, row) =>
   getLabelColumns(table, row)
     .map(column => getLabelValue(row, column))
-    .join(' · ') || 'Empty row';
+    .join(' · ') || getFallbackLabel(table, row);

@@ -129,11 +129,20 @@ test('an edit shows at the end of a node of 10,000 that stays expanded and scrol
   await tree.expandNodes('North');
   await tree.scrollToEnd(tree.getNode('P10000'));
   await tree.expandNodes('P9998');
-  await tree.openRow('Empty row');
+  await tree.openRow('Row in P9998');
   const editor = new RowEditorPage(page);
   await editor.fillField('Status', 'Done');
   await editor.goBack();
 
   await expect(tree.getRow('Done')).toBeInViewport();
   await tree.expectBadge('P9998', '100%, complete');
+});
+
+test('a node names the level of the children that it counts', async ({
+  page,
+}) => {
+  const tree = await openImportedTable(page, SHUFFLED_TABLE);
+  await tree.expandNodes('South');
+  await expect(tree.getNode('South')).toContainText('2 × Cabinet');
+  await expect(tree.getNode('C9')).toContainText('2 rows');
 });

@@ -1,10 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
-import { isValidElement, useMemo, useRef, useState } from 'react';
+import {
+  isValidElement,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findColumnErrors } from '../../Core/ColumnValidation';
 import { MAX_COLUMNS_PER_TABLE } from '../../Core/Limits';
 import { foldForSearch } from '../../Core/Text';
-import { SPACING } from '../../Themes/Metrics';
+import { SIZES, SPACING } from '../../Themes/Metrics';
 import { formatCount } from '../../Utils/Format';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -32,8 +38,10 @@ const filterColumns = (columns, query) => {
  * A controlled list of draft `columns`. `getFillRatio(column)` returns 0 to 1,
  * or nothing when unknown. `loadDistinctValues(column)` resolves strings, from
  * which choices and date conversions are offered. Both are optional.
+ * `ref` receives `{ scrollToTop }`.
  */
 const ColumnEditor = ({
+  ref,
   columns,
   onChange,
   getFillRatio,
@@ -42,6 +50,7 @@ const ColumnEditor = ({
   ListFooterComponent,
 }) => {
   const listRef = useRef(null);
+  const searchOffsetRef = useRef(0);
   const [query, setQuery] = useState('');
   const errorsById = useMemo(() => findColumnErrors(columns), [columns]);
   const { actions, openColumn } = useColumnActions({
@@ -59,6 +68,24 @@ const ColumnEditor = ({
     actions.addColumn();
   };
 
+  // The search field moves to the top, so that its hits are above the keyboard.
+  const handleSearch = text => {
+    setQuery(text);
+    listRef.current.scrollToOffset({
+      offset: searchOffsetRef.current,
+      animated: false,
+    });
+  };
+
+  const handleHeaderLayout = event => {
+    searchOffsetRef.current =
+      event.nativeEvent.layout.height - SIZES.control - SPACING.md;
+  };
+
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => listRef.current.scrollToTop({ animated: true }),
+  }));
+
   const renderColumn = ({ item: column }) => {
     const errors = errorsById.get(column.id);
     return (
@@ -72,7 +99,7 @@ const ColumnEditor = ({
   };
 
   const header = (
-    <View style={styles.header}>
+    <View style={styles.header} onLayout={handleHeaderLayout}>
       {renderSlot(ListHeaderComponent)}
       <View>
         <SectionTitle
@@ -97,7 +124,7 @@ const ColumnEditor = ({
         <SearchField
           label="Find a column"
           value={query}
-          onChangeText={setQuery}
+          onChangeText={handleSearch}
         />
       ) : null}
     </View>

@@ -10,7 +10,10 @@ import ButtonRow from '../ButtonRow';
 import PhotoThumbnail from './PhotoThumbnail';
 import useGalleryPicker from './useGalleryPicker';
 
-/** A photo cell's thumbnails, and the buttons that add to it. */
+// A longer name would take over three lines below a thumbnail.
+const MAX_GRID_NAME_LENGTH = 32;
+
+/** A photo cell's thumbnails. The buttons come first, so that they never move. */
 const PhotoInput = ({ table, row, column, isDisabled = false }) => {
   const navigation = useNavigation();
   const { flushEdits } = useAutosave();
@@ -18,6 +21,9 @@ const PhotoInput = ({ table, row, column, isDisabled = false }) => {
   const pickFromGallery = useGalleryPicker(cellIds);
   const photos = listCellPhotos(row, column);
   const isFull = getPhotoCapacity(row, column) === 0;
+  const hasLongName = photos.some(
+    photo => photo.fileName.length > MAX_GRID_NAME_LENGTH,
+  );
 
   const openRoute = (routeName, params) => {
     Keyboard.dismiss();
@@ -31,20 +37,6 @@ const PhotoInput = ({ table, row, column, isDisabled = false }) => {
 
   return (
     <View style={styles.input}>
-      {photos.length > 0 ? (
-        <View style={styles.grid}>
-          {photos.map(photo => (
-            <PhotoThumbnail
-              key={photo.fileName}
-              photo={photo}
-              style={styles.thumbnail}
-              onPress={() =>
-                openRoute('PhotoViewer', { fileName: photo.fileName })
-              }
-            />
-          ))}
-        </View>
-      ) : null}
       {isDisabled && photos.length === 0 ? (
         <AppText variant="caption">No photos</AppText>
       ) : null}
@@ -71,6 +63,21 @@ const PhotoInput = ({ table, row, column, isDisabled = false }) => {
           another.
         </AppText>
       ) : null}
+      {photos.length > 0 ? (
+        <View style={styles.grid}>
+          {photos.map(photo => (
+            <PhotoThumbnail
+              key={photo.fileName}
+              photo={photo}
+              isNameBeside={hasLongName}
+              style={hasLongName ? styles.listItem : styles.gridItem}
+              onPress={() =>
+                openRoute('PhotoViewer', { fileName: photo.fileName })
+              }
+            />
+          ))}
+        </View>
+      ) : null}
     </View>
   );
 };
@@ -78,7 +85,8 @@ const PhotoInput = ({ table, row, column, isDisabled = false }) => {
 const styles = StyleSheet.create({
   input: { gap: SPACING.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
-  thumbnail: { width: '33.3%', padding: SPACING.xs },
+  gridItem: { width: '33.3%', padding: SPACING.xs },
+  listItem: { width: '100%', padding: SPACING.xs },
 });
 
 export default PhotoInput;

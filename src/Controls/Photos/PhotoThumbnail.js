@@ -1,29 +1,35 @@
 import { StyleSheet, View } from 'react-native';
 import useStyles from '../../Hooks/useStyles';
-import { ellipsizeStart } from '../../Utils/Format';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
 import PhotoImage from './PhotoImage';
 
-const MAX_NAME_LENGTH = 40;
-
-/** A square photo above its name. `style` sets the width. */
-const PhotoThumbnail = ({ photo, isNameHidden = false, style, onPress }) => {
+/** A square photo with its whole name below it, or beside it. */
+const PhotoThumbnail = ({
+  photo,
+  isNameHidden = false,
+  isNameBeside = false,
+  style,
+  onPress,
+}) => {
   const styles = useStyles(createStyles);
 
   return (
     <Touchable
       aria-label={photo.fileName}
       accessibilityHint={photo.uri === null ? 'File missing' : undefined}
-      style={[styles.thumbnail, style]}
+      style={[styles.thumbnail, isNameBeside && styles.row, style]}
       onPress={onPress}
     >
-      <View style={styles.square}>
+      <View style={[styles.square, isNameBeside && styles.rowSquare]}>
         <PhotoImage photo={photo} style={StyleSheet.absoluteFill} />
       </View>
       {isNameHidden ? null : (
-        <AppText variant="small">
-          {ellipsizeStart(photo.fileName, MAX_NAME_LENGTH)}
+        <AppText
+          variant={isNameBeside ? 'caption' : 'small'}
+          style={isNameBeside && styles.rowName}
+        >
+          {photo.fileName}
         </AppText>
       )}
     </Touchable>
@@ -38,6 +44,9 @@ const createStyles = ({ colors, radius, spacing }) => ({
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  rowSquare: { width: 84 },
+  rowName: { flex: 1, minWidth: 0 },
 });
 
 export default PhotoThumbnail;

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import Button from '../../Controls/Button';
 import ColumnEditor from '../../Controls/ColumnEditor/ColumnEditor';
 import FormScrollView from '../../Controls/FormScrollView';
@@ -10,7 +10,6 @@ import useControllers from '../../Hooks/useControllers';
 import useDiscardGuard from '../../Hooks/useDiscardGuard';
 import useTask from '../../Hooks/useTask';
 import { validateReportName } from '../../Utils/NameValidation';
-import { showToast } from '../../Utils/Toasts';
 import TableSection from './Sections/TableSection';
 import TemplateSection from './Sections/TemplateSection';
 import useTableDrafts from './useTableDrafts';
@@ -20,6 +19,7 @@ const ReportForm = ({ report }) => {
   const navigation = useNavigation();
   const { reports } = useControllers();
   const runTask = useTask();
+  const editorRef = useRef(null);
   const [name, setName] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const drafts = useTableDrafts(report?.tables ?? []);
@@ -48,10 +48,8 @@ const ReportForm = ({ report }) => {
     if (invalidTable !== undefined) {
       drafts.selectTable(invalidTable.id);
     }
-    const message =
-      nameError ?? (invalidTable && drafts.getNameError(invalidTable));
-    if (message) {
-      showToast({ title: message, tone: 'danger' });
+    if (nameError || (invalidTable && drafts.getNameError(invalidTable))) {
+      editorRef.current.scrollToTop();
     } else if (navigation.isFocused()) {
       await saveTables();
     }
@@ -79,6 +77,7 @@ const ReportForm = ({ report }) => {
       {selectedTable ? (
         <ColumnEditor
           key={selectedTable.id}
+          ref={editorRef}
           columns={selectedTable.columns}
           onChange={columns => drafts.updateSelectedTable({ columns })}
           ListHeaderComponent={

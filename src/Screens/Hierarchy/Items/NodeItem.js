@@ -14,7 +14,7 @@ import { getHierarchyColumns } from '../../../Core/Columns';
 import { getCellColorHex } from '../../../Core/FiberColors';
 import { getNodeLabel } from '../../../Core/Hierarchy';
 import { SIZES } from '../../../Themes/Metrics';
-import { formatCount } from '../../../Utils/Format';
+import { formatCount, formatInteger } from '../../../Utils/Format';
 import { TRANSITION_DURATION_MS } from '../useExpansion';
 import itemStyles from './ItemStyles';
 
@@ -90,12 +90,19 @@ const NodeItem = ({
               <AppText
                 variant="caption"
                 numberOfLines={1}
-                style={itemStyles.shrinking}
+                style={styles.columnName}
               >
                 {column.name}
               </AppText>
-              <AppText variant="caption">
-                {` · ${formatCount(node.childCount, childColumn ? 'item' : 'row')}`}
+              <AppText
+                variant="caption"
+                numberOfLines={1}
+                style={itemStyles.shrinking}
+              >
+                {'\u00a0· '}
+                {childColumn
+                  ? `${formatInteger(node.childCount)} × ${childColumn.name}`
+                  : formatCount(node.childCount, 'row')}
               </AppText>
             </View>
           </View>
@@ -111,6 +118,7 @@ const styles = StyleSheet.create({
   toggle: { width: SIZES.control, alignItems: 'center', paddingTop: 16 },
   body: { paddingLeft: 0 },
   caption: { flexDirection: 'row' },
+  columnName: { maxWidth: '55%', flexShrink: 0 },
 });
 
 export default memo(NodeItem);

@@ -5,6 +5,9 @@ import Card from '../../../Controls/Card';
 import Icon from '../../../Controls/Icon';
 import useStyles from '../../../Hooks/useStyles';
 import { formatNodePath } from '../../../Utils/ActionDescriptions';
+import { ellipsizeStart } from '../../../Utils/Format';
+
+const MAX_LOCATION_LENGTH = 90;
 
 /** The screens above Home, so that Back passes the tree and the overview. */
 const buildRoutes = ({ routeName, params, hierarchyValues }) => {
@@ -41,7 +44,9 @@ const ContinueCard = ({ location, reports }) => {
     <Card tone="primary" style={styles.card} onPress={handlePress}>
       <View style={styles.texts}>
         <AppText variant="title">Continue where you stopped</AppText>
-        <AppText numberOfLines={3}>{describeLocation(location)}</AppText>
+        <AppText>
+          {ellipsizeStart(describeLocation(location), MAX_LOCATION_LENGTH)}
+        </AppText>
         <AppText variant="caption" numberOfLines={1}>
           {report.name}
         </AppText>

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import AppText from '../../../Controls/AppText';
 import CompletionBadge from '../../../Controls/CompletionBadge';
 import CompletionBar from '../../../Controls/CompletionBar';
@@ -8,11 +8,16 @@ import useStyles from '../../../Hooks/useStyles';
 import { formatNodePath } from '../../../Utils/ActionDescriptions';
 import { ellipsizeStart } from '../../../Utils/Format';
 
-const MAX_PATH_LENGTH = 64;
+// Keeps the path near two lines, so that fields fit above the keyboard.
+const WINDOW_WIDTH_PER_CHARACTER = 7.5;
 
 /** The row's path and completion. It stays in view while the fields scroll. */
 const RowHeader = ({ table, row }) => {
   const styles = useStyles(createStyles);
+  const { width, fontScale } = useWindowDimensions();
+  const maxPathLength = Math.floor(
+    width / fontScale / WINDOW_WIDTH_PER_CHARACTER,
+  );
   const path = formatNodePath(getHierarchyValues(table, row)) || table.name;
   const totals = getRowTotals(table, row);
 
@@ -20,7 +25,7 @@ const RowHeader = ({ table, row }) => {
     <View testID="row-header" style={styles.header}>
       <View style={styles.line}>
         <AppText variant="label" style={styles.path}>
-          {ellipsizeStart(path, MAX_PATH_LENGTH)}
+          {ellipsizeStart(path, maxPathLength)}
         </AppText>
         <CompletionBadge totals={totals} />
       </View>
