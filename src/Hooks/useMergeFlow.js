@@ -7,9 +7,16 @@ const omitRoutes = (routes, names) =>
   routes.filter(route => !names.includes(route.name));
 
 // The HandOver route stays, because it owns the archive that holds the file.
-const getUpdateRoutes = (routes, [update, ...pendingUpdates]) => [
-  ...omitRoutes(routes, STEP_ROUTE_NAMES),
-  { name: 'UpdateCsv', params: { ...update, pendingUpdates } },
+const getUpdateRoutes = (routes, pendingUpdates) => [
+  ...omitRoutes(routes, STEP_ROUTE_NAMES).map(route =>
+    route.name === 'HandOver'
+      ? { ...route, params: { ...route.params, pendingUpdates } }
+      : route,
+  ),
+  {
+    name: 'UpdateCsv',
+    params: { ...pendingUpdates[0], pendingUpdates: pendingUpdates.slice(1) },
+  },
 ];
 
 const getFinalRoutes = (routes, reportId) => {
@@ -29,6 +36,10 @@ const useMergeFlow = () => {
   const navigation = useNavigation();
 
   return ({ reportId, pendingUpdates = [] }) => {
+    // Ignores a second tap during the transition.
+    if (!navigation.isFocused()) {
+      return;
+    }
     const currentRoutes = navigation.getState().routes;
     const routes =
       pendingUpdates.length > 0

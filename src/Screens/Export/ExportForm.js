@@ -14,6 +14,8 @@ import useControllers from '../../Hooks/useControllers';
 import useDiscardGuard from '../../Hooks/useDiscardGuard';
 import useFileOutput from '../../Hooks/useFileOutput';
 import { EXPORT_KINDS } from './ExportKinds';
+import { resolveContent } from './HandOverContents';
+import ContentSection from './Sections/ContentSection';
 import FormatSection from './Sections/FormatSection';
 import KindSection from './Sections/KindSection';
 import ProblemsSection from './Sections/ProblemsSection';
@@ -26,7 +28,10 @@ const describeFileNames = (name, suffixes) => {
     : `Saves as ${firstName} and ${otherNames.length} more`;
 };
 
-/** `description` is the result of `describeExport(target)`. */
+/**
+ * `description` is the result of `describeExport(target)`, with that of
+ * `describeHandOver(target)` as its `handOver`.
+ */
 const ExportForm = ({
   description,
   initialKind,
@@ -41,7 +46,13 @@ const ExportForm = ({
   const [overrides, setOverrides] = useState({});
   const [exportedName, setExportedName] = useState(null);
   const nameInputRef = useRef(null);
-  const { name, delimiter, decimalMark } = { ...description, ...overrides };
+  const isHandOver = kind === 'handOver';
+  const content = resolveContent(overrides.content, description);
+  const defaultName = isHandOver
+    ? description.handOver.namesByContent[content]
+    : description.name;
+  const name = overrides.name ?? defaultName;
+  const { delimiter, decimalMark } = { ...description, ...overrides };
   const { actionLabel, getSuffixes, runExport } = EXPORT_KINDS[kind];
   const hasName = !isBlank(name);
 
@@ -55,16 +66,14 @@ const ExportForm = ({
     }
     Keyboard.dismiss();
     const output = await writeOutput('Exporting', options =>
-      runExport(controllers, { ...target, ...overrides }, options),
+      runExport(controllers, { ...target, ...overrides, content }, options),
     );
     if (output !== null) {
       setExportedName(name);
     }
   };
 
-  useDiscardGuard(
-    hasName && name !== description.name && name !== exportedName,
-  );
+  useDiscardGuard(hasName && name !== defaultName && name !== exportedName);
 
   return (
     <Screen
@@ -87,6 +96,13 @@ const ExportForm = ({
           target={target}
           onChange={onTargetChange}
         />
+        {isHandOver ? (
+          <ContentSection
+            description={description}
+            content={content}
+            onChange={value => handleChange({ content: value })}
+          />
+        ) : null}
         <TextField
           ref={nameInputRef}
           label="File name"

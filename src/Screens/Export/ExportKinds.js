@@ -26,4 +26,13 @@ export const EXPORT_KINDS = {
     runExport: (controllers, request, options) =>
       controllers.exports.exportZip(request, options),
   },
+  handOver: {
+    title: 'Hand-over ZIP',
+    icon: 'account-switch-outline',
+    actionLabel: 'Export hand-over',
+    getHint: () => 'For another phone with Splicebook, or as a backup',
+    getSuffixes: () => ZIP_SUFFIXES,
+    runExport: (controllers, request, options) =>
+      controllers.handOvers.exportHandOver(request, options),
+  },
 };

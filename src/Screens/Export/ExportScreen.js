@@ -12,7 +12,10 @@ const ExportScreen = ({ route }) => {
   const initialTarget = { reportId, tableId, hierarchyValues };
   const [target, setTarget] = useState(initialTarget);
   const loadDescription = useCallback(
-    () => controllers.exports.describeExport(target),
+    async () => ({
+      ...(await controllers.exports.describeExport(target)),
+      handOver: await controllers.handOvers.describeHandOver(target),
+    }),
     [controllers, target],
   );
   const { data, error, reload } = useStoredData(loadDescription, {

@@ -1,56 +1,24 @@
-import { useCallback } from 'react';
-import Button from '../../Controls/Button';
-import ErrorState from '../../Controls/ErrorState';
-import LoadingState from '../../Controls/LoadingState';
-import Screen from '../../Controls/Screen';
 import useArchiveRelease from '../../Hooks/useArchiveRelease';
-import useControllers from '../../Hooks/useControllers';
-import useFocusedLoad from '../../Hooks/useFocusedLoad';
-import useZipOpening from '../../Hooks/useZipOpening';
-import HandOverForm from './HandOverForm';
+import HandOverInspection from './HandOverInspection';
+import PendingEdits from './PendingEdits';
 
-// Inspection reads whole files, so it is repeated on focus but not on a commit.
-const selectConstantRevision = () => 0;
-
+/**
+ * Owns the param `archive`. Accepting moves its photos out, so it is offered
+ * once: `useMergeFlow` then removes this route or sets its `pendingUpdates`.
+ */
 const HandOverScreen = ({ route }) => {
-  const { archive } = route.params;
-  const { handOvers } = useControllers();
-  const { pickZip } = useZipOpening();
-  const directory = archive.contentDirectory;
-  const { outcome } = useFocusedLoad(
-    useCallback(
-      () => handOvers.inspectHandOver(directory),
-      [handOvers, directory],
-    ),
-    selectConstantRevision,
-  );
+  const { archive, pendingUpdates } = route.params;
   const topBarProps = { title: 'Hand-over', subtitle: archive.fileName };
 
   useArchiveRelease(archive);
 
-  if (outcome.data) {
-    return (
-      <HandOverForm
-        handOver={outcome.data}
-        directory={directory}
-        topBarProps={topBarProps}
-      />
-    );
-  }
-  return (
-    <Screen {...topBarProps}>
-      {outcome.error ? (
-        <ErrorState error={outcome.error}>
-          <Button
-            label="Choose another file"
-            variant="outlined"
-            onPress={() => pickZip({ replacesScreen: true })}
-          />
-        </ErrorState>
-      ) : (
-        <LoadingState label="Checking the hand-over…" />
-      )}
-    </Screen>
+  return pendingUpdates ? (
+    <PendingEdits pendingUpdates={pendingUpdates} topBarProps={topBarProps} />
+  ) : (
+    <HandOverInspection
+      directory={archive.contentDirectory}
+      topBarProps={topBarProps}
+    />
   );
 };
 

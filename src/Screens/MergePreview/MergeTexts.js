@@ -29,7 +29,12 @@ const describeNames = (names, noun, verb) =>
 const describeCount = (count, noun, predicate) =>
   count > 0 && `${formatCount(count, noun)} ${predicate}`;
 
-const getColumnNames = columns => columns.map(column => column.columnName);
+const describeColumns = (columns, verb) =>
+  describeNames(
+    columns.map(column => column.columnName),
+    'column',
+    verb,
+  );
 
 /** One phrase for each effect of `preview`, apart from its conflicts. */
 export const listEffects = ({
@@ -40,8 +45,15 @@ export const listEffects = ({
 }) =>
   [
     describeNames(addedTables, 'table', 'added'),
-    describeNames(getColumnNames(addedColumns), 'column', 'added'),
-    describeNames(getColumnNames(changedColumns), 'column', 'changed'),
+    describeColumns(addedColumns, 'added'),
+    describeColumns(
+      changedColumns.filter(({ isDeleted }) => !isDeleted),
+      'changed',
+    ),
+    describeColumns(
+      changedColumns.filter(({ isDeleted }) => isDeleted),
+      'deleted',
+    ),
     describeCount(counts.addedRows, 'row', 'added'),
     describeCount(counts.matchedRows, 'row', 'matched by key'),
     describeCount(counts.changedCells, 'value', 'changed'),

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { MAX_TABLE_NAME_LENGTH } from '../../Core/Limits';
 import useControllers from '../../Hooks/useControllers';
+import useCsvUpdate from '../../Hooks/useCsvUpdate';
 import useDialogs from '../../Hooks/useDialogs';
 import useExclusiveAction from '../../Hooks/useExclusiveAction';
 import useTask from '../../Hooks/useTask';
@@ -14,6 +15,7 @@ const useTableMenu = report => {
   const { tables } = useControllers();
   const { chooseOption, confirmAction, promptText } = useDialogs();
   const runTask = useTask();
+  const startUpdate = useCsvUpdate();
 
   const openColumns = table =>
     navigation.navigate('Columns', { reportId: report.id, tableId: table.id });
@@ -73,6 +75,12 @@ const useTableMenu = report => {
           label: 'Columns',
           hint: 'Types, required fields and hierarchy',
           icon: 'table-cog',
+        },
+        {
+          value: ({ id }) => startUpdate({ reportId: report.id, tableId: id }),
+          label: 'Update from CSV',
+          hint: 'A revised design or a corrected sheet',
+          icon: 'table-refresh',
         },
         { value: renameTable, label: 'Rename', icon: 'pencil-outline' },
         {

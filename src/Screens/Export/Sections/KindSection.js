@@ -1,10 +1,9 @@
-import { StyleSheet, View } from 'react-native';
 import RadioCard from '../../../Controls/RadioCard';
-import { SPACING } from '../../../Themes/Metrics';
+import RadioGroup from '../../../Controls/RadioGroup';
 import { EXPORT_KINDS } from '../ExportKinds';
 
 const KindSection = ({ description, kind, onChange }) => (
-  <View role="radiogroup" aria-label="Format" style={styles.group}>
+  <RadioGroup label="Format" isLabelHidden>
     {Object.entries(EXPORT_KINDS).map(([value, { title, icon, getHint }]) => (
       <RadioCard
         key={value}
@@ -15,9 +14,7 @@ const KindSection = ({ description, kind, onChange }) => (
         onPress={() => onChange(value)}
       />
     ))}
-  </View>
+  </RadioGroup>
 );
-
-const styles = StyleSheet.create({ group: { gap: SPACING.sm } });
 
 export default KindSection;

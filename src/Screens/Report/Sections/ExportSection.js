@@ -24,6 +24,12 @@ const ExportSection = ({ reportId }) => {
           variant="outlined"
           onPress={() => openExport('zip')}
         />
+        <Button
+          label="Hand over"
+          icon="account-switch-outline"
+          variant="outlined"
+          onPress={() => openExport('handOver')}
+        />
       </ButtonRow>
       <PdfButton reportId={reportId} />
     </>
