@@ -13,6 +13,7 @@ import {
   getHandOverName,
   getLastPart,
   getPartNumber,
+  getRowSelection,
   listParts,
   listSupersededIds,
 } from '../Core/HandOver/Parts';
@@ -20,7 +21,7 @@ import { createId } from '../Core/Ids';
 import { sumBy } from '../Core/Sums';
 import { createTimestamp } from '../Core/Timestamps';
 import { createFileFinder, openHandOver } from './HandOver/HandOverReader';
-import { getRowSelection, writeHandOverZip } from './HandOver/HandOverWriter';
+import { writeHandOverZip } from './HandOver/HandOverWriter';
 import { restoreHandOver } from './HandOver/Restoration';
 import { saveOutputFiles } from './Output/OutputFiles';
 import { splitProgress } from './Output/ProgressTracker';
@@ -105,7 +106,7 @@ export const createHandOverController = context => {
       const counts = { changedRowCount: 0, changedPhotoCount: 0 };
       for (const table of scope.tables) {
         const selection = getRowSelection({ scope, baseline }, table);
-        const photoIds = await storage.listNewPhotoIds(
+        const photos = await storage.listNewPhotos(
           table,
           scope.path,
           selection.lastKeys,
@@ -114,7 +115,7 @@ export const createHandOverController = context => {
           table,
           selection,
         );
-        counts.changedPhotoCount += photoIds.length;
+        counts.changedPhotoCount += sumBy(photos, photo => photo.isAttached);
       }
       return {
         ...counts,

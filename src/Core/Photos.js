@@ -39,7 +39,7 @@ export const getPhotoCapacity = (row, column) =>
     MAX_PHOTOS_PER_CELL - getAttachedPhotos(column, row.photos).length,
   );
 
-const isListedInCell = (table, row, photo) => {
+export const isListedInCell = (table, row, photo) => {
   const column = findColumn(table, photo.columnId);
   return (
     column !== undefined &&

@@ -25,7 +25,8 @@ const showOutcome = (action, { keptRowCount }) => {
 /**
  * `undoLastAction()` shows what it will revert and asks first. For a toast that
  * already names its action, `undoAction(actionId)` reverts it without asking.
- * Both resolve the reverted action, or null.
+ * `undoLastMerge()` asks too, and skips any later actions. Each resolves the
+ * reverted action, or null.
  */
 const useUndo = reportId => {
   const { undo } = useControllers();
@@ -37,12 +38,12 @@ const useUndo = reportId => {
     useCallback(() => undo.canUndo(reportId), [undo, reportId]),
   );
 
-  const loadLastAction = async () => {
+  const findAction = async loadAction => {
     const { isDone, result } = await runTask(
       { title: 'Finding the last change', isCancellable: false },
       async () => {
         await requireSavedEdits();
-        return undo.loadLastAction(reportId);
+        return loadAction(reportId);
       },
     );
     if (isDone && result === null) {
@@ -71,13 +72,13 @@ const useUndo = reportId => {
     return isDone ? action : null;
   };
 
-  const undoAction = useLatestCallback(async actionId => {
+  const runUndo = async (loadAction, actionId) => {
     if (isBusyRef.current) {
       return null;
     }
     isBusyRef.current = true;
     try {
-      const action = await loadLastAction();
+      const action = await findAction(loadAction);
       const isConfirmed =
         action !== null && (actionId !== null || (await confirmUndo(action)));
       return isConfirmed
@@ -86,11 +87,17 @@ const useUndo = reportId => {
     } finally {
       isBusyRef.current = false;
     }
-  });
+  };
 
+  const undoAction = useLatestCallback(actionId =>
+    runUndo(undo.loadLastAction, actionId),
+  );
   const undoLastAction = useCallback(() => undoAction(null), [undoAction]);
+  const undoLastMerge = useLatestCallback(() =>
+    runUndo(undo.loadLastMerge, null),
+  );
 
-  return { canUndo, undoLastAction, undoAction };
+  return { canUndo, undoLastAction, undoLastMerge, undoAction };
 };
 
 export default useUndo;

@@ -14,6 +14,7 @@ const LABELS_BY_CHANGE_KIND = {
   restored: 'Restored',
   converted: 'Converted',
   design: 'Design update',
+  kept: 'Kept over the design',
 };
 
 const REVIEW_LABELS = { approved: 'Approved', redo: 'Redo' };

@@ -24,7 +24,7 @@ import {
   expectTotalsToMatchCells,
 } from '../support/Snapshot';
 
-const RUN_OPTIONS = { seed: 6, numRuns: Number(process.env.RUNS ?? 15) };
+const RUN_OPTIONS = { seed: 6, numRuns: 15 };
 const YEAR_MILLISECONDS = 365 * 24 * 60 * 60 * 1000;
 const EDIT_TYPES = [
   'type',

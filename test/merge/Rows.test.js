@@ -48,6 +48,15 @@ describe('a deletion', () => {
     expect(await readPhotoContents(office, 1)).toEqual(['tray']);
   });
 
+  test('that is overruled brings back the photos that only its author had', async () => {
+    const [office, crew] = await startJob(['A']);
+    await addPhoto(crew, 1, 'tray');
+    await deleteRow(crew, 1);
+    await typeValue(office, 1, 'Loss', '0.1');
+    await mergeFrom(office, crew, { choice: 'local' });
+    expect(await readPhotoContents(office, 1)).toEqual(['tray']);
+  });
+
   test('does not conflict with an edit that it had seen', async () => {
     const [office, crew] = await startJob(['A']);
     await typeValue(crew, 1, 'Loss', '0.2');

@@ -7,9 +7,27 @@ const requireBindableParams = params => {
   }
 };
 
-/** The device's `sql` on an in-memory database of the `sqlite3` module. */
-export const createMemorySql = sqlite3 => {
+const loadBytes = ({ capi, wasm }, database, bytes) =>
+  database.checkRc(
+    capi.sqlite3_deserialize(
+      database.pointer,
+      'main',
+      wasm.allocFromTypedArray(bytes),
+      bytes.length,
+      bytes.length,
+      capi.SQLITE_DESERIALIZE_FREEONCLOSE + capi.SQLITE_DESERIALIZE_RESIZEABLE,
+    ),
+  );
+
+/**
+ * The device's `sql` on an in-memory database of the `sqlite3` module, which
+ * starts empty or as the database file `initialBytes`.
+ */
+export const createMemorySql = (sqlite3, initialBytes) => {
   const database = new sqlite3.oo1.DB(':memory:');
+  if (initialBytes) {
+    loadBytes(sqlite3, database, initialBytes);
+  }
 
   const executeStatement = ({ sql, params = [] }) => {
     requireBindableParams(params);
@@ -36,6 +54,7 @@ export const createMemorySql = sqlite3 => {
         throw error;
       }
     },
+    exportBytes: () => sqlite3.capi.sqlite3_js_db_export(database.pointer),
     close: () => database.close(),
   };
 };

@@ -3,6 +3,7 @@ import {
   fromTableRecord,
   getRowsPath,
   MANIFEST_PATH,
+  REMOVED_PHOTOS_PATH,
 } from '../../Core/HandOver/Format';
 import { requireValid } from '../../Core/HandOver/Schema';
 import {
@@ -45,14 +46,15 @@ export const openHandOver = async (storage, directory) => {
     storage,
     getPhotosDirectory(directory),
   );
+  const findRemovedFile = await createFileFinder(
+    storage,
+    `${directory}/${REMOVED_PHOTOS_PATH}`,
+  );
 
-  const locatePhoto = photo => ({
-    ...photo,
-    uri:
-      photo.removedAt === null
-        ? findPhotoFile(photo.fileName)?.path
-        : undefined,
-  });
+  const locatePhoto = photo => {
+    const findFile = photo.removedAt === null ? findPhotoFile : findRemovedFile;
+    return { ...photo, uri: findFile(photo.fileName)?.path };
+  };
 
   const locatePhotos = row =>
     row.photos.length === 0

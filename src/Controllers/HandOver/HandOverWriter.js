@@ -5,16 +5,14 @@ import {
   getRowsPath,
   isTemplateContent,
   MANIFEST_PATH,
+  REMOVED_PHOTOS_PATH,
   toRowRecord,
   toTableRecord,
 } from '../../Core/HandOver/Format';
-import { wasPhotoOmitted } from '../../Core/HandOver/Parts';
+import { getRowSelection } from '../../Core/HandOver/Parts';
 import { createId } from '../../Core/Ids';
-import { getPhotosDirectory } from '../../Core/Paths';
-import { listCellPhotos } from '../../Core/Photos';
 import { sumBy } from '../../Core/Sums';
 import { createCsvFile } from '../Output/CsvWriter';
-import { toZipEntry } from '../Output/PhotoEntries';
 import {
   createProgressTracker,
   scaleProgress,
@@ -27,48 +25,11 @@ import {
 } from '../Output/ReportZip';
 import { writeZip } from '../Output/ZipWriter';
 import { computeFileChecksum } from '../Shared/Checksums';
-import { createFileFinder } from './HandOverReader';
+import { createPhotoCollector } from './PhotoCollector';
 
 // Shares of the progress: the tables in the whole, and the rows in a table.
 const TABLES_FRACTION = 0.5;
 const ROWS_FRACTION = 0.9;
-
-/** A table that `baseline` did not include is selected whole. */
-export const getRowSelection = ({ scope, content, baseline }, table) => ({
-  path: scope.path,
-  includeDeleted: !isTemplateContent(content),
-  lastKeys: baseline?.tableIds.includes(table.id) ? baseline.lastKeys : null,
-});
-
-const createPhotoCollector = async (storage, output, table) => {
-  const { path, lastKeys } = getRowSelection(output, table);
-  const newIds = new Set(await storage.listNewPhotoIds(table, path, lastKeys));
-  const photoColumns = table.columns.filter(column => column.type === 'photo');
-  const entries = [];
-  const missingNames = [];
-
-  const addRow = row => {
-    const photos = row.photos.filter(
-      photo =>
-        photo.removedAt === null &&
-        (newIds.has(photo.id) || wasPhotoOmitted(output.baseline, row, photo)),
-    );
-    for (const photo of photos) {
-      const file = output.findPhotoFile(photo.fileName);
-      if (file === undefined) {
-        missingNames.push(photo.fileName);
-      } else {
-        entries.push(toZipEntry(photo, file));
-      }
-    }
-    photoColumns
-      .filter(column => row.values[column.slot])
-      .flatMap(column => listCellPhotos(row, column))
-      .filter(photo => photo.uri === null)
-      .forEach(photo => missingNames.push(photo.fileName));
-  };
-  return { entries, missingNames, addRow };
-};
 
 /** Writes the CSV and the rows of `table`, and collects its photos. */
 const writeTableFiles = async ({ storage, settings }, output, table, task) => {
@@ -100,7 +61,7 @@ const writeTableFiles = async ({ storage, settings }, output, table, task) => {
       row => `${JSON.stringify(toRowRecord(table, row))}\n`,
     );
     await storage.appendFile(rowsPath, encodeUtf8(lines.join('')));
-    liveRows.forEach(photos.addRow);
+    rows.forEach(photos.addRow);
     counts.recordCount += rows.length;
     counts.rowCount += liveRows.length;
     counts.changeCount += sumBy(rows, row => row.changes.length);
@@ -122,7 +83,9 @@ const writeTableFiles = async ({ storage, settings }, output, table, task) => {
   const record = {
     ...toTableRecord(table, content),
     ...counts,
-    photoCount: photos.entries.length,
+    photoCount: photos.entries.filter(
+      ({ name }) => !name.startsWith(REMOVED_PHOTOS_PATH),
+    ).length,
     csvBytes: csvEntry.size,
     csvCrc32: csvEntry.crc32,
   };
@@ -138,10 +101,6 @@ const writeTableFiles = async ({ storage, settings }, output, table, task) => {
 export const writeHandOverZip = async (context, output, options) => {
   const { storage } = context;
   const { scope, manifest, zipPath, tempDirectory } = output;
-  const findPhotoFile = await createFileFinder(
-    storage,
-    getPhotosDirectory(scope.report.directory),
-  );
   const tasks = splitProgress(
     scaleProgress(options, 0, TABLES_FRACTION),
     scope.tables.length,
@@ -149,12 +108,7 @@ export const writeHandOverZip = async (context, output, options) => {
   const results = [];
   const rowEntries = [];
   for (const [index, table] of scope.tables.entries()) {
-    const result = await writeTableFiles(
-      context,
-      { ...output, findPhotoFile },
-      table,
-      tasks[index],
-    );
+    const result = await writeTableFiles(context, output, table, tasks[index]);
     results.push(result);
     rowEntries.push(
       await createFileEntry(storage, getRowsPath(index), result.rowsPath),

@@ -5,6 +5,7 @@ import { getCellValue } from '../Rows';
 
 export const FORMAT_VERSION = 1;
 export const MANIFEST_PATH = 'splicebook/manifest.json';
+export const REMOVED_PHOTOS_PATH = 'splicebook/removed-photos';
 
 export const NAME_SUFFIXES_BY_CONTENT = {
   everything: 'hand-over',

@@ -4,7 +4,7 @@ import { EXISTS_FIELD } from '../Fields';
 import { MAX_OUTPUT_NAME_LENGTH } from '../OutputNames';
 import { splitNameList } from '../Photos';
 import { truncateText } from '../Text';
-import { NAME_SUFFIXES_BY_CONTENT } from './Format';
+import { isTemplateContent, NAME_SUFFIXES_BY_CONTENT } from './Format';
 
 // A checkpoint records a hand-over that this phone wrote or started from: its
 // `parts` (those that it builds on, then itself), its coverage, and the
@@ -88,6 +88,13 @@ export const getHandOverName = (scope, content, baseline) => {
     ) + suffix
   );
 };
+
+/** A table that `baseline` did not include is selected whole. */
+export const getRowSelection = ({ scope, content, baseline }, table) => ({
+  path: scope.path,
+  includeDeleted: !isTemplateContent(content),
+  lastKeys: baseline?.tableIds.includes(table.id) ? baseline.lastKeys : null,
+});
 
 /**
  * Whether `baseline` can have omitted a `photo` that already existed: it was

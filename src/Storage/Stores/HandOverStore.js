@@ -21,17 +21,15 @@ export const createReader = database => ({
     return records.map(record => record.id);
   },
 
-  /** The attached photos under `path` that were stored after `lastKeys`. */
-  listNewPhotoIds: async (table, path, lastKeys) => {
-    const records = await database.query(
-      `SELECT p.id FROM photos p
+  /** `{ id, isAttached }` for each photo under `path` stored after `lastKeys`. */
+  listNewPhotos: (table, path, lastKeys) =>
+    database.query(
+      `SELECT p.id, p.removed_at IS NULL AS isAttached FROM photos p
        CROSS JOIN table_rows r ON r.table_key = p.table_key AND r.id = p.row_id
        WHERE p.table_key = ${TABLE_KEY} AND p.photo_key > ?
-         AND p.removed_at IS NULL AND r.path >= ? AND r.path < ?`,
+         AND r.path >= ? AND r.path < ?`,
       [table.id, lastKeys?.photo ?? 0, ...getPathRange(path)],
-    );
-    return records.map(record => record.id);
-  },
+    ),
 
   /** `{ id, isDetached }` for each of `tableIds` that is stored. */
   findStoredTables: tableIds =>

@@ -5,6 +5,7 @@ import SectionTitle from '../../../Controls/SectionTitle';
 import useOpenRoute from '../../../Hooks/useOpenRoute';
 import useProblemCounts from '../../../Hooks/useProblemCounts';
 import { formatCount, formatInteger } from '../../../Utils/Format';
+import UndoMergeItem from '../Items/UndoMergeItem';
 
 const describeCounts = counts => {
   if (counts === undefined) {
@@ -53,6 +54,7 @@ const CheckSection = ({ reportId }) => {
           icon="history"
           onPress={() => openRoute('History', { reportId })}
         />
+        <UndoMergeItem reportId={reportId} />
       </Card>
     </>
   );
