@@ -7,17 +7,20 @@ const requireBindableParams = params => {
   }
 };
 
-const loadBytes = ({ capi, wasm }, database, bytes) =>
+const loadBytes = ({ capi, wasm }, database, bytes) => {
+  const pointer = wasm.alloc(bytes.length);
+  wasm.heap8u().set(bytes, pointer);
   database.checkRc(
     capi.sqlite3_deserialize(
       database.pointer,
       'main',
-      wasm.allocFromTypedArray(bytes),
+      pointer,
       bytes.length,
       bytes.length,
       capi.SQLITE_DESERIALIZE_FREEONCLOSE + capi.SQLITE_DESERIALIZE_RESIZEABLE,
     ),
   );
+};
 
 /**
  * The device's `sql` on an in-memory database of the `sqlite3` module, which
