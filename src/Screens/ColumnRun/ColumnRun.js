@@ -1,22 +1,22 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import EmptyState from '../../Controls/EmptyState';
 import ErrorState from '../../Controls/ErrorState';
 import LoadingState from '../../Controls/LoadingState';
 import Screen from '../../Controls/Screen';
 import { buildPath } from '../../Core/Hierarchy';
-import useRememberLocation from '../../Hooks/useRememberLocation';
 import useSaveToasts from '../../Hooks/useSaveToasts';
 import useUndo from '../../Hooks/useUndo';
 import { formatNodePath } from '../../Utils/ActionDescriptions';
 import { hideToast } from '../../Utils/Toasts';
 import RunPad from './Pads/RunPad';
 import TextPad from './Pads/TextPad';
-import { formatPosition } from './RunTexts';
 import RunCamera from './Sections/RunCamera';
+import RunLocation from './Sections/RunLocation';
 import RunRows from './Sections/RunRows';
 import RunStatus from './Sections/RunStatus';
 import useRunSession from './useRunSession';
+import useRunState from './useRunState';
 
 const ColumnRun = ({ table, column, hierarchyValues, start }) => {
   const { id: tableId, reportId } = table;
@@ -24,15 +24,23 @@ const ColumnRun = ({ table, column, hierarchyValues, start }) => {
   const isFocused = useIsFocused();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const { canUndo, undoLastAction } = useUndo(reportId);
-  const [snapshot, session] = useRunSession({
+  const session = useRunSession({
     table,
     column,
     path,
     start,
     isSuspended: isCameraOpen || !isFocused,
   });
-  const { isOpen, loadError, row, rowCount, skipsFilled } = snapshot;
-  const runProps = { table, column, snapshot, session };
+  const isOpen = useRunState(session, state => state.isOpen);
+  const loadError = useRunState(session, state => state.loadError);
+  const isEmpty = useRunState(session, state => state.rowCount === 0);
+  const isAtStart = useRunState(session, state => state.rowIndex === 0);
+  const isAtEnd = useRunState(session, state => state.row === undefined);
+  const hasEntries = useRunState(session, state => state.hasEntries);
+  const runProps = { table, column, session };
+  const location = (
+    <RunLocation {...runProps} hierarchyValues={hierarchyValues} />
+  );
   const titleProps = {
     title: column.name,
     subtitle: formatNodePath(hierarchyValues.slice(-2)) || table.name,
@@ -50,6 +58,8 @@ const ColumnRun = ({ table, column, hierarchyValues, start }) => {
     }
   };
 
+  const handleOpenCamera = useCallback(() => setIsCameraOpen(true), []);
+
   const handleUndo = () =>
     session.canUndoEntry() ? session.undoEntry() : undoEarlierAction();
 
@@ -58,20 +68,8 @@ const ColumnRun = ({ table, column, hierarchyValues, start }) => {
     hideToast();
   }, []);
   useSaveToasts();
-  useRememberLocation(
-    'ColumnRun',
-    {
-      reportId,
-      tableId,
-      hierarchyValues,
-      columnId: column.id,
-      rowId: row?.id,
-      skipsFilled,
-    },
-    isOpen ? `${column.name}, row ${formatPosition(snapshot)}` : '',
-  );
 
-  if (isCameraOpen && !row) {
+  if (isCameraOpen && isAtEnd) {
     setIsCameraOpen(false);
   }
   if (loadError || !isOpen) {
@@ -85,7 +83,7 @@ const ColumnRun = ({ table, column, hierarchyValues, start }) => {
       </Screen>
     );
   }
-  if (rowCount === 0) {
+  if (isEmpty) {
     return (
       <Screen {...titleProps}>
         <EmptyState
@@ -96,13 +94,16 @@ const ColumnRun = ({ table, column, hierarchyValues, start }) => {
       </Screen>
     );
   }
-  if (isCameraOpen && row) {
+  if (isCameraOpen) {
     return (
-      <RunCamera
-        {...runProps}
-        isActive={isFocused}
-        onClose={() => setIsCameraOpen(false)}
-      />
+      <>
+        {location}
+        <RunCamera
+          {...runProps}
+          isActive={isFocused}
+          onClose={() => setIsCameraOpen(false)}
+        />
+      </>
     );
   }
   return (
@@ -112,29 +113,23 @@ const ColumnRun = ({ table, column, hierarchyValues, start }) => {
         {
           icon: 'arrow-collapse-up',
           label: 'Go to the first row',
-          isDisabled: snapshot.rowIndex === 0,
+          isDisabled: isAtStart,
           onPress: session.moveToFirstRow,
         },
         {
           icon: 'undo',
           label: 'Undo last entry',
-          isDisabled: !snapshot.hasEntries && !canUndo,
+          isDisabled: !hasEntries && !canUndo,
           onPress: handleUndo,
         },
       ]}
-      footer={column.type === 'text' && row && <TextPad {...runProps} />}
+      footer={column.type === 'text' && !isAtEnd && <TextPad {...runProps} />}
     >
-      <RunStatus
-        rowIndex={snapshot.rowIndex}
-        rowCount={rowCount}
-        blankCount={snapshot.blankCount}
-        outOfRangeCount={snapshot.outOfRangeCount}
-        skipsFilled={skipsFilled}
-        session={session}
-      />
+      {location}
+      <RunStatus session={session} />
       <RunRows {...runProps} />
       {column.type === 'text' ? null : (
-        <RunPad {...runProps} onOpenCamera={() => setIsCameraOpen(true)} />
+        <RunPad {...runProps} onOpenCamera={handleOpenCamera} />
       )}
     </Screen>
   );

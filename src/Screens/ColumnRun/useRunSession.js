@@ -1,11 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import {
-  useCallback,
-  useEffect,
-  useMemo,
-  useRef,
-  useSyncExternalStore,
-} from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import useControllers from '../../Hooks/useControllers';
 import { selectSummaryRevision } from '../../Redux/ReportsSlice';
@@ -13,7 +7,7 @@ import { showErrorToast } from '../../Utils/Toasts';
 import { createRunSession } from './Session/RunSession';
 
 /**
- * Returns `[snapshot, session]`. `start` is `{ rowId, skipsFilled }`. The rows
+ * Returns the run's session. `start` is `{ rowId, skipsFilled }`. The rows
  * are read again after each commit other than a cell's, unless `isSuspended`.
  */
 const useRunSession = ({ table, column, path, start, isSuspended }) => {
@@ -30,16 +24,17 @@ const useRunSession = ({ table, column, path, start, isSuspended }) => {
       ),
     [controllers, store, table, column, path],
   );
-  const snapshot = useSyncExternalStore(session.subscribe, session.getSnapshot);
 
-  useEffect(() => {
-    if (snapshot.isOpen) {
-      startRef.current = {
-        rowId: snapshot.row?.id,
-        skipsFilled: snapshot.skipsFilled,
-      };
-    }
-  }, [snapshot]);
+  useEffect(
+    () =>
+      session.subscribe(() => {
+        const { isOpen, row, skipsFilled } = session.getSnapshot();
+        if (isOpen) {
+          startRef.current = { rowId: row?.id, skipsFilled };
+        }
+      }),
+    [session],
+  );
 
   useEffect(() => {
     if (!isSuspended) {
@@ -49,7 +44,7 @@ const useRunSession = ({ table, column, path, start, isSuspended }) => {
 
   useFocusEffect(useCallback(() => () => session.finishEntry(), [session]));
 
-  return [snapshot, session];
+  return session;
 };
 
 export default useRunSession;

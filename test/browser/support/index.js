@@ -2,3 +2,4 @@ export { expect } from '@playwright/test';
 export * from './Accessibility';
 export * from './DeviceActions';
 export * from './Fixtures';
+export * from './Taps';

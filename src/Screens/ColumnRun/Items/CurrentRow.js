@@ -53,6 +53,7 @@ const CurrentRow = ({ table, column, row, isTyping, isLoading, children }) => {
   return (
     <RunCard
       testID="run-row"
+      style={!isNumberColumn && styles.paddedCard}
       aria-live="polite"
       tone={problem?.tone ?? 'primary'}
     >
@@ -131,6 +132,7 @@ const createStyles = ({ spacing, typography }) => ({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
+  paddedCard: { paddingTop: spacing.md, paddingBottom: spacing.sm },
   stacked: { gap: spacing.sm, paddingVertical: spacing.sm },
   largeTitle: { fontSize: 23, lineHeight: 26 },
   reading: {

@@ -12,8 +12,12 @@ const KEY_INDEXES = Array.from(
   { length: QUICK_KEY_COUNT },
   (_, index) => index,
 );
-// The characters that fit across a row of keys, 320 wide, in the heading size.
-const LARGE_CHARACTERS_PER_ROW = 24;
+// The characters that fit across a row of keys, 320 wide, in each text variant.
+const TEXT_VARIANTS = [
+  { name: 'heading', maxRowLength: 24 },
+  { name: 'label', maxRowLength: 36 },
+  { name: 'small', maxRowLength: Infinity },
+];
 
 const QuickKeyGrid = ({ column, keys, layout, onEnter }) => {
   const styles = useStyles(createStyles);
@@ -27,7 +31,9 @@ const QuickKeyGrid = ({ column, keys, layout, onEnter }) => {
     }
     const { value } = keys[keyIndex];
     const isOutOfRange = getCellStatus(column, value, []) === 'outOfRange';
-    const isShort = value.length * quickKeysPerRow <= LARGE_CHARACTERS_PER_ROW;
+    const textVariant = TEXT_VARIANTS.find(
+      ({ maxRowLength }) => value.length * quickKeysPerRow <= maxRowLength,
+    );
     return (
       <PadKey
         key={keyIndex}
@@ -36,7 +42,7 @@ const QuickKeyGrid = ({ column, keys, layout, onEnter }) => {
         label={value}
         value={value}
         variant={isOutOfRange ? 'warning' : 'value'}
-        textVariant={isShort ? 'heading' : 'label'}
+        textVariant={textVariant.name}
         height={keyHeight}
         onPress={onEnter}
       />

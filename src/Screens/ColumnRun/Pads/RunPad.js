@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { getCellValue } from '../../../Core/Rows';
 import useStyles from '../../../Hooks/useStyles';
@@ -9,6 +10,7 @@ import KeyRow from './KeyRow';
 import NumberPad from './NumberPad';
 import { PadDisabledContext } from './PadKey';
 import PhotoPad from './PhotoPad';
+import useRunState from '../useRunState';
 
 const LARGE_KEY_SCALE = 1.4;
 
@@ -16,10 +18,10 @@ const LARGE_KEY_SCALE = 1.4;
  * The keys of a number, choice, date or photo column. At the end of the run
  * they stay in place, disabled, so that a surplus tap presses nothing else.
  */
-const RunPad = ({ column, snapshot, session, onOpenCamera }) => {
+const RunPad = ({ column, session, onOpenCamera }) => {
   const styles = useStyles(createStyles);
   const layout = usePadLayout();
-  const { row, previousRow, quickKeys } = snapshot;
+  const { row, previousRow, quickKeys } = useRunState(session);
   const keyHeight = Math.round(layout.keyHeight * LARGE_KEY_SCALE);
 
   const renderKeys = () => {
@@ -91,4 +93,4 @@ const createStyles = ({ colors }) => ({
   },
 });
 
-export default RunPad;
+export default memo(RunPad);

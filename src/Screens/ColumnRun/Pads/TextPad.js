@@ -1,15 +1,16 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import TextField from '../../../Controls/TextField';
 import { getCellValue } from '../../../Core/Rows';
 import { SIZES } from '../../../Themes/Metrics';
 import ActionKeys from './ActionKeys';
 import KeyRow from './KeyRow';
+import useRunState from '../useRunState';
 
 const LINE_BREAK = /[\r\n]/;
 
 /** One input for the whole run, so that the keyboard stays open between rows. */
-const TextPad = ({ column, snapshot, session }) => {
-  const { row, isLoading, isAdvancing } = snapshot;
+const TextPad = ({ column, session }) => {
+  const { row, previousRow, isLoading, isAdvancing } = useRunState(session);
   // Text whose command is still queued behind a load.
   const [queuedText, setQueuedText] = useState(null);
   const value = queuedText ?? (isAdvancing ? '' : getCellValue(row, column));
@@ -47,7 +48,7 @@ const TextPad = ({ column, snapshot, session }) => {
       <KeyRow>
         <ActionKeys
           column={column}
-          previousRow={snapshot.previousRow}
+          previousRow={previousRow}
           session={session}
           height={SIZES.touchTarget}
         />
@@ -56,4 +57,4 @@ const TextPad = ({ column, snapshot, session }) => {
   );
 };
 
-export default TextPad;
+export default memo(TextPad);

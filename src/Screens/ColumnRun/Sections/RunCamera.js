@@ -1,12 +1,15 @@
+import { memo } from 'react';
 import PhotoCapture from '../../../Controls/Photos/PhotoCapture';
 import { formatNodePath } from '../../../Utils/ActionDescriptions';
 import { ellipsizeStart } from '../../../Utils/Format';
 import { formatPosition, formatRowTitle, getPathLabels } from '../RunTexts';
+import useRunState from '../useRunState';
 
 const MAX_PATH_LENGTH = 26;
 
 /** One camera for the whole run: keeping a photo advances to the next row. */
-const RunCamera = ({ table, column, snapshot, session, isActive, onClose }) => {
+const RunCamera = ({ table, column, session, isActive, onClose }) => {
+  const snapshot = useRunState(session);
   const { row } = snapshot;
   const path = formatNodePath(getPathLabels(table, row)) || table.name;
 
@@ -22,4 +25,4 @@ const RunCamera = ({ table, column, snapshot, session, isActive, onClose }) => {
   );
 };
 
-export default RunCamera;
+export default memo(RunCamera);

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { getRowPath } from '../../../Core/Hierarchy';
 import CurrentRow from '../Items/CurrentRow';
@@ -6,11 +6,13 @@ import NeighborRow from '../Items/NeighborRow';
 import RowPhotos from '../Items/RowPhotos';
 import { KEY_GAP } from '../usePadLayout';
 import RunEnd from './RunEnd';
+import useRunState from '../useRunState';
 
 const MAX_FOLLOWING_ROWS = 8;
 
 /** The current row between its neighbors. It scrolls so that the pad never does. */
-const RunRows = ({ table, column, snapshot, session }) => {
+const RunRows = ({ table, column, session }) => {
+  const snapshot = useRunState(session);
   const { row, previousRow, followingRows, rowIndex, rowCount } = snapshot;
   const listRef = useRef(null);
   // The number pad leaves room for one row on each side.
@@ -88,4 +90,4 @@ const styles = StyleSheet.create({
   stretched: { flexGrow: 1 },
 });
 
-export default RunRows;
+export default memo(RunRows);

@@ -9,18 +9,17 @@ import { getPercentage } from '../../../Core/Completion';
 import useStyles from '../../../Hooks/useStyles';
 import { formatCount, formatInteger } from '../../../Utils/Format';
 import { formatPosition } from '../RunTexts';
+import useRunState from '../useRunState';
 
 const MAX_FONT_SCALE = 1.2;
 
-const RunStatus = ({
-  rowIndex,
-  rowCount,
-  blankCount,
-  outOfRangeCount,
-  skipsFilled,
-  session,
-}) => {
+const RunStatus = ({ session }) => {
   const styles = useStyles(createStyles);
+  const rowIndex = useRunState(session, state => state.rowIndex);
+  const rowCount = useRunState(session, state => state.rowCount);
+  const blankCount = useRunState(session, state => state.blankCount);
+  const outOfRangeCount = useRunState(session, state => state.outOfRangeCount);
+  const skipsFilled = useRunState(session, state => state.skipsFilled);
   const percentage = getPercentage({
     filledCount: rowCount - blankCount,
     countedCount: rowCount,
