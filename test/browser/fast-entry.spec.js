@@ -137,7 +137,7 @@ test.describe('Column run', () => {
 
     await expect(run.position).toHaveText('13 of 14');
     await expect(run.value).toHaveText('2');
-    await expect(run.quickKeys).toHaveText(['0.03', '0.01']);
+    await expect(run.quickKeys).toHaveText(['0.03', '0.01', '2']);
     await run.nextRow.click();
     await run.getButton('Undo last entry').click();
     await answerDialog(page, /^Undo /, 'Undo');
