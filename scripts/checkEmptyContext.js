@@ -1,18 +1,17 @@
 // Runs Metro's release bundle of the non-UI code with only the built-ins that
 // the phone has, and verifies its outputs here, outside that context.
 const assert = require('assert/strict');
+const { execFileSync } = require('child_process');
 const fs = require('fs');
-const os = require('os');
 const path = require('path');
 const vm = require('vm');
-const JSZip = require('jszip');
 const { createMemoryArchives } = require('../test/support/MemoryArchives');
 const { createTestDevice } = require('../test/support/TestDevice');
 const { createJpegBytes } = require('../test/support/TestPhotos');
 const { loadSqlite } = require('../test/support/loadSqlite');
 const { readPdf } = require('../test/support/readPdf');
 const { createHermesContext } = require('./emptyContext/createHermesContext');
-const { writeReleaseBundle } = require('./reactNativeCli');
+const { withTempDirectory, writeReleaseBundle } = require('./buildTools');
 
 const joinRecords = (...records) => `${records.join('\r\n')}\r\n`;
 
@@ -29,6 +28,7 @@ const EDITED_CSV = UTF8_CSV.replace(
   'Épissure,,',
   `Épissure,0.12,${PHOTO_NAME}`,
 );
+const MERGED_CSV = EDITED_CSV.replace('Épissure', 'Vérifiée');
 
 const createInput = (name, bytes) => ({
   name,
@@ -60,22 +60,16 @@ const createDeviceHost = sqlite3 => {
   };
 };
 
-const bundleScenario = () => {
-  const outputDirectory = fs.mkdtempSync(
-    path.join(os.tmpdir(), 'splicebook-scenario-'),
-  );
-  try {
-    const bundlePath = path.join(outputDirectory, 'scenario.bundle');
+const bundleScenario = () =>
+  withTempDirectory(directory => {
+    const bundlePath = path.join(directory, 'scenario.bundle');
     writeReleaseBundle({
       platform: 'android',
       entryFile: 'scripts/emptyContext/scenario.js',
       bundlePath,
     });
     return fs.readFileSync(bundlePath, 'utf8');
-  } finally {
-    fs.rmSync(outputDirectory, { recursive: true });
-  }
-};
+  });
 
 const runScenario = async bundle => {
   const context = createHermesContext();
@@ -91,12 +85,17 @@ const runScenario = async bundle => {
   );
 };
 
-const verifyZip = async bytes => {
-  const zip = await JSZip.loadAsync(bytes, { checkCRC32: true });
-  const readEntry = name => zip.file(name).async('nodebuffer');
-  assert.equal(String(await readEntry('Job.csv')), BOM + EDITED_CSV);
-  assert.deepEqual(await readEntry(`photos/${PHOTO_NAME}`), PHOTO_BYTES);
-};
+// The app encodes its headers with JSZip, so another program must read them.
+const verifyZip = bytes =>
+  withTempDirectory(directory => {
+    const zipPath = path.join(directory, 'export.zip');
+    fs.writeFileSync(zipPath, bytes);
+    const readEntry = pattern =>
+      execFileSync('unzip', ['-p', zipPath, pattern]);
+    execFileSync('unzip', ['-t', zipPath]);
+    assert.equal(String(readEntry('Job.csv')), BOM + EDITED_CSV);
+    assert.deepEqual(readEntry('photos/*.jpg'), PHOTO_BYTES);
+  });
 
 const verifyPdf = async bytes => {
   const { lines } = await readPdf(bytes);
@@ -120,7 +119,8 @@ const checkEmptyContext = async () => {
   assert.deepEqual(outputs.searchHits, [['Шкаф', 'Épissure', '', '']]);
   assert.equal(String(getBytes(outputs.latin1Csv)), BOM + LATIN1_CSV);
   assert.equal(String(getBytes(outputs.csv)), BOM + EDITED_CSV);
-  await verifyZip(getBytes(outputs.zip));
+  assert.equal(String(getBytes(outputs.mergedCsv)), BOM + MERGED_CSV);
+  verifyZip(getBytes(outputs.zip));
   await verifyPdf(getBytes(outputs.pdf));
   console.log(`Empty context: verified ${Object.keys(outputs).join(', ')}`);
   process.exitCode = 0;

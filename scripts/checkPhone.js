@@ -1,7 +1,6 @@
 // Runs the steps of a phone build that need neither the Android SDK nor Xcode.
 const assert = require('assert/strict');
 const fs = require('fs');
-const os = require('os');
 const path = require('path');
 const { dependencies } = require('../package.json');
 const pdfFonts = require('../src/Pdf/Fonts.generated.json');
@@ -10,8 +9,9 @@ const {
   PROJECT_DIRECTORY,
   runCommand,
   runReactNative,
+  withTempDirectory,
   writeReleaseBundle,
-} = require('./reactNativeCli');
+} = require('./buildTools');
 
 const PLATFORMS = ['android', 'ios'];
 const HERMES_COMPILERS = {
@@ -109,20 +109,11 @@ const checkHermesCompilation = (platform, bundlePath) => {
   console.log(`Hermes bytecode (${platform}): ${megabytes.toFixed(1)} MB`);
 };
 
-const checkPhone = () => {
-  const outputDirectory = fs.mkdtempSync(
-    path.join(os.tmpdir(), 'splicebook-phone-'),
-  );
-  try {
-    checkAutolinking();
-    for (const platform of PLATFORMS) {
-      checkCodegen(platform, outputDirectory);
-      const bundlePath = checkBundle(platform, outputDirectory);
-      checkHermesCompilation(platform, bundlePath);
-    }
-  } finally {
-    fs.rmSync(outputDirectory, { recursive: true });
+checkAutolinking();
+withTempDirectory(outputDirectory => {
+  for (const platform of PLATFORMS) {
+    checkCodegen(platform, outputDirectory);
+    const bundlePath = checkBundle(platform, outputDirectory);
+    checkHermesCompilation(platform, bundlePath);
   }
-};
-
-checkPhone();
+});

@@ -76,6 +76,20 @@ const getCellIds = (table, row, columnName) => ({
   columnId: table.columns.find(column => column.name === columnName).id,
 });
 
+/** Resolves the directory into which `receiver` extracted the hand-over. */
+const sendHandOver = async (sender, receiver, request) => {
+  const output = await sender.handOvers.exportHandOver(request, {
+    conflictResolution: 'keepBoth',
+  });
+  const file = await receiveFile(receiver, await readOutput(sender, output));
+  return (await receiver.archives.openArchive(file)).contentDirectory;
+};
+
+const mergeHandOver = async ({ merges }, directory) => {
+  const preview = await merges.previewMerge({ directory });
+  await merges.applyPreview(preview.id);
+};
+
 /** Takes the input files as JSON, and resolves the outputs as JSON. */
 global.runScenario = async (callDevice, inputsJson) => {
   const inputs = JSON.parse(inputsJson);
@@ -104,12 +118,28 @@ global.runScenario = async (callDevice, inputsJson) => {
   );
 
   const writeOutput = async (write, { id }) =>
-    readOutput(phone, await write({ reportId: id }));
-  return JSON.stringify({
+    readOutput(
+      phone,
+      await write({ reportId: id }, { conflictResolution: 'keepBoth' }),
+    );
+  const outputs = {
     searchHits: searchHits.map(row => row.values),
     latin1Csv: await writeOutput(phone.exports.exportCsv, latin1Report),
     csv: await writeOutput(phone.exports.exportCsv, report),
     zip: await writeOutput(phone.exports.exportZip, report),
     pdf: await writeOutput(phone.pdf.exportProgressReport, report),
+  };
+
+  const request = { reportId: report.id };
+  const officePhone = await launchPhone(callDevice, 'office');
+  await officePhone.handOvers.restoreHandOver({
+    directory: await sendHandOver(phone, officePhone, request),
   });
+  await officePhone.edits.saveCell({
+    ...getCellIds(table, searchHits[0], 'Note'),
+    value: 'Vérifiée',
+  });
+  await mergeHandOver(phone, await sendHandOver(officePhone, phone, request));
+  const mergedCsv = await writeOutput(phone.exports.exportCsv, report);
+  return JSON.stringify({ ...outputs, mergedCsv });
 };

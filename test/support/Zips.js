@@ -24,6 +24,10 @@ export const readZip = async buffer => {
   return contentByName;
 };
 
+/** Verifies each checksum, and resolves the names of files and directories. */
+export const listZipEntries = async buffer =>
+  Object.keys((await JSZip.loadAsync(buffer, { checkCRC32: true })).files);
+
 export const renameEntries = (contentByName, renameEntry) =>
   Object.fromEntries(
     Object.entries(contentByName).map(([name, content]) => [

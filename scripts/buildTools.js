@@ -1,4 +1,6 @@
 const { execFileSync } = require('child_process');
+const fs = require('fs');
+const os = require('os');
 const path = require('path');
 
 const PROJECT_DIRECTORY = path.join(__dirname, '..');
@@ -31,10 +33,21 @@ const writeReleaseBundle = ({ platform, entryFile, bundlePath }) =>
     `--assets-dest=${path.dirname(bundlePath)}`,
   );
 
+/** Runs the synchronous `work(directory)`, then removes the directory. */
+const withTempDirectory = work => {
+  const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'splicebook-'));
+  try {
+    return work(directory);
+  } finally {
+    fs.rmSync(directory, { recursive: true });
+  }
+};
+
 module.exports = {
   MODULES_DIRECTORY,
   PROJECT_DIRECTORY,
   runCommand,
   runReactNative,
+  withTempDirectory,
   writeReleaseBundle,
 };
