@@ -53,6 +53,9 @@ const importCsv = async (phone, file, { encoding, columnsByName = {} }) => {
     await receiveFile(phone, file),
   );
   const preview = await phone.imports.previewFile(stagedFile, { encoding });
+  if (preview.error) {
+    throw preview.error;
+  }
   const columns = preview.columns.map(column => ({
     ...column,
     ...columnsByName[column.name],

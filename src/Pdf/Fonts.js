@@ -9,7 +9,7 @@ const SENTINEL_CODE_POINT = 0xffff;
 // Characters are encoded one at a time and cached, because shaping each string
 // is slow on Hermes, and pdf-lib writes no width or Unicode value for a ligature.
 const embedFont = async (pdfDocument, base64) => {
-  // `subset: true` throws on Hermes.
+  // `subset: true` throws with this version of fontkit.
   const font = await pdfDocument.embedFont(base64);
   const codePoints = new Set(font.getCharacterSet());
   codePoints.delete(SENTINEL_CODE_POINT);
