@@ -1,9 +1,14 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+} from '@react-navigation/native';
 import {
   createStackNavigator,
   TransitionPresets,
 } from '@react-navigation/stack';
 import { useMemo } from 'react';
+import DoubleTapBlocker from './Controls/DoubleTapBlocker';
 import IncomingFileHost from './Controls/IncomingFileHost';
 import useTheme from './Hooks/useTheme';
 import ExportScreen from './Screens/Export/ExportScreen';
@@ -44,6 +49,21 @@ const MEDIA_SCREEN_OPTIONS = { gestureEnabled: false };
 // The back swipe would cancel a sliding tap on a key at the left edge.
 const KEYPAD_SCREEN_OPTIONS = { gestureEnabled: false };
 
+const ScreenLayout = ({ children }) => {
+  const isFocused = useIsFocused();
+
+  return (
+    <>
+      {children}
+      <DoubleTapBlocker isParentActive={isFocused} />
+    </>
+  );
+};
+
+const renderScreenLayout = ({ children }) => (
+  <ScreenLayout>{children}</ScreenLayout>
+);
+
 const RootStack = () => {
   const { colors, isDark } = useTheme();
   const navigationTheme = useMemo(
@@ -60,7 +80,11 @@ const RootStack = () => {
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator initialRouteName="Home" screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator
+        initialRouteName="Home"
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={renderScreenLayout}
+      >
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="Files" component={FilesScreen} />
         <Stack.Screen name="Home" component={HomeScreen} />

@@ -1,10 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
+import { DOUBLE_TAP_INTERVAL_MS } from '../Hooks/useDoubleTapGuard';
 import useHardwareBack from '../Hooks/useHardwareBack';
 import useLatestCallback from '../Hooks/useLatestCallback';
 import useStyles from '../Hooks/useStyles';
 import AppText from './AppText';
+import DoubleTapBlocker from './DoubleTapBlocker';
 import IconButton from './IconButton';
 
 // ActionSheet's CloseRequestType.SWIPE; the package does not export the enum.
@@ -12,6 +14,9 @@ const SWIPE_REQUEST_TYPE = 0;
 
 // Screen readers and keyboards use the Close button instead of the backdrop.
 const BACKDROP_PROPS = { accessible: false, 'aria-hidden': true, tabIndex: -1 };
+
+// The backdrop outlasts a double tap on one of the sheet's buttons.
+const CLOSE_ANIMATION_CONFIG = { duration: DOUBLE_TAP_INTERVAL_MS };
 
 /** Draws a Sheet or a dialog. It must be rendered inside an overlay layer. */
 const SheetPanel = ({
@@ -90,6 +95,7 @@ const SheetPanel = ({
       isModal={false}
       gestureEnabled={isGestureEnabled}
       headerAlwaysVisible
+      closeAnimationConfig={CLOSE_ANIMATION_CONFIG}
       closeOnPressBack={false}
       closeOnTouchBackdrop={false}
       defaultOverlayOpacity={0.6}
@@ -134,9 +140,7 @@ const SheetPanel = ({
             {footer}
           </View>
         ) : null}
-        {visible ? null : (
-          <View collapsable={false} style={styles.touchBlocker} />
-        )}
+        <DoubleTapBlocker isParentActive={visible} />
       </View>
     </ActionSheet>
   );
@@ -170,7 +174,6 @@ const createStyles = ({ colors, radius, sizes, spacing }) => ({
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
   footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
   divided: { boxShadow: `0 -1px 0 ${colors.border}` },
-  touchBlocker: { position: 'absolute', width: '100%', height: '100%' },
 });
 
 export default SheetPanel;

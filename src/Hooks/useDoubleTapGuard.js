@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-const DOUBLE_TAP_INTERVAL_MS = 250;
+export const DOUBLE_TAP_INTERVAL_MS = 250;
 
 /**
  * Returns an `onPress` that ignores the second tap of a double tap. For a

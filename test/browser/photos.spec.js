@@ -71,7 +71,7 @@ test('the viewer swipes, zooms and removes', async ({ page }) => {
   await expectAccessible(page);
 
   await test.step('swipe', async () => {
-    await page.mouse.move(360, 400);
+    await viewer.hover({ position: { x: 360, y: 400 } });
     await page.mouse.down();
     await page.mouse.move(30, 400, { steps: 10 });
     await page.mouse.up();

@@ -1,6 +1,7 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { isNotApplicable } from '../../Core/Cells';
 import { isNumberPrefix, toggleSign } from '../../Core/ValueEntry';
+import useDoubleTapGuard from '../../Hooks/useDoubleTapGuard';
 import TextField from '../TextField';
 import InputButton from './InputButton';
 import InputRow from './InputRow';
@@ -34,8 +35,12 @@ const NumberInput = ({
     onBlur?.(event);
   };
 
-  const handleToggleSign = () => {
-    onChange(toggleSign(column, value));
+  const toggleSignOnce = useDoubleTapGuard(() =>
+    onChange(toggleSign(column, value)),
+  );
+
+  const handleSignPress = event => {
+    toggleSignOnce(event);
     inputRef.current.focus();
   };
 
@@ -51,7 +56,7 @@ const NumberInput = ({
           <InputButton
             icon="plus-minus-variant"
             label={`Change sign of ${label}`}
-            onPress={handleToggleSign}
+            onPress={handleSignPress}
           />
         )
       }
