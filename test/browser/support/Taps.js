@@ -19,7 +19,9 @@ export const tapAndType = async (input, text) => {
   await input.pressSequentially(text);
 };
 
+/** Resolves once `locator` takes touches. */
 export const getCenter = async locator => {
+  await locator.hover();
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 };
