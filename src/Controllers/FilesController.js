@@ -11,7 +11,7 @@ import { ROOT_PATH } from '../Core/Hierarchy';
 import { getParentPath, REPORTS_DIRECTORY } from '../Core/Paths';
 import { sumBy } from '../Core/Sums';
 import { toComparisonKey } from '../Core/Text';
-import { expandEntries, listEntries } from './Output/Directories';
+import { expandEntries, listEntries, toZipEntry } from './Output/Directories';
 import { saveOutputFiles } from './Output/OutputFiles';
 import { getRecordedChecksum } from './Output/PhotoEntries';
 import { writeZip } from './Output/ZipWriter';
@@ -69,11 +69,9 @@ export const createFilesController = ({ device, storage }) => {
     const entries = await expandSelection(selection);
     const photosByKey = await loadPhotoRecords(reports, entries);
     return entries.map(entry => {
-      const name = entry.path.slice(selection.directory.length + 1);
       const photo = photosByKey.get(toComparisonKey(entry.path));
       return {
-        ...entry,
-        name: name.normalize('NFC') + (entry.isDirectory ? '/' : ''),
+        ...toZipEntry(entry, selection.directory),
         crc32: getRecordedChecksum(photo, entry.size),
       };
     });
@@ -92,6 +90,13 @@ export const createFilesController = ({ device, storage }) => {
       if (owner) {
         throw new AppError('directoryInUse', { reportName: owner.name });
       }
+    }
+  };
+
+  const deleteSelection = async (selection, deletePath) => {
+    await requireDeletable(selection);
+    for (const { path } of await loadSelectedEntries(selection)) {
+      await deletePath(path);
     }
   };
 
@@ -129,13 +134,21 @@ export const createFilesController = ({ device, storage }) => {
         };
       }),
 
-    deleteEntries: selection =>
-      storage.runTransaction(async transaction => {
-        await requireDeletable(selection);
-        for (const { path } of await loadSelectedEntries(selection)) {
-          transaction.deletePath(path);
+    deleteEntries: async selection => {
+      try {
+        await storage.runTransaction(transaction =>
+          deleteSelection(selection, transaction.deletePath),
+        );
+      } catch (error) {
+        if (error.kind !== 'storageFull') {
+          throw error;
         }
-      }),
+        // The journal needs free space, which this deletion is meant to provide.
+        await storage.runTransaction(() =>
+          deleteSelection(selection, storage.removePath),
+        );
+      }
+    },
 
     /** Opens the share sheet with the files of `selection`, at any depth. */
     shareEntries: async selection => {

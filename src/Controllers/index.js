@@ -16,6 +16,7 @@ import { createPhotoController } from './PhotoController';
 import { createPhotoListController } from './PhotoListController';
 import { createProblemController } from './ProblemController';
 import { createProgressController } from './ProgressController';
+import { createRecoveryController } from './RecoveryController';
 import { createReportController } from './ReportController';
 import { createReviewController } from './ReviewController';
 import { createRouteController } from './RouteController';
@@ -40,7 +41,7 @@ export const createControllers = (device, storage = createStorage(device)) => {
   };
 
   return {
-    /** Must resolve before any other call. Resolves the settings. */
+    /** Must resolve before any call outside `recovery`. Resolves the settings. */
     launchApp: async () => {
       await storage.open();
       return settings.loadSettings();
@@ -60,6 +61,7 @@ export const createControllers = (device, storage = createStorage(device)) => {
     runs: createRunController(context),
     locations: createLocationController(context),
     merges: createMergeController(context),
+    recovery: createRecoveryController(context),
     reports: createReportController(context),
     pdf: createPdfController(context),
     photos: createPhotoController(context),

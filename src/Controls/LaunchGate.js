@@ -1,5 +1,5 @@
 import useLaunch from '../Hooks/useLaunch';
-import ErrorState from './ErrorState';
+import LaunchFailure from './LaunchFailure';
 import LoadingState from './LoadingState';
 import Screen from './Screen';
 
@@ -8,11 +8,7 @@ const LaunchGate = ({ children }) => {
   const { status, error, retryLaunch } = useLaunch();
 
   if (status === 'failed') {
-    return (
-      <Screen title="Splicebook" subtitle="Can’t open your reports">
-        <ErrorState error={error} onRetry={retryLaunch} />
-      </Screen>
-    );
+    return <LaunchFailure error={error} onRetry={retryLaunch} />;
   }
   if (status === 'loading') {
     return (

@@ -178,6 +178,14 @@ test.describe('File browser', () => {
     await expect(page.getByText('Folder is empty')).toBeVisible();
   });
 
+  test('an export can be deleted while storage is full', async ({ page }) => {
+    const filesPage = await openExportedFolder(page);
+    await filesPage.selectEntries(['Job.csv']);
+    await fillStorage(page);
+    await filesPage.deleteSelection();
+    await expect(page.getByText('Folder is empty')).toBeVisible();
+  });
+
   test('deleting a report’s folder says where to do that', async ({ page }) => {
     const filesPage = await openExportedFolder(page);
     await filesPage.openAncestor('Reports');

@@ -4,6 +4,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { Provider } from 'react-redux';
 import AppProvider from '../../src/Context/AppProvider';
+import OverlayProvider from '../../src/Context/OverlayProvider';
 import AutosaveBanner from '../../src/Controls/AutosaveBanner';
 import ErrorBoundary from '../../src/Controls/ErrorBoundary';
 import LaunchGate from '../../src/Controls/LaunchGate';
@@ -18,9 +19,11 @@ test('LaunchGate retries after the database fails to open', async () => {
     .mockRejectedValueOnce(new Error('disk I/O error'));
   render(
     <AppProvider device={device}>
-      <LaunchGate>
-        <Text>Reports</Text>
-      </LaunchGate>
+      <OverlayProvider>
+        <LaunchGate>
+          <Text>Reports</Text>
+        </LaunchGate>
+      </OverlayProvider>
     </AppProvider>,
   );
 

@@ -16,3 +16,9 @@ export const expandEntries = async (storage, entries) => {
   }
   return groups.flat();
 };
+
+/** `entry` with its name in an archive of `rootDirectory`. */
+export const toZipEntry = (entry, rootDirectory) => {
+  const name = entry.path.slice(rootDirectory.length + 1).normalize('NFC');
+  return { ...entry, name: entry.isDirectory ? `${name}/` : name };
+};

@@ -20,5 +20,9 @@ export default {
     message:
       'A newer version of Splicebook saved these reports. They are untouched. Install the latest version to open them.',
   }),
+  nothingToRecover: () => ({
+    title: 'Nothing to share',
+    message: 'Splicebook has no photos or exports on this phone.',
+  }),
   cancelled: () => ({ title: 'Cancelled', message: 'Nothing was changed.' }),
 };
