@@ -183,7 +183,8 @@ test('the PDF has the figures of the screens, and names the characters that it s
   const tableText = await report.getTable(PLANTED_NAME).innerText();
   const [, filledCount, fieldCount] = tableText.match(/(\d+) \/ (\d+) fields/);
   await expect(audit.nodeProgress).toHaveCount(2);
-  const nodeTexts = await audit.nodeProgress.allInnerTexts();
+  // A role locator would match nothing while the rename's progress panel shows.
+  const nodeTexts = await page.getByTestId('node-progress').allInnerTexts();
   await audit.openScreen('Problems');
   await audit.expectProblemCounts(PLANTED_COUNTS);
   await audit.goBackTo('Report overview');
