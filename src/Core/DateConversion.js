@@ -83,6 +83,9 @@ export const findConvertibleDates = values =>
       DATE_ORDERS.some(order => convertDate(value, order) !== value),
   );
 
+export const dependsOnDateOrder = value =>
+  convertDate(value, 'dayFirst') !== convertDate(value, 'monthFirst');
+
 /**
  * Returns `{ value, date, convertsAll }` for the result of
  * `findConvertibleDates`, or null when `dateOrder` converts none. `value` is
@@ -95,10 +98,7 @@ export const previewDateOrder = (convertibleValues, dateOrder) => {
   if (values.length === 0) {
     return null;
   }
-  const value =
-    values.find(
-      text => convertDate(text, 'dayFirst') !== convertDate(text, 'monthFirst'),
-    ) ?? values[0];
+  const value = values.find(dependsOnDateOrder) ?? values[0];
   return {
     value,
     date: convertDate(value, dateOrder),

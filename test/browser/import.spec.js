@@ -103,3 +103,17 @@ test('changing the delimiter asks before it discards column settings', async ({
   await answerDialog(page, 'Reset the columns?', 'Cancel');
   await expect(preview.delimiter).toHaveValue(';');
 });
+
+test('dates that read one way only convert without a choice of order', async ({
+  page,
+}) => {
+  const content = 'Fiber,Laid\nF1,2015-06-03 00:00:00\n';
+  const { preview } = await openImport(page, { name: 'Job.csv', content });
+  await preview.columns.setType('Laid', 'Date');
+
+  const dialog = page.getByRole('dialog', { name: 'Convert dates?' });
+  await expect(dialog.getByRole('button', { name: 'Convert' })).toContainText(
+    '3 Jun 2015',
+  );
+  await expect(dialog).not.toContainText('Month first');
+});

@@ -1,6 +1,7 @@
 import { COLUMN_TYPES } from '../../Core/Columns';
 import {
   DATE_ORDERS,
+  dependsOnDateOrder,
   findConvertibleDates,
   previewDateOrder,
 } from '../../Core/DateConversion';
@@ -36,6 +37,23 @@ const createDateOrderOption = (values, dateOrder) => {
   };
 };
 
+/** Asks for the order only when it changes a date in `values`. */
+const createDateQuestion = values => {
+  const options = DATE_ORDERS.map(dateOrder =>
+    createDateOrderOption(values, dateOrder),
+  );
+  return values.some(dependsOnDateOrder)
+    ? {
+        message:
+          'Dates are kept as YYYY-MM-DD. How are the others in this column written?',
+        options: [...options, KEEP_DATES_OPTION],
+      }
+    : {
+        message: 'Dates are kept as YYYY-MM-DD, and this column has others.',
+        options: [{ ...options[0], label: 'Convert' }, KEEP_DATES_OPTION],
+      };
+};
+
 const useColumnDialogs = () => {
   const { chooseOption, confirmAction } = useDialogs();
   const runTask = useTask();
@@ -60,14 +78,9 @@ const useColumnDialogs = () => {
       if (convertibleValues.length === 0) {
         return null;
       }
-      const options = DATE_ORDERS.map(dateOrder =>
-        createDateOrderOption(convertibleValues, dateOrder),
-      );
       return chooseOption({
         title: 'Convert dates?',
-        message:
-          'Dates are kept as YYYY-MM-DD. How are the others in this column written?',
-        options: [...options, KEEP_DATES_OPTION],
+        ...createDateQuestion(convertibleValues),
       });
     },
 
