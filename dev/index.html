@@ -42,8 +42,15 @@
       </div>
     </template>
 
+    <template id="storage-failure">
+      <div class="launch-message" role="alert">
+        <h1>The preview can’t use this browser’s storage</h1>
+        <p>Free some disk space, or leave private browsing, then reload.</p>
+      </div>
+    </template>
+
     <template id="second-tab">
-      <div class="second-tab" role="alert">
+      <div class="launch-message" role="alert">
         <h1>Splicebook is open in another tab</h1>
         <p>
           Only one tab can use the saved reports at a time. Close the other tab

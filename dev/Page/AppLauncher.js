@@ -28,6 +28,15 @@ const acquireTabLock = async rootElement => {
   message.remove();
 };
 
+const createDeviceOrExplain = async rootElement => {
+  try {
+    return await createDevice();
+  } catch (error) {
+    rootElement.append(cloneTemplate('storage-failure'));
+    throw error;
+  }
+};
+
 const loadIconFont = async () => {
   const font = new FontFace('MaterialDesignIcons', `url(${iconFontUrl})`);
   document.fonts.add(await font.load());
@@ -52,7 +61,10 @@ const listenForIncomingFiles = () => {
 export const launchApp = async rootElement => {
   listenForIncomingFiles();
   await acquireTabLock(rootElement);
-  const [device] = await Promise.all([createDevice(), loadIconFont()]);
+  const [device] = await Promise.all([
+    createDeviceOrExplain(rootElement),
+    loadIconFont(),
+  ]);
 
   AppRegistry.registerComponent(appName, () => App);
   AppRegistry.runApplication(appName, {

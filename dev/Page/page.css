@@ -46,7 +46,7 @@ body {
   visibility: hidden;
 }
 
-.second-tab {
+.launch-message {
   margin: auto;
   max-width: 420px;
   padding: 32px;
@@ -56,7 +56,7 @@ body {
   text-align: center;
 }
 
-.second-tab h1 {
+.launch-message h1 {
   font-size: 24px;
   line-height: 1.2;
 }
