@@ -58,6 +58,7 @@ export class Phone {
       this.home.importButton.click(),
     );
     await this.importPage.columns.setInHierarchy('Area');
+    await this.importPage.columns.setInHierarchy('Joint', false);
     for (const [name, settings] of Object.entries(columns)) {
       await this.importPage.columns.editColumn(name, settings);
     }
