@@ -89,8 +89,13 @@ const useUndo = reportId => {
     }
   };
 
+  const loadNamedAction = async actionId => {
+    const merge = await undo.loadLastMerge(reportId);
+    return merge?.id === actionId ? merge : undo.loadLastAction(reportId);
+  };
+
   const undoAction = useLatestCallback(actionId =>
-    runUndo(undo.loadLastAction, actionId),
+    runUndo(() => loadNamedAction(actionId), actionId),
   );
   const undoLastAction = useCallback(() => undoAction(null), [undoAction]);
   const undoLastMerge = useLatestCallback(() =>

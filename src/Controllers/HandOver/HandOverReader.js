@@ -13,10 +13,8 @@ import {
 } from '../../Core/HandOver/Validation';
 import { getPhotosDirectory } from '../../Core/Paths';
 import { toComparisonKey } from '../../Core/Text';
+import { getHistoryPageSize } from '../../Storage/Stores/RowHistoryStore';
 import { listEntries } from '../Output/Directories';
-
-// The rows of one chunk are merged in one JS block.
-const CHUNK_BYTES = 48 * 1024;
 
 const requireFile = async (storage, directory, path) => {
   const stats = await storage.statFile(`${directory}/${path}`);
@@ -68,6 +66,7 @@ export const openHandOver = async (storage, directory) => {
   const forEachRowPage = async (tableIndex, { signal, onProgress }, onPage) => {
     const path = getRowsPath(tableIndex);
     const parseRow = createRowParser(tables[tableIndex]);
+    const pageSize = getHistoryPageSize(tables[tableIndex]);
     let partialLine = '';
     let recordCount = 0;
 
@@ -77,18 +76,15 @@ export const openHandOver = async (storage, directory) => {
       lines[0] = partialLine + lines[0];
       partialLine = lines.pop();
       requireValid(partialLine.length <= MAX_JSON_BYTES, path);
-      if (lines.length > 0) {
-        recordCount += lines.length;
-        await onPage(lines.map(parseRow).map(locatePhotos));
+      recordCount += lines.length;
+      for (let start = 0; start < lines.length; start += pageSize) {
+        const rows = lines.slice(start, start + pageSize).map(parseRow);
+        await onPage(rows.map(locatePhotos));
       }
       onProgress?.(fractionRead);
     };
     await requireFile(storage, directory, path);
-    await storage.readFileInChunks(
-      `${directory}/${path}`,
-      readChunk,
-      CHUNK_BYTES,
-    );
+    await storage.readFileInChunks(`${directory}/${path}`, readChunk);
     requireValid(
       partialLine === '' &&
         recordCount === manifest.tables[tableIndex].recordCount,

@@ -22,7 +22,7 @@ const IS_CHANGED_SINCE = `(
     AND m.row_id = table_rows.id AND +m.merged_row_key > ?))`;
 
 /** A row's history can be several times the size of its cells. */
-export const getHistoryPageSize = table => Math.ceil(getPageSize(table) / 2);
+export const getHistoryPageSize = table => Math.ceil(getPageSize(table) / 3);
 
 const toRowWithHistory = record => ({
   ...toRow(record),
