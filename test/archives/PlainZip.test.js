@@ -1,12 +1,13 @@
 import { getColumnDefinition } from '../../src/Core/Columns';
 import { importZip, openZip, previewArchive } from '../support/ArchiveImport';
 import { readStoredFile, seedPhotoReport, seedTable } from '../support/Exports';
+import { exportHandOver, restoreZip } from '../support/HandOvers';
 import {
   expectNoLeftovers,
   expectTotalsToMatchCells,
 } from '../support/Snapshot';
 import { launchTestApp, readTableValues } from '../support/TestApp';
-import { readZip, renameEntries } from '../support/Zips';
+import { createZip, readZip, renameEntries } from '../support/Zips';
 
 const REPORT_DIRECTORY = 'Reports/Week 2';
 const ENTRIES = {
@@ -270,6 +271,24 @@ describe('a Latin-1 CSV', () => {
     });
     expect(summary.attachedCount).toBe(2);
   });
+});
+
+test('imported photos travel on in a hand-over, in any letter case', async () => {
+  const { report } = await importZip(app, {
+    'Job.csv': 'Proof\nTray 1.png\n',
+    'Tray 1.png': 'x',
+  });
+  const entries = await readZip(
+    await exportHandOver({ ...app, reportId: report.id }),
+  );
+  app = await launchTestApp();
+
+  await restoreZip(
+    app,
+    await createZip(renameEntries(entries, name => name.toUpperCase())),
+  );
+
+  expect(readReportFiles()).toEqual({ 'photos/Tray 1.png': 'x' });
 });
 
 test('cancelling at the last photo leaves nothing', async () => {

@@ -342,6 +342,27 @@ test.describe('an update from CSV', () => {
     await expect(sender.report.getTable(JOB_NAME)).toContainText('4 rows');
   });
 
+  test('pages a long list of changes', async ({ sender }) => {
+    const { list, items } = sender.preview;
+    const newRecords = Array.from({ length: 200 }, (_, index) => [
+      'West',
+      `W${index + 1}`,
+    ]);
+    await sender.startUpdate(toCsv([...DESIGN, ...newRecords]));
+    await sender.pressButton('Preview update');
+    await expect(list).toContainText('200 rows added');
+
+    await expect(async () => {
+      await list.evaluate(element => {
+        element.scrollTop = element.scrollHeight;
+      });
+      await expect(items.filter({ hasText: 'W200' })).toBeInViewport({
+        timeout: 500,
+      });
+    }).toPass({ intervals: [0] });
+    expect(await items.count()).toBeLessThan(100);
+  });
+
   test('takes in a hand-over’s CSV that was edited after export', async ({
     sender,
     launchPhone,
@@ -361,6 +382,9 @@ test.describe('an update from CSV', () => {
     await deliverIncomingFile(office.page, { name: 'Day 1.zip', content });
     await expect(office.page.getByText('Edited after export')).toBeVisible();
     await office.pressButton('Open report');
+    await office.page.getByRole('group', { name: 'Key columns' }).waitFor();
+    await office.goBack();
+    await office.pressButton('Check the edits');
     await office.pressButton('Preview update');
     await office.preview.applyPreview();
 
@@ -482,8 +506,8 @@ test('a template goes to three crews, and a supervisor merges their work', async
       [...J1, '0.01', 'Job_North_Photo_01.jpg', 'T1'],
       [...J2, '0.02', 'Job_North_Photo_02.jpg', 'T2'],
       [...J3, '0.03', '', 'T3'],
-      [...J4, '0.04', 'Job_South_Photo_01.jpg', ''],
       ['South', 'J5', '', '', 'T5'],
+      [...J4, '0.04', 'Job_South_Photo_01.jpg', ''],
     ]);
     const listPhotos = zip =>
       listPhotoNames(zip).map(name => zip.entries[name].toString('base64'));

@@ -108,13 +108,16 @@ export const toRowRecord = (table, row) => ({
   changes: row.changes.map(toChangeRecord),
 });
 
+/** The columns whose values a template's rows keep. */
+export const getTemplateColumns = table =>
+  table.columns
+    .filter(column => column.hierarchyLevel !== null || column.isLocked)
+    .filter(column => column.type !== 'photo');
+
 /** Returns a function that strips a row of `table` to what a template carries. */
 export const createTemplateFilter = table => {
   const retainedSlots = new Set(
-    table.columns
-      .filter(column => column.hierarchyLevel !== null || column.isLocked)
-      .filter(column => column.type !== 'photo')
-      .map(column => column.slot),
+    getTemplateColumns(table).map(column => column.slot),
   );
   return row => ({
     ...row,

@@ -1,4 +1,9 @@
-import { formatContents, formatDateTime } from '../../Utils/Format';
+import { getTemplateColumns } from '../../Core/HandOver/Format';
+import {
+  formatContents,
+  formatDateTime,
+  formatNames,
+} from '../../Utils/Format';
 
 const describeChanges = ({
   lastHandOverAt,
@@ -15,6 +20,15 @@ const describeChanges = ({
   return `${contents} since the last hand-over, ${formatDateTime(lastHandOverAt)}`;
 };
 
+const describeTemplate = tables => {
+  const names = new Set(
+    tables.flatMap(getTemplateColumns).map(column => column.name),
+  );
+  const keptValues =
+    names.size === 0 ? 'no values' : `only ${formatNames([...names])}`;
+  return `For a crew to fill in. Rows keep ${keptValues}. Lock a column to keep it too`;
+};
+
 /** What a hand-over can hold, by the `content` of its request. */
 export const HAND_OVER_CONTENTS = {
   everything: {
@@ -28,8 +42,7 @@ export const HAND_OVER_CONTENTS = {
   },
   template: {
     title: 'Template with rows',
-    getHint: () =>
-      'For a crew to fill in. Rows keep only their hierarchy and locked columns',
+    getHint: ({ scope }) => describeTemplate(scope.tables),
   },
   emptyTemplate: {
     title: 'Template without rows',

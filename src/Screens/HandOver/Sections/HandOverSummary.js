@@ -11,7 +11,8 @@ const LABELS_BY_CONTENT = {
 
 const describeOrigin = ({ content, crew, createdAt, part }) =>
   [
-    `${LABELS_BY_CONTENT[content]}${crew ? ` from ${crew}` : ''} · ${formatDateTime(createdAt)}`,
+    `${LABELS_BY_CONTENT[content]}${crew ? ` from ${crew}` : ''}`,
+    formatDateTime(createdAt),
     ...(part
       ? [`Only ${formatNodePath([part.tableName, ...part.hierarchyValues])}`]
       : []),

@@ -1,11 +1,22 @@
 import { describeColumn } from '../../../Controls/ColumnEditor/ColumnLabels';
 import { COLUMN_TYPE_OPTIONS } from '../../../Controls/ColumnTypes';
 import { parseReview } from '../../../Core/Fields';
-import { isBlank } from '../../../Core/Text';
+import { isBlank, truncateText } from '../../../Core/Text';
 import { formatNodePath } from '../../../Utils/ActionDescriptions';
 import { formatCount, formatDateTime } from '../../../Utils/Format';
 
 // Words for the items of `merges.loadItems`.
+
+// A cell can hold a megabyte, which would stall the list's layout.
+const MAX_SHOWN_LENGTH = 2000;
+
+const describeCell = value => {
+  if (isBlank(value)) {
+    return '(empty)';
+  }
+  const prefix = truncateText(value, MAX_SHOWN_LENGTH);
+  return prefix === value ? value : `${prefix}…`;
+};
 
 const describeReview = value => {
   const review = parseReview(value);
@@ -29,7 +40,7 @@ const describeDefinition = column =>
     .join(' · ');
 
 const VALUE_DESCRIBERS_BY_TYPE = {
-  cell: value => (isBlank(value) ? '(empty)' : value),
+  cell: describeCell,
   photos: value =>
     isBlank(value)
       ? 'No photos'
