@@ -85,6 +85,12 @@ describe('delimiter', () => {
       ['Loss', '0.35', '0.41'],
     ],
     [
+      'one column with a padded empty row',
+      'Cabinet\nC1\n;;\nC2\n',
+      ';',
+      ['Cabinet', 'C1', 'C2'],
+    ],
+    [
       'one column of addresses',
       'Address\n4 Mill Lane, rear\n9 Dock Road, roof\n',
       ';',
@@ -125,6 +131,28 @@ describe('header', () => {
     ['its last column is unnamed', 'Area,\nNorth,done\nSouth,open\n'],
     ['most columns are unnamed', 'Area,,,\nNorth,C1,x,y\nSouth,C2,x,y\n'],
     ['its one column holds prose', 'Note\nlid open, resealed\nwet, dried\n'],
+    [
+      'one row has remarks beside its codes',
+      'Cabinet,Status,,\nC1,Done,,\nC2,Open,call first,tray 2\nC3,Done,,\nC4,Done,,\n',
+    ],
+    [
+      'one row has a remark beside its numbers',
+      'Fiber,Loss,\n1,0.1,\n,,\n2,0.2,redo\n3,0.3,\n4,0.3,\n',
+    ],
+    ['a totals row ends its one column', 'Cabinet,\nC1,\nC2,\n,\nTotal,2\n'],
+    [
+      'a wider legend follows the rows',
+      'Cabinet,Status,\nC1,Done,\nC2,Open,\n,,\nCode,Meaning,Owner\nOpen,not started,crew\n',
+    ],
+    [
+      'wider rows repeat a value',
+      'Area,Street,,\nNorth,Mill Lane,done,ok\nNorth,Dock Road,open,ok\n',
+    ],
+    ['its first name is #', '#,Cabinet,\n1,C1,tray 2\n2,C2,\n3,C3,\n'],
+    [
+      'every line ends in CR CR LF',
+      'Area,Cabinet,\r\r\nNorth,C1,wet\r\r\nSouth,C2,\r\r\n',
+    ],
   ])('stays on the first line when %s', async (_, text) => {
     expect(await previewCsv(app, text)).toMatchObject({
       options: { headerLine: 1 },
@@ -132,9 +160,30 @@ describe('header', () => {
     });
   });
 
-  test('is found below a title when its names hold digits', async () => {
-    const text = 'Report 2027\nLoss 1310,Loss 1550\n0.3,0.2\n';
-    expect((await previewCsv(app, text)).options.headerLine).toBe(2);
+  test.each([
+    ['its names hold digits', 'Report 2027\nLoss 1310,Loss 1550\n0.3,0.2\n', 2],
+    [
+      'its names are wavelengths',
+      'Loss table\nColour;1310;1550\nBlue;0,35;0,21\n',
+      2,
+    ],
+    [
+      'the title holds the delimiter',
+      'Splice report, week 2\nArea,Cabinet,Status\nNorth,C1,Done\n',
+      2,
+    ],
+    [
+      'every row is short',
+      'Splice report\n\nArea;Cabinet;Status\nNorth\nSouth\n',
+      3,
+    ],
+    [
+      'most columns are still empty',
+      'Project:,Millbrook,,\nCabinet,Fiber,Loss 1310,Photo\nC1,1,,\nC1,2,,\n',
+      2,
+    ],
+  ])('is found below a title when %s', async (_, text, headerLine) => {
+    expect((await previewCsv(app, text)).options.headerLine).toBe(headerLine);
   });
 
   test('is the chosen line, whatever quotes the lines above it hold', async () => {
@@ -254,6 +303,7 @@ describe('refusal', () => {
 
   test.each([
     ['an empty file', '', {}, /file is empty/],
+    ['a file of semicolons', ';;\r\n;;\r\n', {}, /file is empty/],
     ['a file of empty rows', '\ufeff\r\n,,\r\n', {}, /file is empty/],
     [
       'Latin-1 read as UTF-8',
@@ -265,6 +315,14 @@ describe('refusal', () => {
     ['UTF-16 read as Latin-1', UTF_16, { encoding: 'latin1' }, NOT_CSV],
     ['a workbook', toBytes('PK\x03\x04\x14\0\x06\0\xe9'), {}, NOT_CSV],
     ['a PDF', toBytes('%PDF-1.7\n%\xe2\xe3\xcf\xd3\n1 0 obj\n'), {}, NOT_CSV],
+    ['a web page', '<!DOCTYPE html>\n<p>Sign in</p>\n', {}, NOT_CSV],
+    ['rich text', '{\\rtf1\\ansi\nArea,Cabinet}', {}, NOT_CSV],
+    [
+      'a sep= line with a pipe',
+      'sep=|\nArea|Cabinet\nNorth|C1\n',
+      {},
+      /delimiter isn’t supported.*save it as CSV UTF-8/,
+    ],
     ['a PNG', toBytes('\x89PNG\r\n\x1a\n\0\0\0\rIHDR'), {}, NOT_CSV],
     [
       'more fields than the header',

@@ -5,7 +5,8 @@ import { IMPORT_LIMITS } from './ImportLimits';
 import { createRecordSplitter } from './RecordSplitter';
 
 const RECORDS_PER_BATCH = 250;
-const PDF_SIGNATURE = '%PDF-';
+// PDF, rich text, HTML and XML have no NUL in their first line.
+const OTHER_FORMAT_SIGNATURE = /^(%PDF-|\{\\rtf|<!doctype |<html[ >]|<\?xml )/i;
 
 /**
  * A streaming reader: after each `appendChunk`, call `readRows` until it
@@ -64,7 +65,7 @@ export const createCsvReader = (
         return;
       }
       const { binary, line } = record;
-      if (binary.includes('\0') || binary.startsWith(PDF_SIGNATURE)) {
+      if (binary.includes('\0') || OTHER_FORMAT_SIGNATURE.test(binary)) {
         throw new AppError('csvNotText');
       }
       const text = decodeRecord(record);

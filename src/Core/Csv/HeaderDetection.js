@@ -1,30 +1,15 @@
-import { isNumber } from '../Cells';
-import { isBlank } from '../Text';
+import {
+  hasIdentifierSequence,
+  hasSameFieldKinds,
+  isProse,
+  resemblesDataRow,
+} from './RecordPatterns';
 
 // Each function takes non-blank records, as
 // `{ fields, filledCount, usedWidth, followsBlankLine }`.
 
 const NOTE_LABEL = /^#|:\s*$/;
 const MAX_WIDTH_BELOW_ONE_WORD_HEADER = 3;
-
-const getFieldKind = field => {
-  if (isNumber(field)) {
-    return 'number';
-  }
-  return /\d/.test(field) ? 'code' : 'text';
-};
-
-const hasSameFieldKinds = (record, other) =>
-  record.fields.every(
-    (field, index) =>
-      getFieldKind(field) === getFieldKind(other.fields[index] ?? ''),
-  );
-
-const resemblesDataRow = (record, nextRecord = record) =>
-  record.fields.every(field => isBlank(field) || isNumber(field)) ||
-  (!record.followsBlankLine &&
-    record.fields.some(field => getFieldKind(field) !== 'text') &&
-    hasSameFieldKinds(record, nextRecord));
 
 const isNoteAbove = (record, header) =>
   record.filledCount < header.filledCount &&
@@ -33,6 +18,7 @@ const isNoteAbove = (record, header) =>
     record.usedWidth * 2 <= header.filledCount ||
     record.filledCount * 3 <= header.filledCount ||
     header.followsBlankLine ||
+    (isProse(record) && !isProse(header)) ||
     NOTE_LABEL.test(record.fields[0]));
 
 /**
@@ -53,6 +39,7 @@ const isHeaderBelowNotes = (records, index) => {
   const rows = records.slice(index + 1);
   if (
     !notes.every(note => isNoteAbove(note, header)) ||
+    hasIdentifierSequence(notes) ||
     resemblesDataRow(header, rows[0]) ||
     (index === 1 && mayBeOneWordHeader(notes[0], header, rows[0]))
   ) {
@@ -62,6 +49,10 @@ const isHeaderBelowNotes = (records, index) => {
   const noteWidth = Math.max(...notes.map(note => note.filledCount));
   if (rows.length === 0) {
     return noteWidth === 1 && (header.followsBlankLine || header.usedWidth > 2);
+  }
+  const hasSingleTitle = notes.length === 1 && noteWidth === 1;
+  if (hasSingleTitle && header.followsBlankLine && !isProse(header)) {
+    return true;
   }
   // A few overlong rows in a narrow table are an error, not a new header.
   const wideRowCount = rows.filter(row => row.fields.length > noteWidth).length;

@@ -1,3 +1,4 @@
+import { AppError } from '../AppError';
 import { isBlank, normalizeName } from '../Text';
 import { decodeText, removeByteOrderMark } from './Decoding';
 import { getUsedWidth, parseFields } from './FieldParser';
@@ -54,6 +55,7 @@ const evaluateDelimiter = (head, delimiter, { firstLine, isHeaderChosen }) => {
     delimiter,
     headerLine: header?.line ?? firstLine,
     frequency: getDelimiterFrequency(headerFields),
+    recordCount: records.length,
     overlongCount: records.length - fittingRecords.length,
     agreement:
       fittingRecords.filter(record => record.fields.length > 1).length /
@@ -70,9 +72,12 @@ const chooseCandidate = candidates => {
         second.agreement - first.agreement ||
         second.frequency - first.frequency,
     );
-  // A single column needs a delimiter that its values do not contain.
+  // A single column needs a delimiter that its values do not contain. The one
+  // that pads its empty rows leaves the fewest records.
   const [singleColumnCandidate] = [...candidates].sort(
-    (first, second) => first.overlongCount - second.overlongCount,
+    (first, second) =>
+      first.overlongCount - second.overlongCount ||
+      first.recordCount - second.recordCount,
   );
   return splittingCandidate ?? singleColumnCandidate;
 };
@@ -81,9 +86,10 @@ const chooseCandidate = candidates => {
 export const detectReadingOptions = (head, chosenOptions = {}) => {
   const declaredDelimiter = SEPARATOR_LINE.exec(removeByteOrderMark(head))?.[1];
   const knownDelimiter = chosenOptions.delimiter ?? declaredDelimiter;
-  const delimiters = DELIMITERS.includes(knownDelimiter)
-    ? [knownDelimiter]
-    : DELIMITERS;
+  if (knownDelimiter && !DELIMITERS.includes(knownDelimiter)) {
+    throw new AppError('csvUnsupportedDelimiter');
+  }
+  const delimiters = knownDelimiter ? [knownDelimiter] : DELIMITERS;
   const start = {
     firstLine: chosenOptions.headerLine ?? (declaredDelimiter ? 2 : 1),
     isHeaderChosen: chosenOptions.headerLine !== undefined,

@@ -14,7 +14,12 @@ export default {
   csvNotText: () => ({
     title: 'This file is not CSV text',
     message:
-      'It may be a workbook, a PDF or Unicode text. Open it in a spreadsheet and save it as CSV UTF-8.',
+      'It may be a workbook, a PDF, a web page or Unicode text. Open it in a spreadsheet and save it as CSV UTF-8.',
+  }),
+  csvUnsupportedDelimiter: () => ({
+    title: 'This delimiter isn’t supported',
+    message:
+      'Line 1 names a delimiter other than a comma, a semicolon or a tab. Open the file in a spreadsheet and save it as CSV UTF-8.',
   }),
   csvNotUtf8: ({ line }) => ({
     title: 'This file isn’t UTF-8',
