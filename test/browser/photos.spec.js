@@ -79,6 +79,8 @@ test('the viewer swipes, zooms and removes', async ({ page }) => {
   });
 
   await test.step('zoom', async () => {
+    // The gallery ignores taps until the swipe's animation has ended.
+    await expect.poll(async () => (await secondImage.boundingBox()).x).toBe(0);
     await page.mouse.dblclick(195, 400);
     await expect
       .poll(async () => (await secondImage.boundingBox()).width)

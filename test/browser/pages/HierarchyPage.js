@@ -50,7 +50,12 @@ export class HierarchyPage {
 
   async expandNodes(...names) {
     for (const name of names) {
-      await this.getButton(`Expand ${name}`).click();
+      const button = this.getButton(`Expand ${name}`);
+      await button.hover();
+      const collapsedText = await this.list.textContent();
+      await button.click();
+      // The children load after the tap, and move every item below them.
+      await expect(this.list).not.toHaveText(collapsedText);
     }
   }
 
