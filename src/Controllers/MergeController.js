@@ -25,21 +25,22 @@ export const createMergeController = ({ storage, settings, previews }) => {
       const reportId = handOver.manifest.report.id;
       return previews.openPreview(
         { kind: 'merge', reportId },
-        async recorder => ({
-          summary: await compareHandOver(
+        async recorder => {
+          const { summary, selections } = await compareHandOver(
             { storage, handOver, recorder },
             keyColumnIdsByTableId,
             task,
-          ),
-          applyChanges: (transaction, applyTask) => {
+          );
+          const applyChanges = (transaction, applyTask) => {
             const { previewId } = recorder;
             const crew = settings.getSettings().crewName;
             return writeMerge(
-              { storage, transaction, handOver, previewId, crew },
+              { storage, transaction, handOver, selections, previewId, crew },
               applyTask,
             );
-          },
-        }),
+          };
+          return { summary, applyChanges };
+        },
       );
     },
 

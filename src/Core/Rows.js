@@ -20,12 +20,17 @@ export const createRow = ({ id, order, values, createdAt }) => ({
 
 export const getCellValue = (row, column) => row.values[column.slot] ?? '';
 
-export const setCellValue = (row, column, value) => {
-  const values = [...row.values];
+/** Writes `value` to the slot of `column` in the array `values` itself. */
+export const assignSlot = (values, column, value) => {
   while (values.length < column.slot) {
     values.push('');
   }
   values[column.slot] = value;
+};
+
+export const setCellValue = (row, column, value) => {
+  const values = [...row.values];
+  assignSlot(values, column, value);
   return { ...row, values };
 };
 

@@ -46,9 +46,11 @@ export const foldForSearch = text =>
 
 /** Truncates `text` to `maxLength` code points. */
 export const truncateText = (text, maxLength) =>
-  Array.from(text.slice(0, maxLength * 2))
-    .slice(0, maxLength)
-    .join('');
+  text.length <= maxLength
+    ? text
+    : Array.from(text.slice(0, maxLength * 2))
+        .slice(0, maxLength)
+        .join('');
 
 /** Trims `name`, collapses white space and truncates it to `maxLength`. */
 export const normalizeName = (name, maxLength) =>

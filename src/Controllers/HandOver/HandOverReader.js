@@ -16,6 +16,8 @@ import { toComparisonKey } from '../../Core/Text';
 import { getHistoryPageSize } from '../../Storage/Stores/RowHistoryStore';
 import { listEntries } from '../Output/Directories';
 
+const MAX_PAGE_BYTES = 64 * 1024;
+
 const requireFile = async (storage, directory, path) => {
   const stats = await storage.statFile(`${directory}/${path}`);
   requireValid(stats !== null && !stats.isDirectory, path);
@@ -60,15 +62,29 @@ export const openHandOver = async (storage, directory) => {
       : { ...row, photos: row.photos.map(locatePhoto) };
 
   /**
-   * Awaits `onPage(rows)` for the validated rows of a table. A photo has a `uri`
-   * only when the hand-over carries its file.
+   * Awaits `onPage(rows)` for the validated rows of a table, or for those whose
+   * index is true in `selection`. A photo has a `uri` only when the hand-over
+   * carries its file.
    */
-  const forEachRowPage = async (tableIndex, { signal, onProgress }, onPage) => {
+  const forEachRowPage = async (
+    { tableIndex, selection },
+    { signal, onProgress },
+    onPage,
+  ) => {
     const path = getRowsPath(tableIndex);
     const parseRow = createRowParser(tables[tableIndex]);
     const pageSize = getHistoryPageSize(tables[tableIndex]);
+    let pageLines = [];
+    let pageBytes = 0;
     let partialLine = '';
     let recordCount = 0;
+
+    const flushPage = () => {
+      const rows = pageLines.map(line => locatePhotos(parseRow(line)));
+      pageLines = [];
+      pageBytes = 0;
+      return onPage(rows);
+    };
 
     const readChunk = async (binary, fractionRead) => {
       throwIfCancelled(signal);
@@ -76,10 +92,15 @@ export const openHandOver = async (storage, directory) => {
       lines[0] = partialLine + lines[0];
       partialLine = lines.pop();
       requireValid(partialLine.length <= MAX_JSON_BYTES, path);
-      recordCount += lines.length;
-      for (let start = 0; start < lines.length; start += pageSize) {
-        const rows = lines.slice(start, start + pageSize).map(parseRow);
-        await onPage(rows.map(locatePhotos));
+      for (const line of lines) {
+        if (selection?.[recordCount] ?? true) {
+          pageLines.push(line);
+          pageBytes += line.length;
+        }
+        recordCount++;
+        if (pageLines.length === pageSize || pageBytes > MAX_PAGE_BYTES) {
+          await flushPage();
+        }
       }
       onProgress?.(fractionRead);
     };
@@ -90,6 +111,7 @@ export const openHandOver = async (storage, directory) => {
         recordCount === manifest.tables[tableIndex].recordCount,
       path,
     );
+    await flushPage();
     throwIfCancelled(signal);
   };
 

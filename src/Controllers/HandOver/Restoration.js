@@ -97,7 +97,7 @@ export const restoreHandOver = (
     const savePage = createPageSaver(transaction);
     const tasks = splitProgress(task, tables.length);
     for (const [index, table] of report.tables.entries()) {
-      await handOver.forEachRowPage(index, tasks[index], rows =>
+      await handOver.forEachRowPage({ tableIndex: index }, tasks[index], rows =>
         savePage(table, rows),
       );
     }

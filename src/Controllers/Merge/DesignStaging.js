@@ -89,7 +89,7 @@ const stageExportedRows = (design, task) => {
   };
   // A CSV reader skips a record without any value.
   const isInFile = row => !row.isDeleted && !row.values.every(isBlank);
-  return handOver.forEachRowPage(tableIndex, task, rows =>
+  return handOver.forEachRowPage({ tableIndex }, task, rows =>
     stageRecords(design, 'exported', rows.filter(isInFile).map(toRecord)),
   );
 };

@@ -54,7 +54,7 @@ export const planTables = async (storage, { report, handOver, previewId }) => {
  * is `{ handOverRow, storedRow }`, without `storedRow` for a new row.
  */
 export const forEachPairPage = ({ storage, handOver }, plan, task, onPage) =>
-  handOver.forEachRowPage(plan.tableIndex, task, async rows => {
+  handOver.forEachRowPage(plan, task, async rows => {
     const matches = await storage.loadRowMatches(
       plan.staging,
       rows.map(row => row.id),

@@ -2,7 +2,11 @@ import { throwIfCancelled } from '../../Core/AppError';
 import { hasSameDefinition } from '../../Core/Columns';
 import { findMissingParts } from '../../Core/HandOver/Parts';
 import { createColumnConflictItem } from '../../Core/Merge/PreviewItems';
-import { hasUnseenCellEdit, mergeRow } from '../../Core/Merge/RowMerge';
+import {
+  hasUnseenCellEdit,
+  listRowItems,
+  mergeRow,
+} from '../../Core/Merge/RowMerge';
 import { sumBy } from '../../Core/Sums';
 import { scaleProgress, splitProgress } from '../Output/ProgressTracker';
 import { forEachPairPage, loadPhotoRegistry, planTables } from './MergePlan';
@@ -21,8 +25,8 @@ const createDeletionChecker = async (storage, plan, { signal }) => {
     mappings.forEach((mapping, index) => {
       editedRowCounts[index] += sumBy(items, item => countItem(item, mapping));
     });
-  const countEdit = (row, otherRow, { id }) =>
-    row && hasUnseenCellEdit(row, otherRow, id) ? 1 : 0;
+  const countEdit = (row, otherRow, { local, incoming }) =>
+    row && hasUnseenCellEdit(row, otherRow, local ?? incoming) ? 1 : 0;
 
   // A part may omit a row, so a local edit is unseen until its row shows otherwise.
   if (mappings.some(mapping => mapping.local)) {
@@ -63,19 +67,23 @@ const countNewPhotos = (counts, results) => {
   ).length;
 };
 
-/** Saves the items of one table, and resolves the mappings without a conflict. */
+/** Saves one table's items. Resolves its `selection`, and the unconflicted `mappings`. */
 const compareTable = async (context, plan, task) => {
   const { storage, recorder, registry } = context;
+  const selection = [];
   const checker = await createDeletionChecker(storage, plan, task);
   await forEachPairPage(context, plan, task, pairs => {
-    const results = pairs
-      .map(pair =>
-        mergeRow({ plan, registry }, pair.storedRow, pair.handOverRow),
-      )
-      .filter(result => result !== null);
+    const allResults = pairs.map(pair =>
+      mergeRow({ plan, registry }, pair.storedRow, pair.handOverRow),
+    );
+    const results = allResults.filter(result => result !== null);
+    selection.push(...allResults.map(result => result !== null));
     checker.addPairs(pairs);
     countNewPhotos(recorder.counts, results);
-    return recorder.saveItems(plan.table, results);
+    return recorder.saveItems(
+      plan.table,
+      results.map(result => ({ row: result.row, items: listRowItems(result) })),
+    );
   });
 
   const conflictingIds = [...plan.conflictingIds, ...checker.getEditedIds()];
@@ -84,7 +92,11 @@ const compareTable = async (context, plan, task) => {
     .filter(isConflicting)
     .map(createColumnConflictItem);
   await recorder.saveItems(plan.table, [{ row: null, items }]);
-  return plan.mappings.filter(mapping => !isConflicting(mapping));
+  return {
+    mappings: plan.mappings.filter(mapping => !isConflicting(mapping)),
+    // The choice in a column's conflict can change any row.
+    selection: items.length === 0 ? selection : null,
+  };
 };
 
 const summarizeColumns = (summary, { name: tableName }, mappings) => {
@@ -101,7 +113,10 @@ const summarizeColumns = (summary, { name: tableName }, mappings) => {
   }
 };
 
-/** Compares `handOver` with its report, and resolves the preview's summary. */
+/**
+ * Compares `handOver` with its report. Resolves the preview's `summary`, and
+ * `selections`: for each table, whether each row changes anything, or null.
+ */
 export const compareHandOver = async (
   { storage, handOver, recorder },
   keyColumnIdsByTableId,
@@ -112,6 +127,7 @@ export const compareHandOver = async (
   const { previewId } = recorder;
   const plans = await planTables(storage, { report, handOver, previewId });
   const registry = await loadPhotoRegistry(storage, report);
+  const selections = [];
   const context = { storage, handOver, recorder, registry };
   const acceptedKeys = new Map(Object.entries(keyColumnIdsByTableId));
   const tasks = splitProgress(task, plans.length);
@@ -138,16 +154,17 @@ export const compareHandOver = async (
       summary.matchOffers.push(offer);
       recorder.counts.matchedRows += offer.isApplied ? offer.rowCount : 0;
     }
-    const mappings = await compareTable(
+    const { mappings, selection } = await compareTable(
       context,
       plan,
       scaleProgress(tasks[index], MATCHING_FRACTION, 1),
     );
+    selections.push(selection);
     if (plan.localTable === null) {
       summary.addedTables.push(plan.table.name);
     } else {
       summarizeColumns(summary, plan.table, mappings);
     }
   }
-  return summary;
+  return { summary, selections };
 };

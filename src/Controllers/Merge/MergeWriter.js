@@ -103,8 +103,9 @@ const mergeTable = async (context, plan, task) => {
     await alignStoredRows(context, plan, task);
   }
 
+  const selection = context.selections[plan.tableIndex];
   let rowCount = 0;
-  await forEachPairPage(context, plan, task, async pairs => {
+  await forEachPairPage(context, { ...plan, selection }, task, async pairs => {
     const choices = await storage.loadConflictChoices(
       previewId,
       table,
@@ -127,7 +128,7 @@ const mergeTable = async (context, plan, task) => {
 };
 
 /**
- * Adds the merge of `handOver`, with the choices of `previewId`, to
+ * Adds the merge of `handOver`, with the preview's `selections` and choices, to
  * `transaction`. Resolves its action's id, or null when nothing changes.
  */
 export const writeMerge = async (request, task) => {

@@ -36,14 +36,14 @@ const createItemRecorder = (storage, previewId) => {
     };
     countRowItems(counts, items);
     return groupItems(items).map(group => {
-      const [{ list, field }] = group;
+      const { list } = group[0];
       itemCounts[list] += group.length;
       return {
         list,
-        field,
         lastIndex: itemCounts[list] - 1,
         rowId: row?.id ?? COLUMNS_ROW_ID,
-        details: { ...location, items: group },
+        location,
+        items: group,
       };
     });
   };

@@ -35,7 +35,7 @@ const stageLocalKeys = async (
 };
 
 const stageIncomingKeys = ({ storage, handOver }, plan, keyColumns, task) =>
-  handOver.forEachRowPage(plan.tableIndex, task, rows =>
+  handOver.forEachRowPage(plan, task, rows =>
     runSilentTransaction(storage, async transaction => {
       const records = rows
         .filter(row => row.changes.length > 0)

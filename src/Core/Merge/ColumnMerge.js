@@ -92,7 +92,8 @@ const mergeColumn = (local, incoming, choice) => {
  * Merges the columns of two versions of a table. `choices` maps a column id to
  * the chosen side. Returns the merged `table`, the `conflictingIds`, and for
  * each column a mapping `{ id, local, incoming, merged }`, whose members are
- * undefined where the column is absent or deleted.
+ * undefined where the column is absent or deleted. With `isAligned`, the rows
+ * of both sides already have the merged slots and types.
  */
 export const mergeColumns = (localTable, incomingTable, choices) => {
   const localColumns = indexColumns(localTable);
@@ -122,5 +123,10 @@ export const mergeColumns = (localTable, incomingTable, choices) => {
     incoming: getLiveColumn(incomingColumns.get(id)),
     merged: getLiveColumn(column),
   }));
-  return { table, mappings, conflictingIds };
+  const isAligned = mappings.every(({ local, incoming, merged }) =>
+    [local, incoming].every(
+      column => column?.slot === merged?.slot && column?.type === merged?.type,
+    ),
+  );
+  return { table, mappings, conflictingIds, isAligned };
 };

@@ -1,7 +1,7 @@
 import { isDate, isNumber, toStoredValue } from '../Cells';
 import { convertDate, DATE_ORDERS } from '../DateConversion';
 import { EXISTS_FIELD, FLAG_SET, GONE_FROM_DESIGN_FIELD } from '../Fields';
-import { getCellValue } from '../Rows';
+import { assignSlot, getCellValue } from '../Rows';
 import { isBlank, toComparisonKey } from '../Text';
 import { INCOMING, removeUndonePairs } from './Histories';
 import { ADDED_ROW_ITEM, createFieldItem } from './PreviewItems';
@@ -170,10 +170,7 @@ export const updateRow = (fileColumns, row, record, choices) => {
 export const toRowValues = (fileColumns, fields) => {
   const values = [];
   for (const column of fileColumns) {
-    while (values.length < column.slot) {
-      values.push('');
-    }
-    values[column.slot] = readFileValue(column, fields);
+    assignSlot(values, column, readFileValue(column, fields));
   }
   return values;
 };

@@ -55,6 +55,9 @@ const ignoresCase = column =>
 
 /** `columns` are the cell's column as each side defines it. */
 export const mergeCell = (local, incoming, columns) => {
+  if (local.value === '' && local.changes.length === 0) {
+    return incoming.value;
+  }
   const isSameValue =
     local.value === incoming.value ||
     (columns.some(column => column.type === 'number') &&

@@ -13,15 +13,21 @@ import { translatePhotoNames } from './PhotoRenaming';
 const getOtherSide = side => (side === LOCAL ? INCOMING : LOCAL);
 
 /** A null `value` is a conflict. */
-const toOutcome = (comparison, value) =>
-  value === null
-    ? {
-        ...comparison,
-        isConflict: true,
-        value: comparison[comparison.choice].value,
-        rejectedValue: comparison[getOtherSide(comparison.choice)].value,
-      }
-    : { ...comparison, value };
+const toOutcome = (comparison, value) => {
+  const { field, column, local, incoming, choice } = comparison;
+  const isConflict = value === null;
+  return {
+    field,
+    column,
+    local,
+    incoming,
+    isConflict,
+    value: isConflict ? comparison[choice].value : value,
+    rejectedValue: isConflict
+      ? comparison[getOtherSide(choice)].value
+      : undefined,
+  };
+};
 
 const resolvePhotoCell = (comparison, registry) => {
   const { local, choice } = comparison;
@@ -50,27 +56,30 @@ const resolvePhotoCell = (comparison, registry) => {
  */
 const recordImportedValue = outcome => {
   const { local, incoming, value } = outcome;
-  const [firstChange, ...laterChanges] = incoming.changes;
   const replacesUnseenValue =
     local.changes.length === 0 &&
     local.value !== '' &&
     local.value !== value &&
-    firstChange?.oldValue === '';
+    incoming.changes[0]?.oldValue === '';
   if (!replacesUnseenValue) {
     return outcome;
   }
+  const [firstChange, ...laterChanges] = incoming.changes;
   const changes = [{ ...firstChange, oldValue: local.value }, ...laterChanges];
   return { ...outcome, incoming: { ...incoming, changes } };
 };
 
 export const resolveCell = (comparison, mapping, registry) => {
   const { local, incoming } = comparison;
-  const types = [mapping.local?.type, mapping.incoming?.type];
   if (!mapping.incoming) {
     return toOutcome(comparison, local.value);
   }
   const hasPhotos = local.photos.length + incoming.photos.length > 0;
-  if (hasPhotos || types.includes('photo')) {
+  if (
+    hasPhotos ||
+    mapping.local?.type === 'photo' ||
+    mapping.incoming.type === 'photo'
+  ) {
     return resolvePhotoCell(comparison, registry);
   }
   if (!mapping.local) {

@@ -26,12 +26,16 @@ const TYPES_BY_FIELD = new Map([
   [GONE_FROM_DESIGN_FIELD, 'gone'],
 ]);
 
-const describeState = (field, { value, changes }) => {
+/** The change that entered `value`, rather than one that only confirmed it. */
+const findAuthoringChange = (changes, value) =>
+  changes.findLast(
+    ({ kind, newValue }) =>
+      newValue === value && kind !== 'merged' && kind !== 'kept',
+  ) ?? changes[changes.length - 1];
+
+const describeState = (field, value, changes) => {
   const change =
-    changes.findLast(
-      ({ kind, newValue }) =>
-        newValue === value && kind !== 'merged' && kind !== 'kept',
-    ) ?? changes[changes.length - 1];
+    changes.length > 0 ? findAuthoringChange(changes, value) : null;
   const existence = value === FLAG_SET ? 'kept' : 'deleted';
   return {
     value: field === EXISTS_FIELD ? existence : value,
@@ -41,15 +45,21 @@ const describeState = (field, { value, changes }) => {
 };
 
 /** `local` and `incoming` are field states. Only a cell has a `column`. */
-export const createFieldItem = (list, { field, column, local, incoming }) => ({
+export const createFieldItem = (
   list,
-  type:
-    TYPES_BY_FIELD.get(field) ?? (column.type === 'photo' ? 'photos' : 'cell'),
-  field,
-  columnName: column?.name ?? null,
-  local: describeState(field, local),
-  incoming: describeState(field, incoming),
-});
+  { field, column, local, incoming },
+  newValue = incoming.value,
+) => {
+  const cellType = column?.type === 'photo' ? 'photos' : 'cell';
+  return {
+    list,
+    type: column ? cellType : TYPES_BY_FIELD.get(field),
+    field,
+    columnName: column?.name ?? null,
+    local: describeState(field, local.value, local.changes),
+    incoming: describeState(field, newValue, incoming.changes),
+  };
+};
 
 const describeColumn = column => ({
   value: column ? getColumnDefinition(column) : null,

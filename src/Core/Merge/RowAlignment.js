@@ -1,12 +1,15 @@
-import { getFieldValue, ROW_FIELDS } from '../Fields';
-import { getCellValue, setCellValue } from '../Rows';
+import { getFieldValue, ROW_FIELDS, serializeReview } from '../Fields';
+import { assignSlot, getCellValue, setCellValue } from '../Rows';
 import { convertCellValue } from './ColumnMerge';
 
 // A `plan` is the result of `mergeColumns`. These functions run for each cell
 // of a table on an interpreter, so they use indexed loops.
 
 /** Returns the stored `row` under the merged columns; itself when unchanged. */
-export const alignLocalRow = ({ mappings }, row) => {
+export const alignLocalRow = ({ mappings, isAligned }, row) => {
+  if (isAligned) {
+    return row;
+  }
   let alignedRow = row;
   for (let index = 0; index < mappings.length; index++) {
     const { local, merged } = mappings[index];
@@ -22,19 +25,50 @@ export const alignLocalRow = ({ mappings }, row) => {
 };
 
 /** Returns a hand-over's `row` with its values in the merged columns' slots. */
-export const alignIncomingRow = ({ mappings }, row) => {
+export const alignIncomingRow = ({ mappings, isAligned }, row) => {
+  if (isAligned) {
+    return row;
+  }
   const values = [];
   for (let index = 0; index < mappings.length; index++) {
     const { incoming, merged } = mappings[index];
     if (incoming && merged) {
-      while (values.length < merged.slot) {
-        values.push('');
-      }
       const value = getCellValue(row, incoming);
-      values[merged.slot] = convertCellValue(value, incoming, merged);
+      assignSlot(values, merged, convertCellValue(value, incoming, merged));
     }
   }
   return { ...row, values };
+};
+
+export const hasSameRowFields = (first, second) =>
+  first.isDeleted === second.isDeleted &&
+  first.isGoneFromDesign === second.isGoneFromDesign &&
+  serializeReview(first.review) === serializeReview(second.review);
+
+const hasHistory = (row, columnId) =>
+  row.changes.some(({ field }) => field === columnId);
+
+/**
+ * The mappings of the cells that must be compared in two aligned rows. An empty
+ * incoming cell that neither side changed is a value that a template omitted.
+ */
+export const findAffectedMappings = (
+  { mappings },
+  { localRow, incomingRow, unseenChanges },
+) => {
+  const affectedIds = unseenChanges
+    .map(change => change.field)
+    .concat(incomingRow.photos.map(photo => photo.columnId));
+  return mappings.filter(({ id, merged }) => {
+    if (!merged) {
+      return false;
+    }
+    const value = getCellValue(incomingRow, merged);
+    const differs =
+      value !== getCellValue(localRow, merged) &&
+      (value !== '' || hasHistory(incomingRow, id) || hasHistory(localRow, id));
+    return differs || affectedIds.includes(id);
+  });
 };
 
 /** `[field, value]` of `previousRow` for each field that differs in `row`. */
@@ -48,6 +82,9 @@ export const getReplacedValues = ({ table, mappings }, previousRow, row) => {
     ) {
       entries.push([column.id, getCellValue(previousRow, column)]);
     }
+  }
+  if (hasSameRowFields(previousRow, row)) {
+    return entries;
   }
   for (let index = 0; index < ROW_FIELDS.length; index++) {
     const field = ROW_FIELDS[index];

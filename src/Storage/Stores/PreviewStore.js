@@ -1,3 +1,5 @@
+import { BULK_ITEMS } from './SqlFragments';
+
 // A preview's lists can be as long as its tables, so they are stored until it
 // is released. One record holds consecutive items of one row, and ends at the
 // list index `last_index`. A conflict has a record of its own.
@@ -10,13 +12,40 @@ export const DELETE_PREVIEWS = PREVIEW_TABLES.map(sqlTable => ({
 
 const IS_CONFLICT = "preview_id = ? AND list = 'conflict'";
 
-const toItems = ({ lastIndex, details, choice }) => {
-  const { items, ...location } = JSON.parse(details);
+// A merge can list every cell of a table, so items are stored without member names.
+const encodeState = state =>
+  state && [state.value, state.crew, state.createdAt];
+
+const decodeState = encoded =>
+  encoded && { value: encoded[0], crew: encoded[1], createdAt: encoded[2] };
+
+const encodeRecord = ({ list, lastIndex, rowId, location, items }) => [
+  list,
+  lastIndex,
+  rowId,
+  items[0].field,
+  [
+    location,
+    items.map(({ type, columnName, local, incoming }) => [
+      type,
+      columnName,
+      encodeState(local),
+      encodeState(incoming),
+    ]),
+  ],
+];
+
+const toItems = ({ list, lastIndex, details, choice }) => {
+  const [location, items] = JSON.parse(details);
   const firstIndex = lastIndex - items.length + 1;
-  return items.map((item, index) => ({
+  return items.map(([type, columnName, local, incoming], index) => ({
     id: firstIndex + index,
+    list,
+    type,
     ...location,
-    ...item,
+    columnName,
+    local: decodeState(local),
+    incoming: decodeState(incoming),
     choice,
   }));
 };
@@ -24,7 +53,7 @@ const toItems = ({ lastIndex, details, choice }) => {
 export const createReader = database => ({
   loadPreviewItems: async ({ previewId, list, offset, limit }) => {
     const records = await database.query(
-      `SELECT last_index AS lastIndex, details, choice FROM preview_items
+      `SELECT list, last_index AS lastIndex, details, choice FROM preview_items
        WHERE preview_id = ? AND list = ? AND last_index >= ?
        ORDER BY last_index LIMIT ?`,
       [previewId, list, offset, limit],
@@ -70,11 +99,10 @@ export const createWriter = batch => ({
     batch.addBulkStatement(
       `INSERT INTO preview_items (preview_id, table_id, list, last_index, row_id,
          field, details)
-       SELECT ?, ?, value ->> 'list', value ->> 'lastIndex', value ->> 'rowId',
-         value ->> 'field', value -> 'details'
-       FROM json_each(?)`,
+       SELECT ?, ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value -> 4
+       FROM ${BULK_ITEMS}`,
       [previewId, table.id],
-      records,
+      records.map(encodeRecord),
     ),
 
   saveConflictChoice: ({ previewId, itemId, choice }) => {

@@ -1,5 +1,5 @@
 import { EXISTS_FIELD } from '../../Core/Fields';
-import { TABLE_KEY } from './SqlFragments';
+import { BULK_ITEMS, TABLE_KEY } from './SqlFragments';
 
 // Matches a hand-over's added rows with this phone's. Each side's keys are
 // staged in `preview_rows`. A `staging` is `{ previewId, tableId }`.
@@ -57,7 +57,7 @@ export const createWriter = batch => ({
          is_identity, is_deleted, fields)
        SELECT ?, ?, ?, value ->> 'key', value ->> 'rowId',
          value ->> 'isIdentity' IS 1, value ->> 'isDeleted' IS 1, value -> 'fields'
-       FROM json_each(?)`,
+       FROM ${BULK_ITEMS}`,
       [previewId, tableId, side],
       records,
     ),
