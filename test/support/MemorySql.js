@@ -7,6 +7,15 @@ const requireBindableParams = params => {
   }
 };
 
+/** The phone's driver reads text as a C string, which ends at the first NUL. */
+export const truncateTextAtNul = record =>
+  Object.fromEntries(
+    Object.entries(record).map(([name, value]) => [
+      name,
+      typeof value === 'string' ? value.split('\0', 1)[0] : value,
+    ]),
+  );
+
 const loadBytes = ({ capi, wasm }, database, bytes) => {
   const pointer = wasm.alloc(bytes.length);
   wasm.heap8u().set(bytes, pointer);
@@ -35,7 +44,7 @@ export const createMemorySql = (sqlite3, initialBytes) => {
   const executeStatement = ({ sql, params = [] }) => {
     requireBindableParams(params);
     const bind = params.length > 0 ? params : undefined;
-    return database.selectObjects(sql, bind).map(record => ({ ...record }));
+    return database.selectObjects(sql, bind).map(truncateTextAtNul);
   };
 
   return {

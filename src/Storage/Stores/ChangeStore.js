@@ -2,9 +2,19 @@ import { BULK_ITEMS, REPORT_KEY, TABLE_KEY } from './SqlFragments';
 
 /** The select list of a change, from `changes` aliased `c`. */
 export const CHANGE_COLUMNS = `
-  c.id, c.row_id AS rowId, c.field, c.old_value AS oldValue,
-  c.new_value AS newValue, c.kind, c.crew, c.created_at AS createdAt,
-  c.is_merged AS isMerged, c.action_id AS actionId`;
+  c.id, c.row_id AS rowId, c.field, json_quote(c.old_value) AS oldValue,
+  json_quote(c.new_value) AS newValue, c.kind, c.crew,
+  c.created_at AS createdAt, c.is_merged AS isMerged, c.action_id AS actionId`;
+
+/** Runs `sql`, whose select list includes `CHANGE_COLUMNS`. */
+export const selectChanges = async (database, sql, params) => {
+  const records = await database.query(sql, params);
+  return records.map(record => ({
+    ...record,
+    oldValue: JSON.parse(record.oldValue),
+    newValue: JSON.parse(record.newValue),
+  }));
+};
 
 export const createReader = database => ({
   /**
@@ -12,7 +22,8 @@ export const createReader = database => ({
    * still be replaced: they are the row's newest, and are not sealed.
    */
   loadReplaceableChanges: (table, rowId, visitId) =>
-    database.query(
+    selectChanges(
+      database,
       `SELECT ${CHANGE_COLUMNS} FROM actions a
        JOIN reports USING (report_key)
        JOIN changes c ON c.action_id = a.id

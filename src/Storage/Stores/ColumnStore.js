@@ -3,6 +3,7 @@ import {
   MAX_DISTINCT_VALUE_LENGTH,
   MAX_DISTINCT_VALUES,
 } from '../../Core/Limits';
+import { parseCell } from './RowRecords';
 import { buildRowFilter } from './RowStore';
 import { TABLE_KEY } from './SqlFragments';
 
@@ -19,14 +20,15 @@ export const forEachColumnPage = async (database, table, options, onPage) => {
   const loadPage = after => {
     const filter = buildRowFilter(table, { ...options, after });
     return database.query(
-      `SELECT position AS "order", id, cells ->> ? AS value
-       FROM ${filter.sql} AND value <> '' ORDER BY position, id LIMIT ?`,
+      `SELECT position AS "order", id, cells -> ? AS cell
+       FROM ${filter.sql} AND cell NOT IN ('""', 'null')
+       ORDER BY position, id LIMIT ?`,
       [`$[${options.column.slot}]`, ...filter.params, VALUES_PER_PAGE],
     );
   };
   let records = await loadPage();
   while (records.length > 0) {
-    await onPage(records.map(record => record.value));
+    await onPage(records.map(record => parseCell(record.cell)));
     records = await loadPage(records[records.length - 1]);
   }
 };
@@ -38,9 +40,9 @@ export const createReader = database => ({
   /** The first distinct, short, non-empty values of `column`, in file order. */
   loadDistinctValues: async (table, column) => {
     const records = await database.query(
-      `SELECT cells ->> ? AS value FROM live_rows
-       WHERE table_key = ${TABLE_KEY} AND length(value) BETWEEN 1 AND ?
-       GROUP BY value ORDER BY min(position) LIMIT ?`,
+      `SELECT cells -> ? AS cell FROM live_rows
+       WHERE table_key = ${TABLE_KEY} AND length(cell ->> '$') BETWEEN 1 AND ?
+       GROUP BY cell ORDER BY min(position) LIMIT ?`,
       [
         `$[${column.slot}]`,
         table.id,
@@ -48,7 +50,7 @@ export const createReader = database => ({
         MAX_DISTINCT_VALUES,
       ],
     );
-    return records.map(record => record.value);
+    return records.map(record => parseCell(record.cell));
   },
 
   /** `{ valueCount, photoCount }` of `columns`, over the live rows. */

@@ -1,4 +1,4 @@
-import { CHANGE_COLUMNS } from './ChangeStore';
+import { CHANGE_COLUMNS, selectChanges } from './ChangeStore';
 import { TABLE_KEY, TABLE_KEYS_OF_REPORT } from './SqlFragments';
 
 const CONDITIONS_BY_ORIGIN = {
@@ -24,7 +24,8 @@ const buildTargetFilter = ({ reportId, tableId, rowId }) =>
 export const createReader = database => {
   const queryChanges = (target, { origin, limit }, cursorSql, cursorParams) => {
     const filter = buildTargetFilter(target);
-    return database.query(
+    return selectChanges(
+      database,
       `SELECT ${CHANGE_COLUMNS}, c.change_key AS changeKey,
          (SELECT id FROM report_tables WHERE table_key = c.table_key) AS tableId
        FROM ${filter.sql} AND ${CONDITIONS_BY_ORIGIN[origin]} AND ${cursorSql}

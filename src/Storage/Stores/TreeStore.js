@@ -11,6 +11,7 @@ import {
   buildBlankCellCondition,
   buildCompletionCondition,
 } from './RowConditions';
+import { parseCell } from './RowRecords';
 import { IS_UNDER_NODE, TABLE_KEY } from './SqlFragments';
 
 const SEPARATOR = `char(${PATH_SEPARATOR.charCodeAt(0)})`;
@@ -48,7 +49,7 @@ const SELECT_NODES = `
     ORDER BY ${NODE_ORDER} LIMIT ? OFFSET ?
   )
   SELECT *, (
-    SELECT cells ->> ? FROM live_rows
+    SELECT cells -> ? FROM live_rows
     WHERE table_key = ${TABLE_KEY} AND path = firstPath AND position = firstPosition
   ) AS firstValue
   FROM nodes ORDER BY ${NODE_ORDER}`;
@@ -186,7 +187,7 @@ export const createReader = database => ({
     ]);
     return records.map(record => ({
       path: path + record.segment,
-      value: (record.firstValue ?? '').trim(),
+      value: parseCell(record.firstValue).trim(),
       childCount: hasChildRows ? record.rowCount : record.childNodeCount,
       totals: toTotals(record, countedColumnCount),
     }));

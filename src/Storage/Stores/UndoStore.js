@@ -1,5 +1,5 @@
 import { EXISTS_FIELD, REVIEW_FIELD } from '../../Core/Fields';
-import { CHANGE_COLUMNS } from './ChangeStore';
+import { CHANGE_COLUMNS, selectChanges } from './ChangeStore';
 import { getPageSize } from './RowStore';
 import { REPORT_KEY, TABLE_KEY } from './SqlFragments';
 
@@ -58,7 +58,8 @@ export const createReader = database => ({
     table,
     { actionId, afterKey = 0, limit = getPageSize(table) },
   ) =>
-    database.query(
+    selectChanges(
+      database,
       `SELECT ${CHANGE_COLUMNS}, c.change_key AS changeKey,
          iif(c.field = '${EXISTS_FIELD}', ${HAS_LATER_CHANGE}, 0) AS isRowChangedSince
        FROM changes c

@@ -40,6 +40,12 @@ export const SQL_CASES = [
     expected: TEXT_VALUES,
   },
   {
+    name: 'text is read up to its first NUL, but whole as JSON',
+    run: ({ sql }) =>
+      sql.query('SELECT ?1 AS text, json_quote(?1) AS json', ['a\0b']),
+    expected: [{ text: 'a', json: '"a\\u0000b"' }],
+  },
+  {
     name: 'query runs outside a transaction, so a pragma takes effect',
     run: async ({ sql }) => {
       await sql.query('PRAGMA foreign_keys = ON');

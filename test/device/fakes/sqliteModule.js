@@ -1,3 +1,5 @@
+import { truncateTextAtNul } from '../../support/MemorySql';
+
 const createException = message =>
   new Error(`[NativeNitroSQLiteException] ${message}`);
 
@@ -26,7 +28,9 @@ export const createSqliteModule = baseDirectory => {
     }
     params.forEach(assertBindable);
     try {
-      return database.selectObjects(query, params.length ? params : undefined);
+      return database
+        .selectObjects(query, params.length ? params : undefined)
+        .map(truncateTextAtNul);
     } catch (error) {
       throw createException(`[SqlExecutionError] ${error.message}`);
     }
