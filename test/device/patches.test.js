@@ -30,6 +30,20 @@ describe('react-native-fs', () => {
     );
   });
 
+  test.each([
+    [
+      'writeFile',
+      'try (OutputStream outputStream = getOutputStream(filepath, false))',
+    ],
+    [
+      'appendFile',
+      'try (OutputStream outputStream = getOutputStream(filepath, true))',
+    ],
+    ['copyFile', 'OutputStream out = getOutputStream(destPath, false)) {'],
+  ])('Android %s closes its stream after a failure', (_, expectedSource) => {
+    expect(readInstalledFile(ANDROID_FS_MODULE)).toContain(expectedSource);
+  });
+
   test('Android free space excludes reserved blocks', () => {
     expect(readInstalledFile(ANDROID_FS_MODULE)).toContain(
       'freeSpace = stat.getAvailableBytes();',
@@ -66,4 +80,12 @@ test('the date picker registers its component and no module provider', () => {
   );
 
   expect(Object.keys(codegenConfig.ios)).toEqual(['componentProvider']);
+});
+
+test('the Android image picker makes no second copy for the original path', () => {
+  expect(
+    readInstalledFile(
+      'react-native-image-picker/android/src/main/java/com/imagepicker/Utils.java',
+    ),
+  ).toMatch(/originPath = getFilePathFromContent\(uri, context\);\s+\} else/);
 });
