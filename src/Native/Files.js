@@ -81,9 +81,17 @@ export const files = {
   move: async (source, destination) => {
     // Android's moveFile would replace an existing destination.
     await assertAbsent(destination);
-    await runWrite([source, getParentPath(destination)], () =>
-      RNFS.moveFile(source, destination),
-    );
+    try {
+      await runWrite([source, getParentPath(destination)], () =>
+        RNFS.moveFile(source, destination),
+      );
+    } catch (error) {
+      // After a failed rename, Android tries a copy, and leaves it if partial.
+      if (await RNFS.exists(source)) {
+        await remove(destination);
+      }
+      throw error;
+    }
   },
 
   copy: (source, destination) =>

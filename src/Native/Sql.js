@@ -43,6 +43,9 @@ export const createSql = () => {
         // Creating the directory here excludes it from backups.
         await files.makeDirectory(`${getBaseDirectory()}/${DATABASE.location}`);
         connection = openConnection();
+        // Keeps the write-ahead log's index in memory. Otherwise the first read
+        // writes it to a file, which fails on a full disk.
+        await connection.executeAsync('PRAGMA locking_mode = EXCLUSIVE');
       }),
 
     query: (sql, params = []) =>

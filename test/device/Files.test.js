@@ -61,6 +61,23 @@ describe.each(PLATFORMS)('%s', platform => {
   });
 });
 
+test('a move that Android turns into a failing copy leaves only the source', async () => {
+  const {
+    device: { files },
+    disk,
+  } = createPhone('android');
+  const path = `${files.documentsDirectory}/a`;
+  await files.write(path, CONTENT);
+  disk.freeBytes = 0;
+  jest.spyOn(fs, 'renameSync').mockImplementationOnce(() => {
+    throw new Error('ENOSPC');
+  });
+
+  await expect(files.move(path, `${path}2`)).rejects.toThrow('storageFull');
+
+  expect(fs.readdirSync(files.documentsDirectory)).toEqual(['a']);
+});
+
 test('makeDirectory excludes the directory from iCloud backups', async () => {
   const { device, disk } = createPhone('ios');
   const directory = `${disk.documentsDirectory}/Reports`;

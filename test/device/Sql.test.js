@@ -18,6 +18,16 @@ test('the Android database has a directory of its own', async () => {
   );
 });
 
+test('open selects exclusive locking, whose reads need no free space', async () => {
+  const { sql } = createPhone('android').device;
+
+  await sql.open();
+
+  expect(await sql.query('PRAGMA locking_mode')).toEqual([
+    { locking_mode: 'exclusive' },
+  ]);
+});
+
 test('open replaces a native handle left by a JavaScript reload', async () => {
   const phone = createPhone('android');
   await phone.device.sql.open();

@@ -4,6 +4,15 @@ import { expectNoLeftovers, hashFiles, takeSnapshot } from './Snapshot';
 import { launchTestApp } from './TestApp';
 import { createTestDevice } from './TestDevice';
 
+const FAULT_MODES = ['fullDisk', 'transientFullDisk', 'kill'];
+
+/** Omits the leftovers of `snapshot`, whose removal may need free space. */
+const getUserData = ({ reports, files, topLevelEntries }) => ({
+  reports,
+  files: files.filter(file => !file.startsWith('Temp/')),
+  topLevelEntries,
+});
+
 const runWithFault = async ({ arrange, act }, mode, callNumber) => {
   const device = createTestDevice();
   const { faultyDevice, armFault, getCallCount } = wrapWithFaults(device);
@@ -17,26 +26,35 @@ const runWithFault = async ({ arrange, act }, mode, callNumber) => {
     () => null,
     rejection => rejection,
   );
+  const callCount = getCallCount();
 
+  const whileFull =
+    mode === 'fullDisk'
+      ? await takeSnapshot(await launchTestApp(faultyDevice))
+      : null;
   const relaunchedApp = await launchTestApp(device);
   await expectNoLeftovers(relaunchedApp);
   const after = await takeSnapshot(relaunchedApp);
+  if (whileFull !== null) {
+    expect(getUserData(whileFull)).toEqual(getUserData(after));
+  }
   const isUnchanged =
     isDeepStrictEqual(after, before) &&
     isDeepStrictEqual(hashFiles(device), hashesBefore);
   device.sql.close();
-  return { error, before, after, isUnchanged, callCount: getCallCount() };
+  return { error, before, after, isUnchanged, callCount };
 };
 
 /**
  * Declares tests that fail each storage call of an operation in turn, as a full
  * disk and as a killed process, and then relaunch. An operation that resolved
- * must be whole, and one that rejected must be absent.
+ * must be whole, and one that rejected must be absent. In mode 'fullDisk', the
+ * disk is still full during the first relaunch.
  *
  * `arrange(app)` resolves a fixture, and `act(app, fixture)` runs the operation.
  */
 export const testEveryWriteFailure = (operationName, scenario) =>
-  test.each(['fullDisk', 'kill'])(
+  test.each(FAULT_MODES)(
     `${operationName} is whole or absent after %s at any storage call`,
     async mode => {
       const reference = await runWithFault(scenario, mode, Infinity);
@@ -59,7 +77,7 @@ export const testEveryWriteFailure = (operationName, scenario) =>
           snapshot: hasFailed ? run.before : reference.after,
           isUnchanged: hasFailed,
         });
-        if (hasFailed && mode === 'fullDisk') {
+        if (hasFailed && mode !== 'kill') {
           expect({ callNumber, kind: run.error.kind }).toEqual({
             callNumber,
             kind: 'storageFull',

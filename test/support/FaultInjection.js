@@ -19,6 +19,20 @@ const STORAGE_CALLS = {
   archives: ['extractAll'],
 };
 
+const CALLS_THAT_NEED_NO_SPACE = [
+  'stat',
+  'listDirectory',
+  'read',
+  'move',
+  'remove',
+];
+const WRITE_STATEMENT = /\b(INSERT|UPDATE|DELETE)\b/;
+
+const needsSpace = (name, args) =>
+  name === 'query'
+    ? WRITE_STATEMENT.test(args[0])
+    : !CALLS_THAT_NEED_NO_SPACE.includes(name);
+
 const createFullDiskError = member =>
   member === 'sql'
     ? new Error('database or disk is full')
@@ -29,8 +43,9 @@ const truncateBase64 = base64 =>
 
 /**
  * Wraps `device`. After `armFault(mode, callNumber)`, that storage call fails,
- * and a failing write leaves half of its content. In mode 'kill', every later
- * call fails too, so that no cleanup runs.
+ * and a failing write leaves half of its content. In mode 'fullDisk', every later
+ * call that needs space fails too; in mode 'transientFullDisk', none does. In
+ * mode 'kill', every later call fails, so that no cleanup runs.
  */
 export const wrapWithFaults = device => {
   let fault = null;
@@ -44,9 +59,16 @@ export const wrapWithFaults = device => {
         if (name === 'write' || name === 'append') {
           await device.files[name](args[0], truncateBase64(args[1]));
         }
-        if (fault.mode === 'fullDisk') {
+        if (fault.mode !== 'kill') {
           throw createFullDiskError(member);
         }
+      }
+      if (
+        fault?.mode === 'fullDisk' &&
+        callCount > fault.callNumber &&
+        needsSpace(name, args)
+      ) {
+        throw createFullDiskError(member);
       }
       if (fault?.mode === 'kill' && callCount >= fault.callNumber) {
         throw new Error(`process killed at call ${fault.callNumber}`);
