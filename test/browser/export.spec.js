@@ -171,6 +171,17 @@ test.describe('File browser', () => {
     expect(await listZipEntries(content)).toEqual(['Job.csv']);
   });
 
+  test('a double tap on Create writes one archive', async ({ page }) => {
+    const filesPage = await openExportedFolder(page);
+    await filesPage.selectEntries(['Job.csv']);
+    await filesPage.getButton('Create ZIP').dblclick();
+    await filesPage.getButton('Create').dblclick();
+    await filesPage.closeSuccessSheet();
+
+    await expect(filesPage.entries).toHaveText([/Job\.csv/, /Job\.zip/]);
+    await expect(filesPage.dialog).toHaveCount(0);
+  });
+
   test('deleting the last file shows the empty state', async ({ page }) => {
     const filesPage = await openExportedFolder(page);
     await filesPage.selectEntries(['Job.csv']);

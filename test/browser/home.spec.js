@@ -42,6 +42,19 @@ test('a report is renamed, duplicated once by a double tap, and deleted', async 
   await expect(home.emptyTitle).toBeVisible();
 });
 
+test('a double tap on Delete deletes one report', async ({ page }) => {
+  await home.importCsv(CSV_FILE);
+  await report.goBack();
+  await home.duplicateReport('Job');
+
+  await home.chooseAction('Job (copy)', 'Delete');
+  await page.getByRole('button', { name: 'Delete', exact: true }).dblclick();
+
+  await expect(page.getByText('Report deleted')).toBeVisible();
+  await expect(home.getReport('Job (copy)')).toBeHidden();
+  await expect(home.getReport('Job')).toBeVisible();
+});
+
 test('Continue reopens the row after a restart, and Back passes the tree and the overview', async ({
   page,
 }) => {

@@ -41,6 +41,23 @@ test('holds exactly the CSV with one BOM and photos/, under relative names', asy
   });
 });
 
+test('renamed columns keep their values and photos', async () => {
+  await app.controllers.tables.changeColumns({
+    tableId: seed.table.id,
+    columns: seed.table.columns.map(column => ({
+      ...column,
+      name: `Site ${column.name}`,
+    })),
+  });
+
+  expect(await exportTexts()).toMatchObject({
+    'Splices.csv':
+      '\ufeffSite Area,Site Photo\r\nNorth,north.jpg\r\nSouth,south.jpg\r\n',
+    'photos/north.jpg': 'jpeg North',
+    'photos/south.jpg': 'jpeg South',
+  });
+});
+
 test('a node carries only its own photos', async () => {
   expect(
     await exportEntryNames({

@@ -95,6 +95,12 @@ test('a retry never overwrites a newer value', async () => {
   expect(await readNotes()).toEqual(['newer', '']);
 });
 
+test('work that needs every edit saves the pending one without the delay', async () => {
+  typeValue(0, 'a');
+  await store.dispatch(requireSavedEdits());
+  expect(await readNotes()).toEqual(['a', '']);
+});
+
 test('work that needs every edit is refused while a save is failing', async () => {
   failWrites();
   typeValue(0, 'a');
