@@ -45,7 +45,10 @@ const launchApp = async () => {
   const device = createTestDevice(await loadSqlite());
   const copyFile = async (uri, destination) =>
     device.files.write(destination, await fs.readFile(uri, 'base64'));
-  return launchTestApp({ ...device, documents: { copyFile } });
+  return launchTestApp({
+    ...device,
+    documents: { copyFile, discardFile: async () => {} },
+  });
 };
 
 const importFile = async ({ imports }, inputPath, choices) => {

@@ -50,6 +50,10 @@ export const createDocuments = blobs => ({
     await blobs.createFile(destination, file);
   },
 
+  discardFile: async uri => {
+    filesByUri.delete(uri);
+  },
+
   subscribeToIncoming: listener => {
     incomingListeners.add(listener);
     queueMicrotask(deliverIncomingDocuments);

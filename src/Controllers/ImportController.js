@@ -5,16 +5,25 @@ import { isBlank } from '../Core/Text';
 import { importSources, requireCapacity } from './Shared/CsvImport';
 import { previewCsvFile } from './Shared/CsvPreview';
 import { readCsvFile, SCAN_CHUNK_BYTES } from './Shared/CsvReading';
-import { releaseFile, stageFile } from './Shared/PickedFiles';
+import { discardFile, releaseFile, stageFile } from './Shared/PickedFiles';
 
 export const createImportController = ({ device, storage }) => ({
   requireCapacity: request => requireCapacity(storage, request),
 
   /** An oversize `file` is refused before it is copied. */
   stageFile: async file => {
-    requireFileSize(file.size ?? 0);
-    return stageFile({ device, storage }, file);
+    try {
+      requireFileSize(file.size ?? 0);
+      return await stageFile({ device, storage }, file);
+    } catch (error) {
+      await discardFile({ device, storage }, file);
+      throw error;
+    }
   },
+
+  /** For picked `files` that will not be staged. Never rejects. */
+  discardFiles: files =>
+    Promise.all(files.map(file => discardFile({ device, storage }, file))),
 
   releaseFile: stagedFile => releaseFile(storage, stagedFile),
 

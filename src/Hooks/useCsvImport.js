@@ -15,8 +15,9 @@ const useCsvImport = () => {
 
   return useCallback(
     async ({ reportId, replacesScreen = false } = {}) => {
+      let files = [];
       try {
-        const files = await documents.pickFiles({
+        files = await documents.pickFiles({
           kind: 'csv',
           allowMultiple: true,
         });
@@ -31,6 +32,7 @@ const useCsvImport = () => {
         }
       } catch (error) {
         showErrorToast(error);
+        await imports.discardFiles(files);
       }
     },
     [navigation, documents, imports],

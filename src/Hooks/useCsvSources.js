@@ -68,7 +68,11 @@ const useCsvSources = (pickedFiles, archive) => {
     };
 
     const previewFiles = async () => {
-      for (let key = 0; key < pickedFiles.length && isMounted; key++) {
+      for (let key = 0; key < pickedFiles.length; key++) {
+        if (!isMounted) {
+          await imports.discardFiles(pickedFiles.slice(key));
+          return;
+        }
         const preview = await stageAndPreview(pickedFiles[key]).catch(
           error => ({ error }),
         );

@@ -66,3 +66,9 @@ export const copyFile = (uri, destination) =>
   Platform.OS === 'ios'
     ? files.move(convertUriToPath(uri), destination)
     : copyFromProvider(uri, destination);
+
+export const discardFile = async uri => {
+  if (Platform.OS === 'ios') {
+    await files.remove(convertUriToPath(uri));
+  }
+};

@@ -3,7 +3,7 @@ import { archives } from './Archives';
 import { hasPermission, requestPermission } from './CameraPermission';
 import CameraPreview from './CameraPreview';
 import DatePicker from './DatePicker';
-import { copyFile, pickFiles } from './Documents';
+import { copyFile, discardFile, pickFiles } from './Documents';
 import FileImage from './FileImage';
 import { files } from './Files';
 import { pickImages } from './Gallery';
@@ -21,6 +21,7 @@ export const createPhoneDevice = () => ({
   documents: {
     pickFiles,
     copyFile,
+    discardFile,
     subscribeToIncoming: createIncomingFiles().subscribe,
   },
   camera: { requestPermission, hasPermission, Preview: CameraPreview },

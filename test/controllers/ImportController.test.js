@@ -129,6 +129,27 @@ test('a file that the picker reports as oversize is refused without a copy', asy
   expect(copySpy).not.toHaveBeenCalled();
 });
 
+test('a refused file loses the temporary copy that the picker made', async () => {
+  const file = await app.device.createExternalFile('a.csv', 'a,b');
+
+  await expect(
+    imports.stageFile({ ...file, size: 25 * 1024 ** 2 }),
+  ).rejects.toThrow();
+
+  expect(await app.device.files.stat(file.path)).toBeNull();
+});
+
+test.each([
+  ['deletes a temporary', true, []],
+  ['keeps a permanent', false, ['Reports/a.csv']],
+])('discarding %s stored file', async (_, isTemporary, expectedPaths) => {
+  await app.storage.writeFile('Reports/a.csv', 'a,b');
+
+  await imports.discardFiles([{ storedPath: 'Reports/a.csv', isTemporary }]);
+
+  expect(app.device.files.listFiles()).toEqual(expectedPaths);
+});
+
 test('releasing a picked file deletes its copy', async () => {
   const { file } = await previewCsv(app, 'a,b\n');
   await imports.releaseFile(file);

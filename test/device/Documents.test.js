@@ -142,3 +142,15 @@ test("copyFile on Android keeps the user's original of a file URI", async () => 
 
   expect(fs.readFileSync(original, 'utf8')).toBe('a;b');
 });
+
+test.each([
+  ['ios', 'removes the temporary copy', []],
+  ['android', "keeps the user's original", ['North 1.csv']],
+])('discardFile on %s %s', async (platform, _, expectedNames) => {
+  const { device, disk } = createPhone(platform);
+  const path = disk.createCacheFile('North 1.csv', 'a;b');
+
+  await device.documents.discardFile(pathToFileURL(path).href);
+
+  expect(fs.readdirSync(disk.cacheDirectory)).toEqual(expectedNames);
+});

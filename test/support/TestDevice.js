@@ -23,7 +23,10 @@ export const createTestDevice = (sqlite3 = global.sqlite3) => {
     sql: createMemorySql(sqlite3),
     files,
     settings: createMemorySettings(),
-    documents: { copyFile: (uri, destination) => files.copy(uri, destination) },
+    documents: {
+      copyFile: (uri, destination) => files.copy(uri, destination),
+      discardFile: uri => files.remove(uri),
+    },
     images: {
       resizeImage: async (source, { maxSide }) => {
         const path = createCachePath();

@@ -31,3 +31,12 @@ export const stageFile = async ({ device, storage }, file) => {
   }
   return stagedFile;
 };
+
+/** Deletes any temporary copy of a `file` that will not be staged. */
+export const discardFile = (
+  { device, storage },
+  { uri, storedPath, isTemporary },
+) =>
+  storedPath === undefined
+    ? device.documents.discardFile(uri).catch(ignoreCleanupError)
+    : releaseFile(storage, { path: storedPath, isTemporary });

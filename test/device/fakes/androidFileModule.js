@@ -54,6 +54,8 @@ export const createAndroidFileModule = disk => {
   };
 
   return {
+    RNFSCachesDirectoryPath: disk.cacheDirectory,
+    RNFSTemporaryDirectoryPath: disk.cacheDirectory,
     RNFSDocumentDirectoryPath: disk.documentsDirectory,
     RNFSFileTypeRegular: 0,
     RNFSFileTypeDirectory: 1,

@@ -49,6 +49,8 @@ export const createIosFileModule = disk => {
   };
 
   return {
+    RNFSCachesDirectoryPath: disk.cacheDirectory,
+    RNFSTemporaryDirectoryPath: `${disk.cacheDirectory}/`,
     RNFSDocumentDirectoryPath: disk.documentsDirectory,
     RNFSLibraryDirectoryPath: disk.libraryDirectory,
     RNFSFileTypeRegular: 'NSFileTypeRegular',
