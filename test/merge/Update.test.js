@@ -202,6 +202,16 @@ test.each([
   });
 });
 
+test('the suggested key does not hide a duplicate by including a reading', async () => {
+  const [phone] = await startJob([]);
+  const text =
+    'Area,Fiber,Loss\nNorth,1,0.1\nNorth,2,0.2\nSouth,3,0.3\nSouth,3,0.4';
+  await expect(updateFromCsv(phone, text)).rejects.toMatchObject({
+    kind: 'duplicateKeys',
+    details: { side: 'file', keys: ['South · 3'] },
+  });
+});
+
 test('a file without any of the table’s columns is refused', async () => {
   const [phone] = await startJob([]);
   await expect(updateFromCsv(phone, 'Pole,Height\n1,9')).rejects.toMatchObject({

@@ -48,9 +48,27 @@ export const createMatchRecords = (keyColumns, row) => {
     : records;
 };
 
+const countMatchedKeys = ([incomingKeys, storedKeys]) => {
+  const incomingKeySet = new Set(incomingKeys);
+  return storedKeys.filter(key => incomingKeySet.has(key)).length;
+};
+
+/**
+ * Whether one more column separates stored rows, already unique, from their
+ * incoming versions. Such a column holds readings, and would hide duplicates.
+ */
+const breaksMatches = (keyLists, extendedLists) => {
+  const [, storedKeys] = keyLists;
+  return (
+    new Set(storedKeys).size === storedKeys.length &&
+    countMatchedKeys(extendedLists) < countMatchedKeys(keyLists)
+  );
+};
+
 /**
  * Suggests the hierarchy columns, and as many more of `columns` as distinguish
- * the rows within each of `samples`. Returns their ids.
+ * the rows within each of `samples`, which is `[incomingRows, storedRows]`.
+ * Returns their ids.
  */
 export const suggestKeyColumnIds = (columns, samples) => {
   const rows = samples.flat();
@@ -80,7 +98,8 @@ export const suggestKeyColumnIds = (columns, samples) => {
     const extendedLists = extendKeys(keyLists, column);
     if (
       keyColumns.length === 0 ||
-      countDistinct(extendedLists) > countDistinct(keyLists)
+      (countDistinct(extendedLists) > countDistinct(keyLists) &&
+        !breaksMatches(keyLists, extendedLists))
     ) {
       keyColumns.push(column);
       keyLists = extendedLists;
