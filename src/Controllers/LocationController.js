@@ -1,3 +1,4 @@
+import { ignoreStorageFull } from '../Core/AppError';
 import { findColumn } from '../Core/Columns';
 import { buildPath, getHierarchyValues } from '../Core/Hierarchy';
 
@@ -40,7 +41,9 @@ export const createLocationController = ({ device, storage }) => {
      * is none or its target no longer exists.
      */
     loadLocation: async () => {
-      const location = JSON.parse(await device.settings.getItem(STORAGE_KEY));
+      const location = JSON.parse(
+        await device.settings.getItem(STORAGE_KEY).catch(ignoreStorageFull),
+      );
       const table = location && (await findTable(location.params));
       if (!table) {
         return null;

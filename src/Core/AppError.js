@@ -18,3 +18,11 @@ export const throwIfCancelled = signal => {
     throw new AppError('cancelled');
   }
 };
+
+/** A rejection handler for optional work: resolves null on a full disk. */
+export const ignoreStorageFull = error => {
+  if (error.kind !== 'storageFull') {
+    throw error;
+  }
+  return null;
+};

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { runWrite } from './FileErrors';
 
 export const settings = {
-  getItem: key => AsyncStorage.getItem(key),
+  // On Android the store is a database, and opening it can need free space.
+  getItem: key => runWrite([], () => AsyncStorage.getItem(key)),
   setItem: (key, value) => runWrite([], () => AsyncStorage.setItem(key, value)),
 };

@@ -39,6 +39,16 @@ describe.each(PLATFORMS)('%s', platform => {
     expect(await getErrorKind(extraction)).toBe('storageFull');
   });
 
+  test('a settings read that fails on a full disk throws storageFull', async () => {
+    phone.disk.freeBytes = 0;
+    phone.nativeModules.RNAsyncStorage.legacy_multiGet = () =>
+      Promise.reject(new Error('disk I/O error'));
+
+    expect(await getErrorKind(phone.device.settings.getItem('key'))).toBe(
+      'storageFull',
+    );
+  });
+
   test('a copy that fills the disk leaves no partial file', async () => {
     phone.disk.freeBytes = 4;
 

@@ -13,7 +13,7 @@ const STORAGE_CALLS = {
     'copy',
     'remove',
   ],
-  settings: ['setItem'],
+  settings: ['getItem', 'setItem'],
   documents: ['copyFile'],
   images: ['resizeImage'],
   archives: ['extractAll'],
