@@ -18,11 +18,14 @@ import {
   listSupersededIds,
 } from '../Core/HandOver/Parts';
 import { createId } from '../Core/Ids';
+import { getPhotosDirectory } from '../Core/Paths';
 import { sumBy } from '../Core/Sums';
 import { createTimestamp } from '../Core/Timestamps';
+import { isContentEntry } from '../Core/Zip/ArchiveEntries';
 import { createFileFinder, openHandOver } from './HandOver/HandOverReader';
 import { writeHandOverZip } from './HandOver/HandOverWriter';
 import { restoreHandOver } from './HandOver/Restoration';
+import { listEntries } from './Output/Directories';
 import { saveOutputFiles } from './Output/OutputFiles';
 import { splitProgress } from './Output/ProgressTracker';
 import { computeFileChecksum } from './Shared/Checksums';
@@ -41,6 +44,27 @@ export const createHandOverController = context => {
     return { scope, checkpoints, baseline: findBaseline(checkpoints, scope) };
   };
 
+  /** The changes of a whole report pass on every hand-over merged since its baseline. */
+  const loadSupersededIds = async (
+    { scope, checkpoints, baseline },
+    content,
+  ) =>
+    isTemplateContent(content)
+      ? []
+      : listSupersededIds(
+          baseline ? [] : checkpoints,
+          await storage.listReceivedHandOverIds(
+            scope.report.id,
+            baseline?.lastKeys,
+          ),
+          scope,
+        );
+
+  const countPhotoFiles = async directory =>
+    (await listEntries(storage, getPhotosDirectory(directory))).filter(
+      isContentEntry,
+    ).length;
+
   const createManifest = async (
     { scope, checkpoints, baseline },
     content,
@@ -56,14 +80,10 @@ export const createHandOverController = context => {
     isWholeReport: scope.isWholeReport,
     hierarchyValues: scope.hierarchyValues,
     earlierParts: baseline?.parts ?? [],
-    supersededIds:
-      content === 'everything'
-        ? listSupersededIds(
-            checkpoints,
-            await storage.listReceivedHandOverIds(scope.report.id),
-            scope,
-          )
-        : [],
+    supersededIds: await loadSupersededIds(
+      { scope, checkpoints, baseline },
+      content,
+    ),
     report: toReportRecord(scope.report),
   });
 
@@ -166,6 +186,7 @@ export const createHandOverController = context => {
       const existing = (await storage.listReports()).find(
         ({ id }) => id === report.id,
       );
+      const photoCount = sumBy(tables, table => table.photoCount);
       return {
         reportName: report.name,
         crew: manifest.crew,
@@ -177,7 +198,11 @@ export const createHandOverController = context => {
           : { tableName: tables[0].name, hierarchyValues },
         tables: tables.map(({ name, rowCount }) => ({ name, rowCount })),
         rowCount: sumBy(tables, table => table.rowCount),
-        photoCount: sumBy(tables, table => table.photoCount),
+        photoCount,
+        missingPhotoCount: Math.max(
+          0,
+          photoCount - (await countPhotoFiles(directory)),
+        ),
         existingReport: existing
           ? { id: existing.id, name: existing.name }
           : null,

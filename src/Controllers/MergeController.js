@@ -26,7 +26,7 @@ export const createMergeController = ({ storage, settings, previews }) => {
       return previews.openPreview(
         { kind: 'merge', reportId },
         async recorder => {
-          const { summary, selections } = await compareHandOver(
+          const { summary, ...findings } = await compareHandOver(
             { storage, handOver, recorder },
             keyColumnIdsByTableId,
             task,
@@ -35,7 +35,7 @@ export const createMergeController = ({ storage, settings, previews }) => {
             const { previewId } = recorder;
             const crew = settings.getSettings().crewName;
             return writeMerge(
-              { storage, transaction, handOver, selections, previewId, crew },
+              { ...findings, storage, transaction, handOver, previewId, crew },
               applyTask,
             );
           };

@@ -6,8 +6,8 @@ import {
   getRowLabel,
 } from '../Core/Hierarchy';
 import { createInverseEdits } from '../Core/Undo';
-import { getDeclinedActionId } from './Merge/DesignUpdates';
 import { revertLastMerge } from './Merge/MergeReverter';
+import { revertUpdate } from './Merge/UpdateReverter';
 import { createActionRecorder } from './Shared/ActionRecorder';
 
 const sumRowCounts = scopes =>
@@ -52,10 +52,7 @@ export const createUndoController = ({ storage, settings }) => {
     deleteRow: revertRowChanges,
     merge: ({ signal, onProgress, ...request }) =>
       revertLastMerge({ ...request, storage }, { signal, onProgress }),
-    update: request => {
-      request.transaction.deleteAction(getDeclinedActionId(request.action.id));
-      return revertRowChanges(request);
-    },
+    update: request => revertUpdate(storage, request, revertRowChanges),
   };
 
   /** The report's newest merge as an action, or null. */

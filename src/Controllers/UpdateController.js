@@ -1,11 +1,8 @@
 import { AppError } from '../Core/AppError';
 import { addFileColumns, matchFileColumns } from '../Core/Merge/DesignColumns';
 import { toRowValues } from '../Core/Merge/DesignRows';
-import {
-  canBeKeyColumn,
-  selectKeyColumns,
-  suggestKeyColumnIds,
-} from '../Core/Merge/RowKeys';
+import { suggestUpdateKeyIds } from '../Core/Merge/KeySuggestion';
+import { canBeKeyColumn, selectKeyColumns } from '../Core/Merge/RowKeys';
 import { openHandOver } from './HandOver/HandOverReader';
 import { stageDesign } from './Merge/DesignStaging';
 import { forEachUpdatePage, writeUpdate } from './Merge/DesignUpdates';
@@ -69,10 +66,10 @@ export const createUpdateController = ({ storage, settings, previews }) => {
         absentColumnNames: table.columns
           .filter(column => !isInFile(column))
           .map(column => column.name),
-        suggestedKeyColumnIds: suggestKeyColumnIds(sharedColumns, [
-          await sampleFile(design, task),
-          await storage.loadRows(table),
-        ]),
+        suggestedKeyColumnIds: suggestUpdateKeyIds(sharedColumns, {
+          storedRows: await storage.loadRows(table),
+          fileRows: await sampleFile(design, task),
+        }),
       };
     },
 
@@ -93,7 +90,7 @@ export const createUpdateController = ({ storage, settings, previews }) => {
         { kind: 'update', reportId: table.reportId },
         async recorder => {
           const staging = { previewId: recorder.previewId, tableId: table.id };
-          const source = await stageDesign(
+          const { source, addSpellings } = await stageDesign(
             { ...baseDesign, staging, keyColumns },
             stagingTask,
           );
@@ -111,7 +108,8 @@ export const createUpdateController = ({ storage, settings, previews }) => {
             ...baseDesign,
             staging,
             table: updatedTable,
-            fileColumns: [...fileColumns, ...addedColumns],
+            fileColumns: [...fileColumns, ...addedColumns].map(addSpellings),
+            addedColumnIds: addedColumns.map(column => column.id),
           };
           await forEachUpdatePage(design, comparisonTask, updates =>
             recorder.saveItems(updatedTable, updates),

@@ -1,5 +1,6 @@
 import { AppError } from './AppError';
-import { createId } from './Ids';
+import { createId, deriveId } from './Ids';
+import { toComparisonKey } from './Text';
 
 export const COLUMN_TYPES = ['text', 'number', 'date', 'choice', 'photo'];
 
@@ -30,6 +31,16 @@ export const createColumn = definition => ({
   ...DEFAULT_DEFINITION,
   ...definition,
 });
+
+/** The id that every phone gives a column `name` that the app adds to `table`. */
+export const deriveColumnId = ({ columns, deletedColumns }, name) => {
+  const usedIds = [...columns, ...deletedColumns].map(column => column.id);
+  let id = deriveId(toComparisonKey(name));
+  while (usedIds.includes(id)) {
+    id = deriveId(id);
+  }
+  return id;
+};
 
 export const hasSameDefinition = (first, second) =>
   JSON.stringify(getColumnDefinition(first)) ===

@@ -2,6 +2,7 @@ import { AppError } from './AppError';
 import { getCellStatus, isFilledStatus } from './Cells';
 import {
   createColumn,
+  deriveColumnId,
   findColumn,
   getHierarchyColumns,
   setColumns,
@@ -83,6 +84,7 @@ export const getCableNodeValues = (
 
 const createRoleColumn = (table, role) =>
   createColumn({
+    id: deriveColumnId(table, role.name),
     name: findUniqueName(
       role.name,
       table.columns.map(column => column.name),

@@ -4,6 +4,8 @@
  */
 export const ROW_ORDER_GAP = 2 ** 24;
 const INSERTED_ROW_ORDER_GAP = 2 ** 10;
+const MAX_NODE_ORDER = 2 ** 52;
+const NODE_OFFSET_FRACTION = 2 ** -11;
 
 /** `values` holds one string for each column slot, and may be shorter. */
 export const createRow = ({ id, order, values, createdAt }) => ({
@@ -43,15 +45,25 @@ export const getRowOrderStep = ({ previousOrder, nextOrder }, count) =>
         Math.floor((nextOrder - previousOrder) / (count + 1)),
       );
 
+const drawNodeOffset = previousOrder =>
+  Math.floor(
+    Math.random() *
+      Math.max(0, MAX_NODE_ORDER - previousOrder) *
+      NODE_OFFSET_FRACTION,
+  );
+
 /**
  * Returns `count` ascending orders after `previousOrder` and before
  * `nextOrder`, which is null at the end of the table. Where no room is left
- * they equal `previousOrder`, and rows then sort by id.
+ * they equal `previousOrder`, and rows then sort by id. A new node starts at a
+ * random distance, so that nodes added on two phones don't interleave in a merge.
  */
-export const allocateRowOrders = ({ previousOrder, nextOrder }, count) => {
-  const step = getRowOrderStep({ previousOrder, nextOrder }, count);
+export const allocateRowOrders = (gap, count) => {
+  const { previousOrder, isNewNode } = gap;
+  const start = previousOrder + (isNewNode ? drawNodeOffset(previousOrder) : 0);
+  const step = getRowOrderStep(gap, count);
   return Array.from(
     { length: count },
-    (_, index) => previousOrder + step * (index + 1),
+    (_, index) => start + step * (index + 1),
   );
 };

@@ -73,7 +73,7 @@ const DESCRIBERS_BY_KIND = {
   }),
   update: ({ rowCount }) => ({
     name: 'update from CSV',
-    effect: `The file’s changes to ${formatCount(rowCount, 'row')} are taken back. Any columns that it added stay.`,
+    effect: `The file’s changes to ${formatCount(rowCount, 'row')} are taken back, with any columns that it added.`,
   }),
   deleteRow: () => ({
     name: 'deleting a row',

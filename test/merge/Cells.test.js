@@ -5,6 +5,7 @@ import {
   launchPhone,
   loadRow,
   mergeFrom,
+  mergeZip,
   readColumn,
   restoreZip,
   startJob,
@@ -120,6 +121,30 @@ describe('no conflict arises from', () => {
     const [office, crew] = await startConflict();
     await typeValue(crew, 1, 'Loss', '0.1');
     expect((await mergeFrom(office, crew)).isEmpty).toBe(true);
+  });
+
+  test.each([
+    ['Loss', '0.10', '0,1'],
+    ['Loss', '-19.4', '\u221219.40'],
+    ['Note', 'sealed', 'sealed '],
+  ])('%s typed as "%s" and as "%s"', async (name, officeValue, crewValue) => {
+    const [office, crew] = await startJob(['A']);
+    await typeValue(office, 1, name, officeValue);
+    await typeValue(crew, 1, name, crewValue);
+    await mergeFrom(office, crew);
+    expect((await loadRow(office, 1)).cells[name]).toBe(officeValue);
+  });
+
+  test('a value typed in the wrong row and cleared again', async () => {
+    const [office, crew] = await startJob(['A']);
+    await typeValue(office, 1, 'Loss', '0.3');
+    await typeValue(office, 1, 'Loss', '');
+    await typeValue(crew, 1, 'Loss', '0.1');
+    const officeZip = await exportHandOver(office);
+    await mergeFrom(office, crew);
+    await mergeZip(crew, officeZip);
+    expect((await loadRow(office, 1)).cells.Loss).toBe('0.1');
+    expect((await loadRow(crew, 1)).cells.Loss).toBe('0.1');
   });
 
   test('an edit that was undone', async () => {

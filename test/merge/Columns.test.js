@@ -1,6 +1,7 @@
 import { seedTable } from '../support/Exports';
 import {
   addColumn,
+  addFibers,
   addPhoto,
   changeColumn,
   deleteColumn,
@@ -109,6 +110,16 @@ describe('a deleted column', () => {
       { type: 'column', incoming: { value: null } },
     ]);
     expect(await readColumn(crew, 'Note')).toEqual(['', 'planned', 'flooded']);
+  });
+
+  test('conflicts with the values of rows that were added since', async () => {
+    const [office, crew] = await startJob(['A']);
+    await deleteColumn(office, 'Fiber');
+    await addFibers(crew, 'West');
+    const { items } = await mergeFrom(crew, office, { choice: 'local' });
+    expect(items.conflict).toMatchObject([
+      { type: 'column', columnName: 'Fiber' },
+    ]);
   });
 
   test('takes its values from the other phone when it is restored', async () => {

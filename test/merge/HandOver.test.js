@@ -263,6 +263,33 @@ describe('changes only', () => {
     expect((await inspectZip(office, friday)).missingParts).toHaveLength(1);
   });
 
+  test('does not name a part that came through a third phone', async () => {
+    const [office, crew, relay] = await startJob(['A', 'B']);
+    const request = { content: 'changes' };
+    await typeValue(crew, 1, 'Loss', '0.1');
+    await mergeZip(relay, await exportHandOver(crew, request));
+    await mergeZip(office, await exportHandOver(relay, request));
+    const { missingParts } = await inspectZip(
+      office,
+      await exportHandOver(crew, request),
+    );
+    expect(missingParts).toEqual([]);
+  });
+
+  test('names a part that a third phone passed on in a part that is missing', async () => {
+    const [office, crew, relay] = await startJob(['A', 'B']);
+    const request = { content: 'changes' };
+    await typeValue(crew, 1, 'Loss', '0.1');
+    await mergeZip(relay, await exportHandOver(crew, request));
+    await exportHandOver(relay, request);
+    await mergeZip(office, await exportHandOver(relay, request));
+    const { missingParts } = await inspectZip(
+      office,
+      await exportHandOver(crew, request),
+    );
+    expect(missingParts).toMatchObject([{ crew: 'A' }]);
+  });
+
   test('misses nothing after a later whole hand-over', async () => {
     const { office, crew, friday } = await workTwoDays();
     await mergeFrom(office, crew);

@@ -1,5 +1,7 @@
 import {
   addPhoto,
+  inspectZip,
+  rewriteZip,
   addRow,
   exportHandOver,
   launchPhone,
@@ -102,3 +104,32 @@ test.each([
     expect((await mergeFrom(office, crew)).isEmpty).toBe(true);
   },
 );
+
+test('a file that this phone has lost is restored from the hand-over', async () => {
+  const [office, crew] = await startJob(['A']);
+  await addPhoto(office, 1, 'office');
+  await addPhoto(crew, 1, 'crew');
+  await mergeFrom(office, crew);
+  await mergeFrom(crew, office);
+  for (const { uri } of (await loadRow(office, 1)).photos) {
+    await office.storage.removePath(uri);
+  }
+  const { counts } = await mergeFrom(office, crew);
+  expect(counts).toMatchObject({ addedPhotos: 0, restoredPhotos: 2 });
+  expect(Object.values(await readPhotos(office, 1))).toEqual([
+    'office',
+    'crew',
+  ]);
+});
+
+test('photos that were taken out of the ZIP are counted before it is opened', async () => {
+  const [office, crew] = await startJob(['A']);
+  await addPhoto(crew, 1, 'first');
+  await addPhoto(crew, 1, 'second');
+  const zipBytes = await rewriteZip(await exportHandOver(crew), zip =>
+    zip
+      .remove('photos/Splices_North_Photo_01.jpg')
+      .file('photos/Thumbs.db', ''),
+  );
+  expect((await inspectZip(office, zipBytes)).missingPhotoCount).toBe(1);
+});

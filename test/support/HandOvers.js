@@ -1,5 +1,7 @@
 import JSZip from 'jszip';
 import { createColumn } from '../../src/Core/Columns';
+import { COLOR_SCHEMES } from '../../src/Core/FiberColors';
+import { matchFiberColumns } from '../../src/Core/Fibers';
 import { toTableRecord } from '../../src/Core/HandOver/Format';
 import { listCellPhotos } from '../../src/Core/Photos';
 import { getCellValue } from '../../src/Core/Rows';
@@ -137,6 +139,20 @@ export const mergeZip = (phone, zipBytes, { choice, ...request } = {}) =>
     ),
   );
 
+/** Merges with the suggested key of the preview's first match offer. */
+export const mergeMatchingRows = async (phone, sender) =>
+  withExtractedZip(phone, await exportHandOver(sender), async directory => {
+    const { merges } = phone.controllers;
+    const { id, matchOffers } = await merges.previewMerge({ directory });
+    await merges.releasePreview(id);
+    const [{ tableId, keyColumnIds }] = matchOffers;
+    const keyColumnIdsByTableId = { [tableId]: keyColumnIds };
+    return applyPreview(
+      phone,
+      await merges.previewMerge({ directory, keyColumnIdsByTableId }),
+    );
+  });
+
 export const mergeFrom = async (phone, sender, options) =>
   mergeZip(phone, await exportHandOver(sender), options);
 
@@ -226,6 +242,21 @@ export const addRow = async (phone, area, fiber) => {
     rowId: row.id,
     columnId,
     value: String(fiber),
+  });
+};
+
+/** Adds a cable of three fibers under the top-level node `nodeValue`. */
+export const addFibers = async (
+  { storage, controllers, tableId },
+  nodeValue,
+) => {
+  const table = await storage.loadTable(tableId);
+  const schemeId = COLOR_SCHEMES[0].id;
+  await controllers.fibers.addFibers({
+    tableId,
+    cable: { fiberCount: 3, fibersPerTube: 12, schemeId },
+    columnIdsByRole: matchFiberColumns(table, schemeId),
+    locationValues: { [table.columns[0].id]: nodeValue },
   });
 };
 

@@ -11,6 +11,7 @@ import {
 } from '../../Core/HandOver/Format';
 import { getRowSelection } from '../../Core/HandOver/Parts';
 import { createId } from '../../Core/Ids';
+import { isAddedRow } from '../../Core/Merge/RowKeys';
 import { sumBy } from '../../Core/Sums';
 import { createCsvFile } from '../Output/CsvWriter';
 import {
@@ -41,7 +42,12 @@ const writeTableFiles = async ({ storage, settings }, output, table, task) => {
   const filterRow = isTemplateContent(content)
     ? createTemplateFilter(table)
     : row => row;
-  const counts = { recordCount: 0, rowCount: 0, changeCount: 0 };
+  const counts = {
+    recordCount: 0,
+    rowCount: 0,
+    addedRowCount: 0,
+    changeCount: 0,
+  };
   const addProgress = createProgressTracker(
     scaleProgress(task, 0, ROWS_FRACTION),
     await storage.countRowHistories(table, selection),
@@ -64,6 +70,7 @@ const writeTableFiles = async ({ storage, settings }, output, table, task) => {
     rows.forEach(photos.addRow);
     counts.recordCount += rows.length;
     counts.rowCount += liveRows.length;
+    counts.addedRowCount += rows.filter(isAddedRow).length;
     counts.changeCount += sumBy(rows, row => row.changes.length);
     addProgress(rows.length);
   };

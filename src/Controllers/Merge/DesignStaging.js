@@ -3,16 +3,18 @@ import { findColumn } from '../../Core/Columns';
 import { createColumnNames } from '../../Core/Csv/ColumnNames';
 import { createRowConverter } from '../../Core/Csv/RowConverter';
 import { getNodeLabel } from '../../Core/Hierarchy';
-import { readFileValue } from '../../Core/Merge/DesignRows';
-import { buildKey, buildRowKey } from '../../Core/Merge/RowKeys';
+import { buildKey } from '../../Core/Merge/RowKeys';
+import {
+  findDateOrders,
+  readFileValue,
+  removeNodeSpelling,
+} from '../../Core/Merge/Spellings';
 import { getCellValue } from '../../Core/Rows';
 import { isBlank } from '../../Core/Text';
-import {
-  createProgressTracker,
-  splitProgress,
-} from '../Output/ProgressTracker';
-import { readCsvFile } from '../Shared/CsvReading';
+import { splitProgress } from '../Output/ProgressTracker';
+import { readCsvFile, SCAN_CHUNK_BYTES } from '../Shared/CsvReading';
 import { runSilentTransaction } from '../Shared/SilentTransaction';
+import { stageTable } from './TableStaging';
 
 // A `design` is `{ storage, staging, table, source, fileColumns, newFields,
 // keyColumns, origin }`. `origin` is `{ handOver, tableIndex }` when the file
@@ -24,13 +26,19 @@ const stageRecords = ({ storage, staging }, side, records) =>
   );
 
 /** Resolves the source with the column names and types that suit the whole file. */
-const stageFile = async (design, task) => {
+const stageFile = async (design, spellingsById, task) => {
   const { storage, source, keyColumns, newFields } = design;
   const newColumns = source.columns.filter(column =>
     newFields.some(field => field.sourceIndex === column.sourceIndex),
   );
   const converter = createRowConverter(newColumns, source.columnNames.length);
+  const hierarchyColumns = design.fileColumns.filter(({ id }) =>
+    spellingsById.has(id),
+  );
   const toRecord = fields => {
+    hierarchyColumns.forEach(({ id, sourceIndex }) =>
+      removeNodeSpelling(spellingsById.get(id), fields[sourceIndex] ?? ''),
+    );
     // The converter gathers the statistics that decide a new column's type.
     converter.convertFields(fields, source.columnNames.length);
     return {
@@ -53,22 +61,30 @@ const stageFile = async (design, task) => {
   };
 };
 
-const stageTable = async (design, task) => {
-  const { storage, table, keyColumns } = design;
-  const allRows = { includeDeleted: true };
-  const addProgress = createProgressTracker(
-    task,
-    await storage.countRows(table, allRows),
-  );
-  const toRecord = row => ({
-    key: buildRowKey(keyColumns, row),
-    rowId: row.id,
-    isDeleted: row.isDeleted,
-  });
-  await storage.forEachRowPage(table, allRows, async rows => {
-    await stageRecords(design, 'local', rows.map(toRecord));
-    addProgress(rows.length);
-  });
+/** Reads the file until a date in one of the table's date columns settles its order. */
+const detectDateOrders = async (
+  { storage, source, fileColumns },
+  { signal },
+) => {
+  const dateColumns = fileColumns.filter(column => column.type === 'date');
+  const { file, options } = source;
+  let dateOrders = null;
+  if (dateColumns.length > 0) {
+    await readCsvFile(
+      storage,
+      { path: file.path, options, signal, chunkBytes: SCAN_CHUNK_BYTES },
+      (fieldLists, { stopReading }) => {
+        const texts = dateColumns.flatMap(({ sourceIndex }) =>
+          fieldLists.map(fields => fields[sourceIndex] ?? ''),
+        );
+        dateOrders ??= findDateOrders([...new Set(texts)]);
+        if (dateOrders !== null) {
+          stopReading();
+        }
+      },
+    );
+  }
+  return dateOrders;
 };
 
 const stageExportedRows = (design, task) => {
@@ -116,19 +132,35 @@ const requireUniqueKeys = async ({ storage, staging, keyColumns }, side) => {
   }
 };
 
-/** Stages and matches the records of `design`. Resolves as `stageFile` does. */
-export const stageDesign = async (design, task) => {
-  const { storage, staging, origin } = design;
+/**
+ * Stages and matches the records of `baseDesign`. Resolves the `source` of
+ * `stageFile`, and `addSpellings(fileColumn)`, which `readFileValue` relies on.
+ */
+export const stageDesign = async (baseDesign, task) => {
+  const { storage, staging, origin } = baseDesign;
   const [tableTask, fileTask, originTask] = splitProgress(task, origin ? 3 : 2);
-  await stageTable(design, tableTask);
-  const source = await stageFile(design, fileTask);
+  const dateOrders = await detectDateOrders(baseDesign, task);
+  const design = {
+    ...baseDesign,
+    keyColumns: baseDesign.keyColumns.map(column => ({
+      ...column,
+      dateOrders,
+    })),
+  };
+  const spellingsById = await stageTable(design, tableTask);
+  const source = await stageFile(design, spellingsById, fileTask);
   await requireUniqueKeys(design, 'file');
   await requireUniqueKeys(design, 'local');
   if (origin) {
     await stageExportedRows(design, originTask);
   }
   await runSilentTransaction(storage, transaction =>
-    transaction.matchFileRecords(staging),
+    transaction.matchFileRecords(staging, { hasExportedRows: origin !== null }),
   );
-  return source;
+  const addSpellings = column => ({
+    ...column,
+    dateOrders,
+    nodeSpellings: spellingsById.get(column.id),
+  });
+  return { source, addSpellings };
 };

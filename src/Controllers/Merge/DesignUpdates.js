@@ -156,5 +156,6 @@ export const writeUpdate = async (design, { transaction, crew }, task) => {
         })),
     );
   });
+  transaction.saveAddedColumnIds(actionId, design.addedColumnIds);
   return rowCount > 0 ? actionId : null;
 };

@@ -9,6 +9,7 @@ import {
 } from '../../Core/Merge/RowMerge';
 import { sumBy } from '../../Core/Sums';
 import { scaleProgress, splitProgress } from '../Output/ProgressTracker';
+import { findLostPhotoMoves } from './LostPhotos';
 import { forEachPairPage, loadPhotoRegistry, planTables } from './MergePlan';
 import { matchAddedRows } from './RowMatching';
 
@@ -72,15 +73,16 @@ const compareTable = async (context, plan, task) => {
   const { storage, recorder, registry } = context;
   const selection = [];
   const checker = await createDeletionChecker(storage, plan, task);
-  await forEachPairPage(context, plan, task, pairs => {
+  await forEachPairPage(context, plan, task, async pairs => {
     const allResults = pairs.map(pair =>
       mergeRow({ plan, registry }, pair.storedRow, pair.handOverRow),
     );
     const results = allResults.filter(result => result !== null);
     selection.push(...allResults.map(result => result !== null));
+    context.photoMoves.push(...(await findLostPhotoMoves(storage, pairs)));
     checker.addPairs(pairs);
     countNewPhotos(recorder.counts, results);
-    return recorder.saveItems(
+    await recorder.saveItems(
       plan.table,
       results.map(result => ({ row: result.row, items: listRowItems(result) })),
     );
@@ -114,8 +116,9 @@ const summarizeColumns = (summary, { name: tableName }, mappings) => {
 };
 
 /**
- * Compares `handOver` with its report. Resolves the preview's `summary`, and
- * `selections`: for each table, whether each row changes anything, or null.
+ * Compares `handOver` with its report. Resolves the preview's `summary`, the
+ * `photoMoves` that restore lost files, and `selections`: for each table,
+ * whether each row changes anything, or null.
  */
 export const compareHandOver = async (
   { storage, handOver, recorder },
@@ -128,7 +131,8 @@ export const compareHandOver = async (
   const plans = await planTables(storage, { report, handOver, previewId });
   const registry = await loadPhotoRegistry(storage, report);
   const selections = [];
-  const context = { storage, handOver, recorder, registry };
+  const photoMoves = [];
+  const context = { storage, handOver, recorder, registry, photoMoves };
   const acceptedKeys = new Map(Object.entries(keyColumnIdsByTableId));
   const tasks = splitProgress(task, plans.length);
   const summary = {
@@ -166,5 +170,6 @@ export const compareHandOver = async (
       summarizeColumns(summary, plan.table, mappings);
     }
   }
-  return { summary, selections };
+  recorder.counts.restoredPhotos = photoMoves.length;
+  return { summary, selections, photoMoves };
 };

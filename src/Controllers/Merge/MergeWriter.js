@@ -128,7 +128,7 @@ const mergeTable = async (context, plan, task) => {
 };
 
 /**
- * Adds the merge of `handOver`, with the preview's `selections` and choices, to
+ * Adds the merge of `handOver`, with the findings and choices of its preview, to
  * `transaction`. Resolves its action's id, or null when nothing changes.
  */
 export const writeMerge = async (request, task) => {
@@ -140,6 +140,9 @@ export const writeMerge = async (request, task) => {
   const saver = createRowSaver(transaction, crew);
   const tasks = splitProgress(task, plans.length);
 
+  request.photoMoves.forEach(({ source, destination }) =>
+    transaction.moveFile(source, destination),
+  );
   const tables = [];
   for (const [index, plan] of plans.entries()) {
     const rowCount = await mergeTable(

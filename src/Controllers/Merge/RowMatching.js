@@ -1,11 +1,13 @@
 import { throwIfCancelled } from '../../Core/AppError';
+import { getRowPath } from '../../Core/Hierarchy';
 import { INCOMING, LOCAL } from '../../Core/Merge/Histories';
+import { suggestKeyColumnIds } from '../../Core/Merge/KeySuggestion';
 import { alignIncomingRow } from '../../Core/Merge/RowAlignment';
 import {
   canBeKeyColumn,
   createMatchRecords,
+  isAddedRow,
   selectKeyColumns,
-  suggestKeyColumnIds,
 } from '../../Core/Merge/RowKeys';
 import { getHistoryPageSize } from '../../Storage/Stores/RowHistoryStore';
 import { runSilentTransaction } from '../Shared/SilentTransaction';
@@ -17,38 +19,73 @@ const loadAddedRows = async (storage, table, afterId = '') => {
   return rowIds.map(id => rowsById.get(id));
 };
 
-const stageLocalKeys = async (
-  storage,
-  { table, staging },
-  keyColumns,
-  { signal },
-) => {
-  let rows = await loadAddedRows(storage, table);
+// A `matching` is `{ storage, handOver, plan, keyColumns }`.
+
+const stageLocalRows = ({ storage, plan, keyColumns }, rows) =>
+  runSilentTransaction(storage, transaction =>
+    transaction.stageRowKeys(
+      plan.staging,
+      LOCAL,
+      rows.flatMap(row => createMatchRecords(keyColumns, row)),
+    ),
+  );
+
+const stageAddedRows = async (matching, { signal }) => {
+  const { storage, plan } = matching;
+  let rows = await loadAddedRows(storage, plan.table);
   while (rows.length > 0) {
     throwIfCancelled(signal);
-    const records = rows.flatMap(row => createMatchRecords(keyColumns, row));
-    await runSilentTransaction(storage, transaction =>
-      transaction.stageRowKeys(staging, LOCAL, records),
-    );
-    rows = await loadAddedRows(storage, table, rows[rows.length - 1].id);
+    await stageLocalRows(matching, rows);
+    rows = await loadAddedRows(storage, plan.table, rows[rows.length - 1].id);
   }
 };
 
-const stageIncomingKeys = ({ storage, handOver }, plan, keyColumns, task) =>
-  handOver.forEachRowPage(plan, task, rows =>
-    runSilentTransaction(storage, async transaction => {
-      const records = rows
-        .filter(row => row.changes.length > 0)
-        .flatMap(row =>
-          createMatchRecords(keyColumns, alignIncomingRow(plan, row)),
-        );
-      await transaction.stageRowKeys(plan.staging, INCOMING, records);
-      await transaction.unstageSharedRows(
-        plan.staging,
-        rows.map(row => row.id),
+/** A crew that holds only a part can add a row that was imported here. */
+const stageImportedRows = async (matching, paths, { signal }) => {
+  const { storage, plan } = matching;
+  for (const path of paths) {
+    await storage.forEachRowHistoryPage(plan.localTable, { path }, rows => {
+      throwIfCancelled(signal);
+      return stageLocalRows(
+        matching,
+        rows.filter(row => !isAddedRow(row)),
       );
-    }),
-  );
+    });
+  }
+};
+
+/** Resolves the number of rows that are new here, and the paths of the added ones. */
+const stageIncomingRows = async (matching, task) => {
+  const { storage, handOver, plan, keyColumns } = matching;
+  const addedPaths = new Set();
+  let newRowCount = 0;
+  await handOver.forEachRowPage(plan, task, async rows => {
+    const sharedIds = await storage.findStoredRowIds(
+      plan.table,
+      rows.map(row => row.id),
+    );
+    const newRows = rows
+      .filter(row => !sharedIds.has(row.id))
+      .map(row => alignIncomingRow(plan, row));
+    newRowCount += newRows.length;
+    newRows
+      .filter(isAddedRow)
+      .forEach(row => addedPaths.add(getRowPath(plan.localTable, row)));
+    await runSilentTransaction(storage, async transaction => {
+      await transaction.stageRowKeys(
+        plan.staging,
+        INCOMING,
+        newRows.flatMap(row => createMatchRecords(keyColumns, row)),
+      );
+      await transaction.stageRowKeys(
+        plan.staging,
+        'shared',
+        [...sharedIds].map(rowId => ({ rowId, key: '' })),
+      );
+    });
+  });
+  return { newRowCount, addedPaths };
+};
 
 /**
  * Saves the matches between rows that only one side has: those that an earlier
@@ -61,10 +98,14 @@ export const matchAddedRows = async (
   acceptedColumnIds,
   task,
 ) => {
-  const { storage } = context;
+  const { storage, handOver } = context;
   const { table, staging } = plan;
   const addedRows = await loadAddedRows(storage, table);
-  if (addedRows.length === 0) {
+  const firstRows = await storage.loadRows(table);
+  const { addedRowCount } = handOver.manifest.tables[plan.tableIndex];
+  const canMatch =
+    addedRows.length > 0 || (addedRowCount > 0 && firstRows.length > 0);
+  if (!canMatch) {
     return null;
   }
   const columns = plan.mappings
@@ -76,15 +117,21 @@ export const matchAddedRows = async (
     acceptedColumnIds ??
     suggestKeyColumnIds(columns, [
       addedRows.filter(row => !row.isDeleted),
-      await storage.loadRows(table),
+      firstRows,
     ]);
 
   const keyColumns = selectKeyColumns(columns, keyColumnIds);
-  await stageLocalKeys(storage, plan, keyColumns, task);
-  await stageIncomingKeys(context, plan, keyColumns, task);
-  await runSilentTransaction(storage, transaction =>
-    transaction.saveIdentityMatches(staging),
-  );
+  const matching = { storage, handOver, plan, keyColumns };
+  const { newRowCount, addedPaths } = await stageIncomingRows(matching, task);
+  if (newRowCount === 0) {
+    return null;
+  }
+  await stageAddedRows(matching, task);
+  await stageImportedRows(matching, addedPaths, task);
+  await runSilentTransaction(storage, transaction => {
+    transaction.unstageSharedRows(staging);
+    transaction.saveIdentityMatches(staging);
+  });
   const rowCount = await storage.countKeyMatches(staging);
   if (isApplied) {
     await runSilentTransaction(storage, transaction =>

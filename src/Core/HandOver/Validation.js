@@ -55,6 +55,7 @@ const validateTable = allowRecord('table', {
   deletedColumns: allowListOf(validateColumn),
   recordCount: isCount,
   rowCount: isCount,
+  addedRowCount: isCount,
   changeCount: isCount,
   photoCount: isCount,
   csvBytes: isCount,

@@ -1,8 +1,12 @@
 import { AppError } from '../AppError';
-import { createColumn, getColumnDefinition, setColumns } from '../Columns';
+import {
+  createColumn,
+  deriveColumnId,
+  getColumnDefinition,
+  setColumns,
+} from '../Columns';
 import { requireValidColumns } from '../ColumnValidation';
 import { findFreeName } from '../Csv/ImportColumns';
-import { deriveId } from '../Ids';
 import { toComparisonKey } from '../Text';
 import { indexColumns } from './ColumnMerge';
 import { canBeKeyColumn } from './RowKeys';
@@ -63,18 +67,13 @@ export const matchFileColumns = (
  * that apply the same design add the same columns.
  */
 export const addFileColumns = (table, source, newFields) => {
-  const usedIds = new Set(indexColumns(table).keys());
   const drafts = [...table.columns];
   for (const { name, sourceIndex } of newFields) {
-    let id = deriveId(toComparisonKey(name));
-    while (usedIds.has(id)) {
-      id = deriveId(id);
-    }
     drafts.push({
       ...getColumnDefinition(
         createColumn(findImportColumn(source, sourceIndex)),
       ),
-      id,
+      id: deriveColumnId(table, name),
       name: findFreeName(name, drafts),
       required: false,
       hierarchyLevel: null,

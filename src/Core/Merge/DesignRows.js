@@ -1,55 +1,15 @@
-import { isDate, isNumber, toStoredValue } from '../Cells';
-import { convertDate, DATE_ORDERS } from '../DateConversion';
 import { EXISTS_FIELD, FLAG_SET, GONE_FROM_DESIGN_FIELD } from '../Fields';
 import { assignSlot, getCellValue } from '../Rows';
-import { isBlank, toComparisonKey } from '../Text';
+import { isBlank } from '../Text';
 import { INCOMING, removeUndonePairs } from './Histories';
 import { ADDED_ROW_ITEM, createFieldItem } from './PreviewItems';
+import { isRespelling, readFileValue } from './Spellings';
 
 // An update is `{ row, valuesByField, declinedChanges, items }`: the edit that a
 // revised design makes to a row, the values that the user declined, and the
 // preview's items.
 
 const AUTOMATIC_KINDS = ['design', 'converted'];
-const TRAILING_ZEROS = /\.0*$|(\.\d*[1-9])0+$/;
-
-/** The distinct dates that `text` can mean. */
-const listDateReadings = text => [
-  ...new Set(DATE_ORDERS.map(order => convertDate(text, order)).filter(isDate)),
-];
-
-/** A date in another spelling is converted only when it has one reading. */
-export const readFileValue = (column, fields) => {
-  const text = fields[column.sourceIndex] ?? '';
-  if (column.type === 'date' && text !== '' && !isDate(text)) {
-    const dates = listDateReadings(text);
-    return dates.length === 1 ? dates[0] : text;
-  }
-  return toStoredValue(column, text);
-};
-
-/** Ignores the respelling of numbers and dates by a spreadsheet. */
-const isEquivalent = (column, storedValue, fileValue) => {
-  if (storedValue === fileValue) {
-    return true;
-  }
-  switch (column.type) {
-    case 'number':
-      return (
-        isNumber(storedValue) &&
-        storedValue.trim().replace(TRAILING_ZEROS, '$1') ===
-          fileValue.trim().replace(TRAILING_ZEROS, '$1')
-      );
-    case 'date':
-      return listDateReadings(fileValue).some(date =>
-        listDateReadings(storedValue).includes(date),
-      );
-    case 'choice':
-      return toComparisonKey(storedValue) === toComparisonKey(fileValue);
-    default:
-      return false;
-  }
-};
 
 const getFieldChanges = (row, field) =>
   row.changes.filter(change => change.field === field);
@@ -66,9 +26,10 @@ const isFieldWork = ({ local }) =>
     ({ kind }) => !AUTOMATIC_KINDS.includes(kind),
   );
 
-const wasDeclined = ({ local, incoming }) =>
+const wasDeclined = ({ column, local, incoming }) =>
   local.changes.some(
-    ({ kind, oldValue }) => kind === 'kept' && oldValue === incoming.value,
+    ({ kind, oldValue }) =>
+      kind === 'kept' && isRespelling(column, oldValue, incoming.value),
   );
 
 /** A file can name photos but not supply them, so it never replaces any. */
@@ -82,12 +43,15 @@ const findDifferences = (fileColumns, row, { fields, exportedFields }) => {
   for (let index = 0; index < fileColumns.length; index++) {
     const column = fileColumns[index];
     const storedValue = getCellValue(row, column);
+    if (storedValue === fields[column.sourceIndex]) {
+      continue;
+    }
     const value = readFileValue(column, fields);
     const isUnchanged =
-      isEquivalent(column, storedValue, value) ||
       isBlank(value) ||
+      isRespelling(column, storedValue, value) ||
       (exportedFields !== null &&
-        isEquivalent(column, readFileValue(column, exportedFields), value));
+        isRespelling(column, exportedFields[column.sourceIndex] ?? '', value));
     if (!isUnchanged) {
       differences.push(
         compareField(row, { field: column.id, column }, storedValue, value),

@@ -3,9 +3,11 @@ import { toComparisonKey } from '../Text';
 import {
   findNewerSide,
   getInitialValue,
+  getUnseenChanges,
   LOCAL,
   removeUndonePairs,
 } from './Histories';
+import { isSameNumber, isSameText } from './Spellings';
 
 // Each function takes two field states, and returns the merged value, or null
 // for a conflict.
@@ -47,31 +49,45 @@ const fillOmittedValue = (state, other) => {
     : state;
 };
 
-const isSameNumber = (first, second) =>
-  isNumber(first) && first.replace(',', '.') === second.replace(',', '.');
+const isNumberColumn = column => column.type === 'number';
 
 const ignoresCase = column =>
   column.hierarchyLevel !== null || column.type === 'choice';
+
+const isSameReading = (first, second, columns) =>
+  isSameText(first, second) ||
+  (columns.some(isNumberColumn) && isSameNumber(first, second)) ||
+  (columns.some(ignoresCase) &&
+    toComparisonKey(first) === toComparisonKey(second));
+
+/** Whether the changes that `other` lacks filled an empty cell and cleared it. */
+const wasTypedAndCleared = (state, other) =>
+  state.value === '' &&
+  removeUndonePairs(getUnseenChanges(state.changes, other.changes))[0]
+    ?.oldValue === '';
 
 /** `columns` are the cell's column as each side defines it. */
 export const mergeCell = (local, incoming, columns) => {
   if (local.value === '' && local.changes.length === 0) {
     return incoming.value;
   }
-  const isSameValue =
-    local.value === incoming.value ||
-    (columns.some(column => column.type === 'number') &&
-      isSameNumber(local.value, incoming.value));
-  if (isSameValue) {
+  const differsOnlyInDecimalMark =
+    local.value.replace(',', '.') === incoming.value.replace(',', '.') &&
+    isNumber(local.value) &&
+    columns.some(isNumberColumn);
+  if (local.value === incoming.value || differsOnlyInDecimalMark) {
     return local.value;
   }
   const value = mergeField(
     fillOmittedValue(local, incoming),
     fillOmittedValue(incoming, local),
   );
-  const differsOnlyInSpelling =
-    value === null &&
-    columns.some(ignoresCase) &&
-    toComparisonKey(local.value) === toComparisonKey(incoming.value);
-  return differsOnlyInSpelling ? local.value : value;
+  if (value !== null) {
+    return value;
+  }
+  const isAgreed =
+    isSameReading(local.value, incoming.value, columns) ||
+    wasTypedAndCleared(local, incoming) ||
+    wasTypedAndCleared(incoming, local);
+  return isAgreed ? local.value || incoming.value : null;
 };

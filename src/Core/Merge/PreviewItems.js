@@ -84,6 +84,7 @@ export const createPreviewCounts = () => ({
   goneRows: 0,
   addedPhotos: 0,
   renamedPhotos: 0,
+  restoredPhotos: 0,
   matchedRows: 0,
   conflicts: 0,
 });

@@ -1,12 +1,18 @@
 import { toStoredValue } from '../Cells';
 import { EXISTS_FIELD } from '../Fields';
 import { getCellValue } from '../Rows';
-import { sumBy } from '../Sums';
 import { isBlank, toComparisonKey } from '../Text';
+import { getInitialValue } from './Histories';
+import { respellNumber } from './Spellings';
 
-const MAX_CANDIDATE_COLUMNS = 12;
+/** In the order in which they are tried. See `buildAlternativeKeys`. */
+export const ALTERNATIVE_KEY_KINDS = [
+  'respelled',
+  'original',
+  'respelledOriginal',
+];
 
-const isHierarchyColumn = column => column.hierarchyLevel !== null;
+export const isHierarchyColumn = column => column.hierarchyLevel !== null;
 
 export const canBeKeyColumn = column => column.type !== 'photo';
 
@@ -35,75 +41,43 @@ const hasKeyValues = (keyColumns, row) => {
   );
 };
 
+/** Whether `row`, with its `changes`, was ever added or deleted on a phone. */
+export const isAddedRow = row =>
+  row.changes.some(change => change.field === EXISTS_FIELD);
+
 /**
- * The records by which an added `row` can match another. Matched rows share
+ * The records by which `row` can match another. Matched rows share
  * their history, so the id of an addition identifies them from then on.
  */
 export const createMatchRecords = (keyColumns, row) => {
   const records = row.changes
     .filter(change => change.field === EXISTS_FIELD)
     .map(change => ({ rowId: row.id, key: change.id, isIdentity: true }));
-  return records.length > 0 && !row.isDeleted && hasKeyValues(keyColumns, row)
+  return !row.isDeleted && hasKeyValues(keyColumns, row)
     ? [...records, { rowId: row.id, key: buildRowKey(keyColumns, row) }]
     : records;
 };
 
-const countMatchedKeys = ([incomingKeys, storedKeys]) => {
-  const incomingKeySet = new Set(incomingKeys);
-  return storedKeys.filter(key => incomingKeySet.has(key)).length;
-};
-
 /**
- * Whether one more column separates stored rows, already unique, from their
- * incoming versions. Such a column holds readings, and would hide duplicates.
+ * The other keys that a file can have for `row`, by kind: as a spreadsheet saves
+ * it, and as it was before its `changes`, if they are loaded, moved or renamed it.
  */
-const breaksMatches = (keyLists, extendedLists) => {
-  const [, storedKeys] = keyLists;
-  return (
-    new Set(storedKeys).size === storedKeys.length &&
-    countMatchedKeys(extendedLists) < countMatchedKeys(keyLists)
-  );
-};
-
-/**
- * Suggests the hierarchy columns, and as many more of `columns` as distinguish
- * the rows within each of `samples`, which is `[incomingRows, storedRows]`.
- * Returns their ids.
- */
-export const suggestKeyColumnIds = (columns, samples) => {
-  const rows = samples.flat();
-  const isMostlyFilled = column =>
-    2 * rows.filter(row => !isBlank(getCellValue(row, column))).length >=
-    rows.length;
-  const extendKeys = (keyLists, column) =>
-    keyLists.map((keys, sampleIndex) =>
-      keys.map(
-        (key, index) =>
-          `${key}\n${getCellValue(samples[sampleIndex][index], column)}`,
-      ),
-    );
-  const countDistinct = keyLists => sumBy(keyLists, keys => new Set(keys).size);
-
-  const otherColumns = columns.filter(column => !isHierarchyColumn(column));
-  const candidates = [
-    ...otherColumns.filter(column => column.isLocked),
-    ...otherColumns.filter(column => !column.isLocked),
-  ].slice(0, MAX_CANDIDATE_COLUMNS);
-  const keyColumns = columns.filter(isHierarchyColumn);
-  let keyLists = keyColumns.reduce(
-    extendKeys,
-    samples.map(sample => sample.map(() => '')),
-  );
-  for (const column of candidates.filter(isMostlyFilled)) {
-    const extendedLists = extendKeys(keyLists, column);
-    if (
-      keyColumns.length === 0 ||
-      (countDistinct(extendedLists) > countDistinct(keyLists) &&
-        !breaksMatches(keyLists, extendedLists))
-    ) {
-      keyColumns.push(column);
-      keyLists = extendedLists;
-    }
-  }
-  return keyColumns.map(column => column.id);
+export const buildAlternativeKeys = (keyColumns, row) => {
+  const getValue = column => getCellValue(row, column);
+  const getOriginalValue = column =>
+    getInitialValue({
+      value: '',
+      changes: row.changes.filter(change => change.field === column.id),
+    }) || getValue(column);
+  const buildRespelledKey = readValue =>
+    buildKey(keyColumns, column => respellNumber(readValue(column)));
+  const canBeRespelled = column =>
+    respellNumber(getValue(column)) !== getValue(column);
+  return {
+    respelled: keyColumns.some(canBeRespelled)
+      ? buildRespelledKey(getValue)
+      : null,
+    original: row.changes ? buildKey(keyColumns, getOriginalValue) : null,
+    respelledOriginal: row.changes ? buildRespelledKey(getOriginalValue) : null,
+  };
 };

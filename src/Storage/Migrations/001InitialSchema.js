@@ -108,6 +108,8 @@ export default [
     report_key INTEGER NOT NULL REFERENCES reports ON DELETE CASCADE,
     kind TEXT NOT NULL,
     visit_id TEXT,
+    -- JSON: the columns that an update added, which its undo removes.
+    added_column_ids TEXT,
     is_undone INTEGER NOT NULL DEFAULT 0,
     created_at TEXT NOT NULL
   )`,
@@ -136,7 +138,7 @@ export default [
 
   // The merges that can still be undone.
   `CREATE TABLE merges (
-    merge_key INTEGER PRIMARY KEY,
+    merge_key INTEGER PRIMARY KEY AUTOINCREMENT,
     report_key INTEGER NOT NULL REFERENCES reports ON DELETE CASCADE,
     action_id TEXT NOT NULL UNIQUE,
     -- JSON: the hand-over's name and crew, and each table's earlier columns.

@@ -1,9 +1,11 @@
+import { ALTERNATIVE_KEY_KINDS } from '../../Core/Merge/RowKeys';
 import { IS_STAGED } from './RowMatchStore';
 import { TABLE_KEY } from './SqlFragments';
 
-// Compares a revised design with a table, through three sides of
+// Compares a revised design with a table, through the sides of
 // `preview_rows`: 'file' holds the design's records in file order, 'local' the
 // table's keys, and 'exported' the records that a hand-over wrote to that file.
+// Each of ALTERNATIVE_KEY_KINDS is a side with further keys of the table's rows.
 // A file record's `row_id` is the row that it matches.
 
 const MAX_NAMED_KEYS = 10;
@@ -50,7 +52,9 @@ export const createReader = database => ({
   loadFileRecords: async ({ previewId, tableId }, { afterPosition, limit }) => {
     const records = await database.query(
       `SELECT position, match_key AS key, row_id AS rowId, fields,
-         (SELECT o.fields FROM ${joinSide('exported', 'match_key')}) AS exportedFields
+         coalesce(
+           (SELECT o.fields FROM ${joinSide('exported', 'match_key')}),
+           (SELECT o.fields FROM ${joinSide('exported', 'row_id')})) AS exportedFields
        FROM ${FILE_RECORDS_AFTER} ORDER BY position LIMIT ?`,
       [previewId, tableId, afterPosition, limit],
     );
@@ -102,22 +106,35 @@ export const createReader = database => ({
 });
 
 export const createWriter = batch => ({
-  /** A record matches the row that it was exported from, or else one by key. */
-  matchFileRecords: ({ previewId, tableId }) => {
+  /**
+   * A record matches the row that it was exported from, or else one by key, or
+   * else the only row that has its key as an alternative.
+   */
+  matchFileRecords: ({ previewId, tableId }, { hasExportedRows }) => {
     const isRowOnSide = side => `EXISTS (
       SELECT 1 FROM preview_rows other
       WHERE other.preview_id = o.preview_id AND other.table_id = o.table_id
         AND other.row_id = o.row_id AND other.side = '${side}')`;
-    for (const [side, condition] of [
-      ['exported', isRowOnSide('local')],
-      ['local', `NOT ${isRowOnSide('file')}`],
-    ]) {
+    const matchRecords = selectRowId =>
       batch.addStatement(
-        `UPDATE preview_rows AS s SET row_id = (
-           SELECT o.row_id FROM ${joinSide(side, 'match_key')} AND ${condition}
-           ORDER BY o.is_deleted)
+        `UPDATE preview_rows AS s SET row_id = (${selectRowId})
          WHERE ${IS_STAGED} AND side = 'file' AND row_id IS NULL`,
         [previewId, tableId],
+      );
+    const joinUnmatched = side =>
+      `${joinSide(side, 'match_key')} AND NOT ${isRowOnSide('file')}`;
+
+    if (hasExportedRows) {
+      matchRecords(
+        `SELECT o.row_id FROM ${joinSide('exported', 'match_key')} AND ${isRowOnSide('local')}`,
+      );
+    }
+    matchRecords(
+      `SELECT o.row_id FROM ${joinUnmatched('local')} ORDER BY o.is_deleted`,
+    );
+    for (const side of ALTERNATIVE_KEY_KINDS) {
+      matchRecords(
+        `SELECT iif(count(*) = 1, o.row_id, NULL) FROM ${joinUnmatched(side)}`,
       );
     }
   },

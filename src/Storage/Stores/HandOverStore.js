@@ -12,11 +12,15 @@ export const createReader = database => ({
     return records.map(record => JSON.parse(record.details));
   },
 
-  /** The hand-overs whose content the report has, its own included. */
-  listReceivedHandOverIds: async reportId => {
+  /**
+   * The hand-overs whose content the report has, its own included. With
+   * `lastKeys`, only those that arrived after that checkpoint.
+   */
+  listReceivedHandOverIds: async (reportId, lastKeys) => {
     const records = await database.query(
-      `SELECT hand_over_id AS id FROM hand_over_receipts WHERE report_key = ${REPORT_KEY}`,
-      [reportId],
+      `SELECT hand_over_id AS id FROM hand_over_receipts
+       WHERE report_key = ${REPORT_KEY} AND coalesce(merge_key, 0) > ?`,
+      [reportId, lastKeys?.merge ?? -1],
     );
     return records.map(record => record.id);
   },
@@ -48,13 +52,14 @@ export const createWriter = batch => ({
     );
   },
 
-  /** Adds `lastKeys`: any later change, photo or merged row has a greater key. */
+  /** Adds `lastKeys`: any later change, photo or merge has a greater key. */
   saveCheckpoint: (reportId, checkpoint) => {
     batch.addStatement(
       `INSERT INTO hand_over_checkpoints (report_key, details)
        VALUES (${REPORT_KEY}, json_set(?, '$.lastKeys', json_object(
          'change', ${LAST_CHANGE_KEY},
          'photo', (SELECT coalesce(max(photo_key), 0) FROM photos),
+         'merge', (SELECT coalesce(max(merge_key), 0) FROM merges),
          'mergedRow', (SELECT coalesce(max(merged_row_key), 0) FROM merged_rows))))`,
       [reportId, JSON.stringify(checkpoint)],
     );

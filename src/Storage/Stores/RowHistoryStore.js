@@ -66,6 +66,17 @@ export const createReader = database => {
       );
     },
 
+    /** Those of `rowIds` that have a change in any of `fields`. */
+    listRowIdsWithChanges: async (table, rowIds, fields) => {
+      const records = await database.query(
+        `SELECT ids.value AS id FROM json_each(?) ids WHERE EXISTS (
+           SELECT 1 FROM changes WHERE table_key = ${TABLE_KEY} AND row_id = ids.value
+             AND field IN (SELECT value FROM json_each(?)))`,
+        [JSON.stringify(rowIds), table.id, JSON.stringify(fields)],
+      );
+      return records.map(record => record.id);
+    },
+
     /**
      * As `forEachRowPage`. With `options.lastKeys`, those of a checkpoint,
      * it visits only the rows that were changed or merged since.

@@ -29,6 +29,16 @@ export const createReader = database => ({
     return records.map(record => record.id);
   },
 
+  /** Those of `rowIds` that `table` has, deleted or not, as a set. */
+  findStoredRowIds: async (table, rowIds) => {
+    const records = await database.query(
+      `SELECT r.id FROM json_each(?) ids
+       CROSS JOIN table_rows r ON r.table_key = ${TABLE_KEY} AND r.id = ids.value`,
+      [JSON.stringify(rowIds), table.id],
+    );
+    return new Set(records.map(record => record.id));
+  },
+
   /** The number of keys that exactly one unmatched row has on each side. */
   countKeyMatches: async ({ previewId, tableId }) => {
     const [{ count }] = await database.query(
@@ -62,16 +72,14 @@ export const createWriter = batch => ({
       records,
     ),
 
-  /** Unstages those of the hand-over's `rowIds` that this phone has too. */
-  unstageSharedRows: ({ previewId, tableId }, rowIds) =>
-    batch.addBulkStatement(
+  /** Unstages every record of the rows that are staged on the side 'shared'. */
+  unstageSharedRows: ({ previewId, tableId }) => {
+    batch.addStatement(
       `DELETE FROM preview_rows AS s WHERE ${IS_STAGED} AND row_id IN (
-         SELECT (SELECT r.id FROM table_rows r
-           WHERE r.table_key = ${TABLE_KEY} AND r.id = ids.value)
-         FROM json_each(?) ids)`,
-      [previewId, tableId, tableId],
-      rowIds,
-    ),
+         SELECT row_id FROM preview_rows s WHERE ${IS_STAGED} AND side = 'shared')`,
+      [previewId, tableId, previewId, tableId],
+    );
+  },
 
   saveIdentityMatches: ({ previewId, tableId }) => {
     batch.addStatement(

@@ -113,12 +113,14 @@ export const createReader = database => {
       const [gap] = await database.query(
         `SELECT previousOrder,
            (SELECT min(position) FROM table_rows
-            WHERE table_key = ${TABLE_KEY} AND position > previousOrder) AS nextOrder
-         FROM (SELECT coalesce(
-           (SELECT max(position) FROM live_rows WHERE ${IS_UNDER_NODE}),
-           (SELECT max(position) FROM table_rows WHERE table_key = ${TABLE_KEY}),
-           0) AS previousOrder)`,
-        [table.id, table.id, ...getPathRange(path), table.id],
+            WHERE table_key = ${TABLE_KEY} AND position > previousOrder) AS nextOrder,
+           isNewNode
+         FROM (
+           SELECT count(*) = 0 AS isNewNode, coalesce(max(position),
+             (SELECT max(position) FROM table_rows WHERE table_key = ${TABLE_KEY}),
+             0) AS previousOrder
+           FROM live_rows WHERE ${IS_UNDER_NODE})`,
+        [table.id, table.id, table.id, ...getPathRange(path)],
       );
       return gap;
     },

@@ -16,12 +16,15 @@ const IS_REVERSIBLE = `
     WHERE table_key = c.table_key AND row_id = c.row_id
       AND +action_id = c.action_id AND field <> c.field))`;
 
+// A change's action `a`, if it has one, is neither undone nor an undo.
+const IS_IN_EFFECT = "(a.id IS NULL OR (NOT a.is_undone AND a.kind <> 'undo'))";
+
 // The row of change `c` has a later change that has not been undone.
 const HAS_LATER_CHANGE = `EXISTS (
   SELECT 1 FROM changes later LEFT JOIN actions a ON a.id = later.action_id
   WHERE later.table_key = c.table_key AND later.row_id = c.row_id
     AND +later.change_key > c.change_key AND later.action_id IS NOT c.action_id
-    AND (a.id IS NULL OR (NOT a.is_undone AND a.kind <> 'undo')))`;
+    AND ${IS_IN_EFFECT})`;
 
 export const createReader = database => ({
   /** The report's newest action that can be undone, or null. */
@@ -36,6 +39,33 @@ export const createReader = database => ({
       [reportId],
     );
     return action;
+  },
+
+  loadAddedColumnIds: async actionId => {
+    const [{ ids }] = await database.query(
+      'SELECT added_column_ids AS ids FROM actions WHERE id = ?',
+      [actionId],
+    );
+    return JSON.parse(ids) ?? [];
+  },
+
+  /** Whether `column` has a photo, a change or a value that is not the action's. */
+  hasOtherColumnContent: async (table, column, actionId) => {
+    const [{ hasContent }] = await database.query(
+      `SELECT EXISTS (SELECT 1 FROM photos WHERE table_key = t.table_key AND column_id = ?)
+         OR EXISTS (
+           SELECT 1 FROM changes c LEFT JOIN actions a ON a.id = c.action_id
+           WHERE c.table_key = t.table_key AND c.field = ? AND c.action_id IS NOT ?
+             AND ${IS_IN_EFFECT})
+         OR EXISTS (
+           SELECT 1 FROM table_rows r WHERE r.table_key = t.table_key AND r.cells ->> ? <> ''
+             AND NOT EXISTS (SELECT 1 FROM changes c
+               WHERE c.table_key = r.table_key AND c.row_id = r.id AND +c.action_id = ?)
+         ) AS hasContent
+       FROM report_tables t WHERE t.id = ?`,
+      [column.id, column.id, actionId, `$[${column.slot}]`, actionId, table.id],
+    );
+    return hasContent === 1;
   },
 
   /** `{ tableId, rowCount, minPath, maxPath }` for each table the action changed. */
@@ -73,6 +103,13 @@ export const createReader = database => ({
 });
 
 export const createWriter = batch => ({
+  saveAddedColumnIds: (actionId, columnIds) => {
+    batch.addStatement('UPDATE actions SET added_column_ids = ? WHERE id = ?', [
+      JSON.stringify(columnIds),
+      actionId,
+    ]);
+  },
+
   markActionUndone: actionId => {
     batch.addStatement('UPDATE actions SET is_undone = 1 WHERE id = ?', [
       actionId,
