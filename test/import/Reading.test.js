@@ -182,6 +182,7 @@ describe('header', () => {
       'Project:,Millbrook,,\nCabinet,Fiber,Loss 1310,Photo\nC1,1,,\nC1,2,,\n',
       2,
     ],
+    ['it has no rows', 'Splice report\nCabinet,Loss 1310,Photo\n', 2],
   ])('is found below a title when %s', async (_, text, headerLine) => {
     expect((await previewCsv(app, text)).options.headerLine).toBe(headerLine);
   });

@@ -43,12 +43,24 @@ const hasSameNumericColumns = (record, other) =>
     ([field]) => getFieldKind(field) !== 'text',
   );
 
-export const resemblesDataRow = (record, nextRecord) =>
-  getFieldKind(record.fields.find(field => !isBlank(field))) === 'number' ||
-  (nextRecord !== undefined && hasSamePatterns(record, nextRecord)) ||
+export const resemblesDataRow = (record, nextRecord) => {
+  const kinds = record.fields
+    .filter(field => !isBlank(field))
+    .map(getFieldKind);
+  if (kinds[0] === 'number') {
+    return true;
+  }
   // Below a blank line, a header may name its columns after years.
-  (!record.followsBlankLine &&
-    hasSameNumericColumns(record, nextRecord ?? record));
+  const hasNumericValues =
+    !record.followsBlankLine &&
+    (nextRecord === undefined
+      ? kinds[0] === 'code' || kinds.includes('number')
+      : hasSameNumericColumns(record, nextRecord));
+  return (
+    hasNumericValues ||
+    (nextRecord !== undefined && hasSamePatterns(record, nextRecord))
+  );
+};
 
 /** Whether two consecutive `records` start with identifiers such as `C1` and `C2`. */
 export const hasIdentifierSequence = records =>
