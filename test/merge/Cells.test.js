@@ -205,12 +205,30 @@ describe('a value that a template omitted', () => {
     expect(await readColumn(crew, 'Note')).toEqual(['', 'planned', '']);
   });
 
-  test('survives the crew typing in the cell and clearing it', async () => {
-    const [office, crew] = await startFromTemplate();
-    await typeValue(crew, 2, 'Note', 'wrong row');
-    await typeValue(crew, 2, 'Note', '');
-    await mergeFrom(office, crew);
-    expect(await readColumn(office, 'Note')).toEqual(['', 'planned', '']);
+  describe('that the crew typed over and cleared', () => {
+    const mergeClearedCell = async () => {
+      const [office, crew] = await startFromTemplate();
+      await typeValue(crew, 2, 'Note', 'wrong row');
+      await typeValue(crew, 2, 'Note', '');
+      await mergeFrom(office, crew);
+      return [office, crew];
+    };
+
+    test('survives every merge without a conflict', async () => {
+      const [office, crew] = await mergeClearedCell();
+      await mergeFrom(office, crew);
+      expect(await readColumn(office, 'Note')).toEqual(['', 'planned', '']);
+    });
+
+    test('is in the history once a later value replaces it', async () => {
+      const [office, crew] = await mergeClearedCell();
+      await typeValue(crew, 2, 'Note', 'done');
+      await mergeFrom(office, crew);
+      expect((await loadRow(office, 2)).changes.pop()).toMatchObject({
+        oldValue: 'planned',
+        newValue: 'done',
+      });
+    });
   });
 
   test('is in the history once the crew’s value replaces it', async () => {

@@ -4,6 +4,7 @@ import {
   findNewerSide,
   getInitialValue,
   getUnseenChanges,
+  hasUnrecordedValue,
   LOCAL,
   removeUndonePairs,
 } from './Histories';
@@ -44,9 +45,10 @@ const fillOmittedValue = (state, other) => {
   if (changes.length > 0 && changes.every(change => change.newValue !== '')) {
     return { ...state, value: other.value };
   }
-  return getInitialValue(state) === ''
-    ? { ...state, value: getInitialValue(other) }
-    : state;
+  const value = hasUnrecordedValue(other)
+    ? other.value
+    : getInitialValue(other);
+  return getInitialValue(state) === '' ? { ...state, value } : state;
 };
 
 const isNumberColumn = column => column.type === 'number';

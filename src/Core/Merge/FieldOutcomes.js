@@ -1,7 +1,13 @@
 import { FLAG_SET, parseReview } from '../Fields';
 import { splitNameList } from '../Photos';
 import { mergeCell, mergeField, mergeMark } from './FieldMerge';
-import { getUnseenChanges, hasUnseenEdit, INCOMING, LOCAL } from './Histories';
+import {
+  getUnseenChanges,
+  hasUnrecordedValue,
+  hasUnseenEdit,
+  INCOMING,
+  LOCAL,
+} from './Histories';
 import { hasSameNames, limitPhotoList, mergePhotoLists } from './PhotoMerge';
 import { translatePhotoNames } from './PhotoRenaming';
 
@@ -52,20 +58,23 @@ const resolvePhotoCell = (comparison, registry) => {
 
 /**
  * A crew that started from a template never saw this phone's imported value.
- * It becomes the old value of the crew's first change, so the history has it.
+ * It becomes the old value of the crew's next change, so the history has it.
  */
 const recordImportedValue = outcome => {
   const { local, incoming, value } = outcome;
   const replacesUnseenValue =
-    local.changes.length === 0 &&
-    local.value !== '' &&
     local.value !== value &&
-    incoming.changes[0]?.oldValue === '';
+    hasUnrecordedValue(local) &&
+    incoming.changes.every(change => change.newValue !== local.value);
   if (!replacesUnseenValue) {
     return outcome;
   }
-  const [firstChange, ...laterChanges] = incoming.changes;
-  const changes = [{ ...firstChange, oldValue: local.value }, ...laterChanges];
+  const [firstChange] = getUnseenChanges(incoming.changes, local.changes);
+  const changes = incoming.changes.map(change =>
+    change === firstChange && change.oldValue === ''
+      ? { ...change, oldValue: local.value }
+      : change,
+  );
   return { ...outcome, incoming: { ...incoming, changes } };
 };
 

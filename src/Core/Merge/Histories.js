@@ -56,6 +56,17 @@ export const removeUndonePairs = changes => {
 export const getInitialValue = ({ value, changes }) =>
   removeUndonePairs(changes)[0]?.oldValue ?? value;
 
+/**
+ * Whether no change mentions the field's value. It was imported, and any changes
+ * are those of a crew whose template omitted it, and who left the cell empty.
+ */
+export const hasUnrecordedValue = ({ value, changes }) =>
+  value !== '' &&
+  (changes[changes.length - 1]?.newValue ?? '') === '' &&
+  changes.every(
+    change => change.oldValue !== value && change.newValue !== value,
+  );
+
 /** Whether `changes` applied or declined `value` from a revised design. */
 const hasSeenDesignValue = (changes, value) =>
   removeUndonePairs(changes).some(
