@@ -11,27 +11,27 @@ import { useMemo } from 'react';
 import DoubleTapBlocker from './Controls/DoubleTapBlocker';
 import IncomingFileHost from './Controls/IncomingFileHost';
 import useTheme from './Hooks/useTheme';
+import AddFibersScreen from './Screens/AddFibers/AddFibersScreen';
+import CameraScreen from './Screens/Camera/CameraScreen';
+import ColumnRunScreen from './Screens/ColumnRun/ColumnRunScreen';
+import ColumnsScreen from './Screens/Columns/ColumnsScreen';
 import ExportScreen from './Screens/Export/ExportScreen';
 import FilesScreen from './Screens/Files/FilesScreen';
-import ColumnsScreen from './Screens/Columns/ColumnsScreen';
-import ColumnRunScreen from './Screens/ColumnRun/ColumnRunScreen';
-import AddFibersScreen from './Screens/AddFibers/AddFibersScreen';
+import HandOverScreen from './Screens/HandOver/HandOverScreen';
 import HierarchyScreen from './Screens/Hierarchy/HierarchyScreen';
+import HistoryScreen from './Screens/History/HistoryScreen';
 import HomeScreen from './Screens/Home/HomeScreen';
 import ImportScreen from './Screens/Import/ImportScreen';
-import HandOverScreen from './Screens/HandOver/HandOverScreen';
 import MergePreviewScreen from './Screens/MergePreview/MergePreviewScreen';
-import UpdateCsvScreen from './Screens/UpdateCsv/UpdateCsvScreen';
 import NewReportScreen from './Screens/NewReport/NewReportScreen';
-import HistoryScreen from './Screens/History/HistoryScreen';
+import PhotoViewerScreen from './Screens/PhotoViewer/PhotoViewerScreen';
 import PhotoReviewScreen from './Screens/Photos/PhotoReviewScreen';
 import PhotosScreen from './Screens/Photos/PhotosScreen';
 import ProblemsScreen from './Screens/Problems/ProblemsScreen';
 import ReportScreen from './Screens/Report/ReportScreen';
-import SettingsScreen from './Screens/Settings/SettingsScreen';
-import CameraScreen from './Screens/Camera/CameraScreen';
-import PhotoViewerScreen from './Screens/PhotoViewer/PhotoViewerScreen';
 import RowEditorScreen from './Screens/RowEditor/RowEditorScreen';
+import SettingsScreen from './Screens/Settings/SettingsScreen';
+import UpdateCsvScreen from './Screens/UpdateCsv/UpdateCsvScreen';
 
 const Stack = createStackNavigator();
 
@@ -44,10 +44,34 @@ const SCREEN_OPTIONS = {
 };
 
 // A swipe must not discard a capture, and in the viewer it changes the photo.
-const MEDIA_SCREEN_OPTIONS = { gestureEnabled: false };
+const MEDIA_OPTIONS = { gestureEnabled: false };
 
 // The back swipe would cancel a sliding tap on a key at the left edge.
-const KEYPAD_SCREEN_OPTIONS = { gestureEnabled: false };
+const KEYPAD_OPTIONS = { gestureEnabled: false };
+
+const ROUTES = [
+  { name: 'Home', component: HomeScreen },
+  { name: 'Settings', component: SettingsScreen },
+  { name: 'Files', component: FilesScreen },
+  { name: 'Import', component: ImportScreen },
+  { name: 'NewReport', component: NewReportScreen },
+  { name: 'Columns', component: ColumnsScreen },
+  { name: 'Report', component: ReportScreen },
+  { name: 'Hierarchy', component: HierarchyScreen },
+  { name: 'AddFibers', component: AddFibersScreen },
+  { name: 'RowEditor', component: RowEditorScreen },
+  { name: 'ColumnRun', component: ColumnRunScreen, options: KEYPAD_OPTIONS },
+  { name: 'Camera', component: CameraScreen, options: MEDIA_OPTIONS },
+  { name: 'PhotoViewer', component: PhotoViewerScreen, options: MEDIA_OPTIONS },
+  { name: 'Photos', component: PhotosScreen },
+  { name: 'PhotoReview', component: PhotoReviewScreen, options: MEDIA_OPTIONS },
+  { name: 'Problems', component: ProblemsScreen },
+  { name: 'History', component: HistoryScreen },
+  { name: 'Export', component: ExportScreen },
+  { name: 'HandOver', component: HandOverScreen },
+  { name: 'UpdateCsv', component: UpdateCsvScreen },
+  { name: 'MergePreview', component: MergePreviewScreen },
+];
 
 const ScreenLayout = ({ children }) => {
   const isFocused = useIsFocused();
@@ -85,43 +109,9 @@ const RootStack = () => {
         screenOptions={SCREEN_OPTIONS}
         screenLayout={renderScreenLayout}
       >
-        <Stack.Screen name="Export" component={ExportScreen} />
-        <Stack.Screen name="Files" component={FilesScreen} />
-        <Stack.Screen name="Home" component={HomeScreen} />
-        <Stack.Screen name="Import" component={ImportScreen} />
-        <Stack.Screen name="HandOver" component={HandOverScreen} />
-        <Stack.Screen name="MergePreview" component={MergePreviewScreen} />
-        <Stack.Screen name="UpdateCsv" component={UpdateCsvScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="NewReport" component={NewReportScreen} />
-        <Stack.Screen name="Report" component={ReportScreen} />
-        <Stack.Screen name="Columns" component={ColumnsScreen} />
-        <Stack.Screen name="Hierarchy" component={HierarchyScreen} />
-        <Stack.Screen
-          name="ColumnRun"
-          component={ColumnRunScreen}
-          options={KEYPAD_SCREEN_OPTIONS}
-        />
-        <Stack.Screen name="AddFibers" component={AddFibersScreen} />
-        <Stack.Screen name="RowEditor" component={RowEditorScreen} />
-        <Stack.Screen
-          name="Camera"
-          component={CameraScreen}
-          options={MEDIA_SCREEN_OPTIONS}
-        />
-        <Stack.Screen
-          name="PhotoViewer"
-          component={PhotoViewerScreen}
-          options={MEDIA_SCREEN_OPTIONS}
-        />
-        <Stack.Screen
-          name="PhotoReview"
-          component={PhotoReviewScreen}
-          options={MEDIA_SCREEN_OPTIONS}
-        />
-        <Stack.Screen name="Photos" component={PhotosScreen} />
-        <Stack.Screen name="Problems" component={ProblemsScreen} />
-        <Stack.Screen name="History" component={HistoryScreen} />
+        {ROUTES.map(route => (
+          <Stack.Screen key={route.name} {...route} />
+        ))}
       </Stack.Navigator>
       <IncomingFileHost />
     </NavigationContainer>
