@@ -34,16 +34,16 @@ const SPECIES_REMOVAL = `
 /** Returns a `vm` context with only the built-ins that the phone has. */
 exports.createHermesContext = () => {
   const context = vm.createContext();
-  const evaluate = code => vm.runInContext(code, context);
+  const evaluateCode = code => vm.runInContext(code, context);
 
   for (const [ownerName, memberNames] of Object.entries(MISSING_MEMBERS)) {
-    const owner = evaluate(HIDDEN_OWNERS[ownerName] ?? ownerName);
+    const owner = evaluateCode(HIDDEN_OWNERS[ownerName] ?? ownerName);
     memberNames.forEach(name => delete owner[name]);
   }
-  evaluate('Object.getOwnPropertyNames(globalThis)')
+  evaluateCode('Object.getOwnPropertyNames(globalThis)')
     .filter(name => !STANDARD_GLOBALS.includes(name))
-    .forEach(name => evaluate(`delete globalThis.${name}`));
-  evaluate(SPECIES_REMOVAL);
-  evaluate(REACT_NATIVE_SETUP);
+    .forEach(name => evaluateCode(`delete globalThis.${name}`));
+  evaluateCode(SPECIES_REMOVAL);
+  evaluateCode(REACT_NATIVE_SETUP);
   return Object.assign(context, HOST_GLOBALS);
 };

@@ -62,7 +62,7 @@ const OutputSheet = ({
   const navigation = useNavigation();
   const shareEntries = useShareEntries();
 
-  const handleOpenFolder = () => {
+  const handleOpenDirectory = () => {
     onClose();
     navigation.push('Files', { directory: output.directory });
   };
@@ -86,7 +86,7 @@ const OutputSheet = ({
               label="Open folder"
               icon="folder-outline"
               variant="outlined"
-              onPress={handleOpenFolder}
+              onPress={handleOpenDirectory}
             />
           )}
           <Button label="Share" icon="share-variant" onPress={handleShare} />

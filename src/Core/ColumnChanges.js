@@ -75,12 +75,12 @@ const findConversion = (column, draft) => {
   if (!changesMark && !convertsDates(draft)) {
     return null;
   }
-  const convert = value =>
+  const convertCell = value =>
     convertValue(draft, restoreDecimalMark(column, value));
-  return { column, changesMark, convert };
+  return { column, changesMark, convertCell };
 };
 
-/** `{ column, changesMark, convert }` for each column whose values may change. */
+/** `{ column, changesMark, convertCell }` for each column whose values may change. */
 export const getConversions = (table, drafts) => {
   const draftsById = new Map(drafts.map(draft => [draft.id, draft]));
   return table.columns
@@ -92,8 +92,8 @@ export const getConversions = (table, drafts) => {
 /** The edit repeats the review, because a new spelling must not clear it. */
 export const createConversionEdit = (row, conversions) => {
   const valuesByField = { [REVIEW_FIELD]: serializeReview(row.review) };
-  for (const { column, convert } of conversions) {
-    valuesByField[column.id] = convert(getCellValue(row, column));
+  for (const { column, convertCell } of conversions) {
+    valuesByField[column.id] = convertCell(getCellValue(row, column));
   }
   return { row, valuesByField };
 };

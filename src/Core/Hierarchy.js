@@ -6,7 +6,7 @@ import { isBlank, normalizeName, toComparisonKey } from './Text';
 // by the separator. The rows under a node are therefore one index range.
 export const PATH_SEPARATOR = '\u001f';
 export const ROOT_PATH = PATH_SEPARATOR;
-export const BLANK_LABEL = '(blank)';
+const BLANK_LABEL = '(blank)';
 
 const CHARACTER_AFTER_SEPARATOR = '\u0020';
 // eslint-disable-next-line no-control-regex

@@ -14,8 +14,6 @@ export const SIZES = {
   topBar: 52,
   icon: 24,
   addButton: 60,
-  // Bottom padding that lets a list's last item scroll clear of AddButton.
-  addButtonClearance: 92,
   maxContentWidth: 720,
   maxSheetWidth: 560,
 };

@@ -38,7 +38,7 @@ export const formatBytes = byteCount => {
 
 export const formatDate = timestamp => moment(timestamp).format('D MMM YYYY');
 
-export const formatTime = timestamp => moment(timestamp).format('HH:mm');
+const formatTime = timestamp => moment(timestamp).format('HH:mm');
 
 export const formatDateTime = timestamp =>
   `${formatDate(timestamp)}, ${formatTime(timestamp)}`;

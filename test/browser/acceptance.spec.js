@@ -58,7 +58,7 @@ const openDirectoryWithPhotoAndExport = async page => {
   await openImportedRow(page, PHOTO_TABLE);
   await editor.takePhoto('Photo');
   await exportCsvFromEditor();
-  await exportPage.openFolder();
+  await exportPage.openOutputDirectory();
 };
 
 test('1. a fresh install shows the empty state', async ({ page }) => {

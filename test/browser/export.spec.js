@@ -44,10 +44,10 @@ const openExport = async page => {
   return new ExportPage(page);
 };
 
-const openExportedFolder = async page => {
+const openExportDirectory = async page => {
   const exportPage = await openExport(page);
   await exportPage.startExport();
-  await exportPage.openFolder();
+  await exportPage.openOutputDirectory();
   return new FilesPage(page);
 };
 
@@ -158,7 +158,7 @@ test.describe('Export', () => {
 
 test.describe('File browser', () => {
   test('Create ZIP lists a valid archive with its size', async ({ page }) => {
-    const filesPage = await openExportedFolder(page);
+    const filesPage = await openExportDirectory(page);
     await filesPage.selectEntries(['Job.csv']);
     await expectAccessible(page);
     await filesPage.createZip('day1');
@@ -172,7 +172,7 @@ test.describe('File browser', () => {
   });
 
   test('a double tap on Create writes one archive', async ({ page }) => {
-    const filesPage = await openExportedFolder(page);
+    const filesPage = await openExportDirectory(page);
     await filesPage.selectEntries(['Job.csv']);
     await filesPage.getButton('Create ZIP').dblclick();
     await filesPage.getButton('Create').dblclick();
@@ -183,14 +183,14 @@ test.describe('File browser', () => {
   });
 
   test('deleting the last file shows the empty state', async ({ page }) => {
-    const filesPage = await openExportedFolder(page);
+    const filesPage = await openExportDirectory(page);
     await filesPage.selectEntries(['Job.csv']);
     await filesPage.deleteSelection();
     await expect(page.getByText('Folder is empty')).toBeVisible();
   });
 
   test('an export can be deleted while storage is full', async ({ page }) => {
-    const filesPage = await openExportedFolder(page);
+    const filesPage = await openExportDirectory(page);
     await filesPage.selectEntries(['Job.csv']);
     await fillStorage(page);
     await filesPage.deleteSelection();
@@ -198,7 +198,7 @@ test.describe('File browser', () => {
   });
 
   test('deleting a report’s folder says where to do that', async ({ page }) => {
-    const filesPage = await openExportedFolder(page);
+    const filesPage = await openExportDirectory(page);
     await filesPage.openAncestor('Reports');
     await filesPage.selectEntries(['Job']);
     await filesPage.getButton('Delete').click();
@@ -208,7 +208,7 @@ test.describe('File browser', () => {
   });
 
   test('a CSV opens as an import', async ({ page }) => {
-    const filesPage = await openExportedFolder(page);
+    const filesPage = await openExportDirectory(page);
     await filesPage.chooseFileAction('Job.csv', 'Open as import');
     await expect(new ImportPage(page).firstRows).toContainText('North');
   });

@@ -154,7 +154,7 @@ test('a plain ZIP opens from Home and from the file browser', async ({
   expect(job.records[1]).toEqual(['Côte', 'a.jpg|lost.jpg']);
   expect(job.entries['photos/a.jpg']).toEqual(createJpegBytes('named'));
 
-  await phone.exportPage.openFolder();
+  await phone.exportPage.openOutputDirectory();
   await files.chooseFileAction('Again.zip', 'Open ZIP');
   await expect(phone.importPage.reportName).toHaveValue('Again');
   await expect(page.getByText('Column settings remembered')).toBeVisible();

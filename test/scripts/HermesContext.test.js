@@ -3,7 +3,7 @@ import { version } from 'hermes-compiler/package.json';
 import { createHermesContext } from '../../scripts/emptyContext/createHermesContext';
 import { HERMES_VERSION } from '../../scripts/emptyContext/hermesBuiltIns';
 
-const evaluate = code => vm.runInContext(code, createHermesContext());
+const evaluateCode = code => vm.runInContext(code, createHermesContext());
 
 test('the built-ins were listed for the installed version of Hermes', () => {
   expect(HERMES_VERSION).toBe(version);
@@ -22,7 +22,7 @@ test.each([
   '[1].values().map(String)',
   'Object.groupBy([], String)',
 ])('%s throws in the empty context', code => {
-  expect(() => evaluate(code)).toThrow(
+  expect(() => evaluateCode(code)).toThrow(
     /is not (defined|a function|a constructor)/,
   );
 });
@@ -30,9 +30,9 @@ test.each([
 test('subarray of a subclass returns a plain Uint8Array', () => {
   const code =
     'new (class extends Uint8Array {})(2).subarray(1).constructor.name';
-  expect(evaluate(code)).toBe('Uint8Array');
+  expect(evaluateCode(code)).toBe('Uint8Array');
 });
 
 test('the functions that decode UTF-8 on the phone remain', () => {
-  expect(evaluate('decodeURIComponent(escape(atob("w6k=")))')).toBe('é');
+  expect(evaluateCode('decodeURIComponent(escape(atob("w6k=")))')).toBe('é');
 });

@@ -20,7 +20,7 @@ import { describePhotoFile } from '../Shared/PhotoFiles';
  * Reads every photo cell of `targets`. Resolves the `absentNames` that no file
  * has, the `namedFiles`, and `matchCount`, the references with one file.
  */
-const surveyReferences = async (storage, targets, findPhotoFiles) => {
+const collectReferences = async (storage, targets, findPhotoFiles) => {
   const absentNames = new Set();
   const namedFiles = new Set();
   let matchCount = 0;
@@ -54,7 +54,7 @@ export const attachArchivePhotos = async (
   task,
 ) => {
   const findPhotoFiles = createPhotoFinder(files);
-  const { absentNames, namedFiles, matchCount } = await surveyReferences(
+  const { absentNames, namedFiles, matchCount } = await collectReferences(
     storage,
     targets,
     findPhotoFiles,

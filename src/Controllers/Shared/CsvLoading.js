@@ -51,7 +51,7 @@ const createRowAppender = (insertRows, signal) => {
 /**
  * Loads `source`, a `{ file: { path, name }, options, tableName, columnNames,
  * columns }` as a preview has them, and resolves the unfinished table. The caller
- * reveals or discards it. `task` is `{ signal, onProgress, limits }`.
+ * reveals or discards it. `task` is `{ signal, onProgress }`.
  *
  * The file is read a second time only when a late value turns a preselected
  * number column into text, and rows were already stored as numbers.

@@ -1,6 +1,6 @@
 import { AppError, throwIfCancelled } from '../../Core/AppError';
 import { createCsvReader } from '../../Core/Csv/CsvReader';
-import { IMPORT_LIMITS, requireFileSize } from '../../Core/Csv/ImportLimits';
+import { requireFileSize } from '../../Core/Csv/ImportLimits';
 
 /** The `chunkBytes` for an `onRows` that never yields to the event loop. */
 export const SCAN_CHUNK_BYTES = 16 * 1024;
@@ -12,16 +12,16 @@ export const SCAN_CHUNK_BYTES = 16 * 1024;
  */
 export const readCsvFile = async (
   storage,
-  { path, options, limits = IMPORT_LIMITS, chunkBytes, signal, onProgress },
+  { path, options, chunkBytes, signal, onProgress },
   onRows,
 ) => {
   const size = await storage.getFileSize(path);
-  requireFileSize(size, limits);
+  requireFileSize(size);
   if (size === 0) {
     throw new AppError('csvEmpty');
   }
 
-  const reader = createCsvReader(options, limits);
+  const reader = createCsvReader(options);
   const readChunk = async (binary, fractionRead, stopReading) => {
     throwIfCancelled(signal);
     reader.appendChunk(binary, fractionRead === 1);

@@ -7,19 +7,13 @@ import {
 } from '../Limits';
 
 export const IMPORT_LIMITS = {
-  maxFileBytes: MAX_IMPORT_BYTES,
   maxRecordBytes: MAX_RECORD_BYTES,
   maxRowCount: MAX_IMPORT_ROWS,
   maxColumnCount: MAX_COLUMNS_PER_TABLE,
 };
 
-/** For a file that the app wrote itself. */
-export const NO_LIMITS = Object.fromEntries(
-  Object.keys(IMPORT_LIMITS).map(key => [key, Infinity]),
-);
-
-export const requireFileSize = (size, { maxFileBytes } = IMPORT_LIMITS) => {
-  if (size > maxFileBytes) {
-    throw new AppError('csvTooLarge', { size, limit: maxFileBytes });
+export const requireFileSize = size => {
+  if (size > MAX_IMPORT_BYTES) {
+    throw new AppError('csvTooLarge', { size, limit: MAX_IMPORT_BYTES });
   }
 };

@@ -7,7 +7,7 @@ import {
 } from './ZipRecords';
 
 // The largest values that the format's fields hold without ZIP64.
-export const MAX_ARCHIVE_BYTES = 2 ** 32 - 1;
+const MAX_ARCHIVE_BYTES = 2 ** 32 - 1;
 export const MAX_ARCHIVE_ENTRIES = 2 ** 16 - 1;
 
 const UNICODE_PATH_FIELD_BYTES = 9;

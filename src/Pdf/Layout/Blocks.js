@@ -11,14 +11,7 @@ const TILE_GAP = 8;
 const TILE_PADDING = 9;
 const TILE_RADIUS = 5;
 
-export const createRectangle = ({
-  x,
-  y,
-  width,
-  height,
-  color,
-  radius = 0,
-}) => ({
+const createRectangle = ({ x, y, width, height, color, radius = 0 }) => ({
   type: 'rectangle',
   x,
   y,

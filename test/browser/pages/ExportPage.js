@@ -44,7 +44,7 @@ export class ExportPage {
     );
   }
 
-  async openFolder() {
+  async openOutputDirectory() {
     await this.successSheet
       .getByRole('button', { name: 'Open folder' })
       .click();

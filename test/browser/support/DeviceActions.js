@@ -41,11 +41,6 @@ export const pickFiles = async (page, files, trigger) => {
   await chooser.setFiles(payloads);
 };
 
-export const cancelPicker = async (page, trigger) => {
-  const chooser = await openChooser(page, trigger);
-  await chooser.element().dispatchEvent('cancel');
-};
-
 /** Delivers `file` as another app's "Open with" does. */
 export const deliverIncomingFile = async (page, file) => {
   const { name, buffer } = await loadFile(file);
