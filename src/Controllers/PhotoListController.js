@@ -1,5 +1,5 @@
 import { getHierarchyColumns } from '../Core/Columns';
-import { getPathDepth } from '../Core/Hierarchy';
+import { getLevelLabel, getPathDepth } from '../Core/Hierarchy';
 import { toComparisonKey } from '../Core/Text';
 import { loadScope, loadTableAndRow } from './Shared/Scopes';
 
@@ -12,11 +12,13 @@ export const createPhotoListController = ({ storage }) => {
     const addPhoto = photo => {
       const key = `${table.id}/${toComparisonKey(photo.groupValue)}`;
       if (!groupsByKey.has(key)) {
-        const nodeValue = groupColumn ? photo.groupValue : null;
+        const nodeLabel = groupColumn
+          ? getLevelLabel(groupColumn, photo.groupValue)
+          : null;
         groupsByKey.set(key, {
           key,
           tableName: table.name,
-          nodeValue,
+          nodeLabel,
           photos: [],
         });
       }
@@ -39,8 +41,8 @@ export const createPhotoListController = ({ storage }) => {
   return {
     /**
      * The records of the photos attached within `target` (see `loadScope`), as
-     * a `{ key, tableName, nodeValue, photos }` for each child node. Where there
-     * are no child nodes, a table has one group with a null `nodeValue`.
+     * a `{ key, tableName, nodeLabel, photos }` for each child node. Where there
+     * are no child nodes, a table has one group with a null `nodeLabel`.
      */
     listPhotoGroups: async target => {
       const { tables, path } = await loadScope(storage, target);

@@ -1,10 +1,6 @@
 import { AppError, throwIfCancelled } from '../Core/AppError';
 import { findColumn } from '../Core/Columns';
-import {
-  getCommonDepth,
-  getHierarchyValues,
-  getRowLabel,
-} from '../Core/Hierarchy';
+import { getCommonDepth, getRowLocation } from '../Core/Hierarchy';
 import { createInverseEdits } from '../Core/Undo';
 import { revertLastMerge } from './Merge/MergeReverter';
 import { revertUpdate } from './Merge/UpdateReverter';
@@ -89,8 +85,8 @@ export const createUndoController = ({ storage, settings }) => {
 
     /**
      * Describes the action that undo would revert, or resolves null. `change`,
-     * `column` and `rowLabel` are of its first row, and `hierarchyValues` name
-     * the deepest node that holds all its rows.
+     * `column` and `rowLabel` are of its first row. `hierarchyValues` and
+     * `nodeLabels` name the deepest node that holds all its rows.
      */
     loadLastAction: async reportId => {
       const action = await storage.loadUndoableAction(reportId);
@@ -108,14 +104,15 @@ export const createUndoController = ({ storage, settings }) => {
         limit: 1,
       });
       const row = await storage.loadRow(table, change.rowId);
+      const location = getRowLocation(table, row);
       const depth = getCommonDepth(minPath, maxPath);
       return {
         ...action,
         tableId,
-        tableName: table.name,
+        ...location,
         hierarchyValues: getHierarchyValues(table, row).slice(0, depth),
+        nodeLabels: location.nodeLabels.slice(0, depth),
         rowCount: sumRowCounts(scopes),
-        rowLabel: getRowLabel(table, row),
         column: findColumn(table, change.field),
         change,
       };

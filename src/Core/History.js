@@ -1,16 +1,14 @@
 import { AppError } from './AppError';
 import { findColumn } from './Columns';
 import { EXISTS_FIELD, FLAG_SET, getFieldValue, isCellField } from './Fields';
-import { getHierarchyValues, getRowLabel } from './Hierarchy';
+import { getRowLocation } from './Hierarchy';
 import { splitPhotoNames } from './Photos';
 import { getCellValue } from './Rows';
 
 /** Returns `change` with its row's present location, and its column if any. */
 export const createHistoryEntry = (table, row, change) => ({
   ...change,
-  tableName: table.name,
-  hierarchyValues: getHierarchyValues(table, row),
-  rowLabel: getRowLabel(table, row),
+  ...getRowLocation(table, row),
   column:
     findColumn(table, change.field) ??
     table.deletedColumns.find(column => column.id === change.field) ??

@@ -1,6 +1,6 @@
 import { getAttachedPhotos, getCellStatus } from './Cells';
 import { getCountedColumns } from './Columns';
-import { getHierarchyValues, getRowLabel } from './Hierarchy';
+import { getRowLocation } from './Hierarchy';
 import { listCellPhotos, splitPhotoNames } from './Photos';
 import { getCellValue } from './Rows';
 
@@ -59,10 +59,8 @@ const FINDERS_BY_KIND = {
 export const findRowProblems = (kind, { table, row, lostPhotoIds }) => {
   const location = {
     tableId: table.id,
-    tableName: table.name,
-    hierarchyValues: getHierarchyValues(table, row),
     rowId: row.id,
-    rowLabel: getRowLabel(table, row),
+    ...getRowLocation(table, row),
   };
   return FINDERS_BY_KIND[kind]({ table, row, lostPhotoIds }).map(
     (finding, indexInRow) => ({ kind, ...location, ...finding, indexInRow }),

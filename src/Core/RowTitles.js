@@ -1,17 +1,18 @@
 import { getHierarchyColumns } from './Columns';
 import { findColorColumnOf } from './FiberColumns';
-import { getLabelColumns } from './Hierarchy';
+
+// Every row label needs these, and finding them matches each column's name.
+const nodeColorColumnsByColumns = new WeakMap();
 
 /** The columns that hold the color of a hierarchy level, such as the tube's. */
-export const getNodeColorColumns = table =>
-  getHierarchyColumns(table)
-    .map(column => findColorColumnOf(table, column))
-    .filter(Boolean);
-
-/** The label's columns without the tube's color, which the row's node shows. */
-export const getTitleColumns = (table, row) => {
-  const nodeColorColumns = getNodeColorColumns(table);
-  return getLabelColumns(table, row).filter(
-    column => !nodeColorColumns.includes(column),
-  );
+export const getNodeColorColumns = table => {
+  if (!nodeColorColumnsByColumns.has(table.columns)) {
+    nodeColorColumnsByColumns.set(
+      table.columns,
+      getHierarchyColumns(table)
+        .map(column => findColorColumnOf(table, column))
+        .filter(Boolean),
+    );
+  }
+  return nodeColorColumnsByColumns.get(table.columns);
 };

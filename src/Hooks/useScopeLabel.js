@@ -1,4 +1,4 @@
-import { formatNodePath } from '../Utils/ActionDescriptions';
+import { formatShortScope } from '../Utils/ActionDescriptions';
 import useReport from './useReport';
 
 /**
@@ -9,9 +9,7 @@ const useScopeLabel = ({ reportId, tableId, hierarchyValues = [] }) => {
   const { report } = useReport(reportId);
   const table = report?.tables.find(({ id }) => id === tableId);
   return {
-    label: table
-      ? formatNodePath([table.name, ...hierarchyValues].slice(-2))
-      : report?.name,
+    label: table ? formatShortScope(table, hierarchyValues) : report?.name,
     hasSeveralTables: !tableId && report?.tables.length > 1,
   };
 };

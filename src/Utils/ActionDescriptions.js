@@ -1,4 +1,4 @@
-import { getNodeLabel } from '../Core/Hierarchy';
+import { getNodeLabel, getNodeLabels } from '../Core/Hierarchy';
 import { splitPhotoNames } from '../Core/Photos';
 import { isBlank, normalizeName } from '../Core/Text';
 import { formatCount } from './Format';
@@ -8,13 +8,21 @@ const MAX_QUOTED_LENGTH = 60;
 export const formatNodePath = hierarchyValues =>
   hierarchyValues.map(getNodeLabel).join(' › ');
 
+/** The path of a node of `table`, or the table's name for its root. */
+export const formatScope = (table, hierarchyValues) =>
+  formatNodePath(getNodeLabels(table, hierarchyValues)) || table.name;
+
+/** As `formatScope`, with only the last two levels, for a title. */
+export const formatShortScope = (table, hierarchyValues) =>
+  formatNodePath(getNodeLabels(table, hierarchyValues).slice(-2)) || table.name;
+
 export const formatRowLocation = (
-  { tableName, hierarchyValues, rowLabel },
+  { tableName, nodeLabels, rowLabel },
   { includesTable },
 ) =>
   formatNodePath([
     ...(includesTable ? [tableName] : []),
-    ...hierarchyValues,
+    ...nodeLabels,
     rowLabel,
   ]);
 
@@ -99,7 +107,7 @@ export const describeUndo = action => {
       : describeOtherAction);
   const location = formatNodePath([
     action.tableName,
-    ...action.hierarchyValues,
+    ...action.nodeLabels,
     ...(action.rowCount === 1 ? [action.rowLabel] : []),
   ]);
   return { ...describeAction(action), location };

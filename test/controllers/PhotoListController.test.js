@@ -17,10 +17,10 @@ test('groups photos by child node, whatever its spelling', async () => {
     await app.controllers.photoLists.listPhotoGroups({ reportId: report.id }),
   ).toMatchObject([
     {
-      nodeValue: 'North',
+      nodeLabel: 'North',
       photos: [{ fileName: 'a.jpg' }, { fileName: 'c.jpg' }],
     },
-    { nodeValue: 'South', photos: [{ fileName: 'b.jpg' }] },
+    { nodeLabel: 'South', photos: [{ fileName: 'b.jpg' }] },
   ]);
 });
 

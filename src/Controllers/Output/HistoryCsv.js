@@ -32,7 +32,7 @@ const toValueLists = entries => {
       timesByTimestamp.get(entry.createdAt),
       entry.crew,
       entry.tableName,
-      formatNodePath(entry.hierarchyValues),
+      formatNodePath(entry.nodeLabels),
       entry.rowLabel,
       title,
       oldText,

@@ -13,9 +13,9 @@ const MAX_DETAIL_LINES = 36;
 const ROW_COLUMN = {
   title: 'Row',
   width: 230,
-  getCell: ({ rowLabel, tableName, hierarchyValues }) => ({
+  getCell: ({ rowLabel, tableName, nodeLabels }) => ({
     text: rowLabel,
-    caption: formatNodePath([tableName, ...hierarchyValues]),
+    caption: formatNodePath([tableName, ...nodeLabels]),
   }),
 };
 const FIELD_COLUMN = {

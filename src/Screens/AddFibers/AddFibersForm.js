@@ -5,7 +5,7 @@ import FormScrollView from '../../Controls/FormScrollView';
 import Screen from '../../Controls/Screen';
 import { getCableNodeValues } from '../../Core/Fibers';
 import useDiscardGuard from '../../Hooks/useDiscardGuard';
-import { formatNodePath } from '../../Utils/ActionDescriptions';
+import { formatScope } from '../../Utils/ActionDescriptions';
 import { formatCount } from '../../Utils/Format';
 import CablePreview from './Sections/CablePreview';
 import ColumnMatches from './Sections/ColumnMatches';
@@ -51,7 +51,7 @@ const AddFibersForm = ({ table, hierarchyValues }) => {
   return (
     <Screen
       title="Add fibers"
-      subtitle={formatNodePath(fixedNodeValues) || table.name}
+      subtitle={formatScope(table, fixedNodeValues)}
       footer={
         <Button
           label={

@@ -5,7 +5,7 @@ import useDialogs from '../../Hooks/useDialogs';
 import useSettings from '../../Hooks/useSettings';
 import useTask from '../../Hooks/useTask';
 import useUndo from '../../Hooks/useUndo';
-import { formatNodePath } from '../../Utils/ActionDescriptions';
+import { formatScope } from '../../Utils/ActionDescriptions';
 import { formatCount } from '../../Utils/Format';
 import { showToast } from '../../Utils/Toasts';
 
@@ -38,7 +38,7 @@ const useAddFibers = table => {
 
   return async request => {
     const nodeValues = getCableNodeValues(table, request);
-    const nodeName = formatNodePath(nodeValues) || table.name;
+    const nodeName = formatScope(table, nodeValues);
     if (!(await confirmNode(nodeValues, nodeName))) {
       return false;
     }

@@ -7,7 +7,7 @@ import Screen from '../../Controls/Screen';
 import { buildPath } from '../../Core/Hierarchy';
 import useSaveToasts from '../../Hooks/useSaveToasts';
 import useUndo from '../../Hooks/useUndo';
-import { formatNodePath } from '../../Utils/ActionDescriptions';
+import { formatShortScope } from '../../Utils/ActionDescriptions';
 import { hideToast } from '../../Utils/Toasts';
 import RunPad from './Pads/RunPad';
 import TextPad from './Pads/TextPad';
@@ -43,7 +43,7 @@ const ColumnRun = ({ table, column, hierarchyValues, start }) => {
   );
   const titleProps = {
     title: column.name,
-    subtitle: formatNodePath(hierarchyValues.slice(-2)) || table.name,
+    subtitle: formatShortScope(table, hierarchyValues),
   };
 
   /** A change from before this run may be anywhere, so it is confirmed first. */

@@ -4,22 +4,23 @@ import {
   isNotApplicable,
 } from '../../Core/Cells';
 import { getHierarchyColumns } from '../../Core/Columns';
-import { getLabelValue } from '../../Core/Hierarchy';
-import { getTitleColumns } from '../../Core/RowTitles';
+import {
+  getLabelColumns,
+  getLabelValue,
+  getLevelLabel,
+} from '../../Core/Hierarchy';
 import { getCellValue } from '../../Core/Rows';
 import { formatNodePath } from '../../Utils/ActionDescriptions';
 import { formatCount, formatInteger } from '../../Utils/Format';
 
-/** The row's hierarchy values. A bare number gets its column's name: "Tube 2". */
 export const getPathLabels = (table, row) =>
-  getHierarchyColumns(table).map(column => {
-    const value = getLabelValue(row, column);
-    return /^\d+$/.test(value) ? `${column.name} ${value}` : value;
-  });
+  getHierarchyColumns(table).map(column =>
+    getLevelLabel(column, getLabelValue(row, column)),
+  );
 
 /** Excludes the run's `column`, so that a row's title is stable while typing. */
 export const getRunTitleColumns = (table, column, row) =>
-  getTitleColumns(
+  getLabelColumns(
     { ...table, columns: table.columns.filter(({ id }) => id !== column.id) },
     row,
   );

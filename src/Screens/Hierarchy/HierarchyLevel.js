@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import Screen from '../../Controls/Screen';
-import { buildPath } from '../../Core/Hierarchy';
+import { buildPath, getNodeLabels } from '../../Core/Hierarchy';
 import useControllers from '../../Hooks/useControllers';
 import useLatestCallback from '../../Hooks/useLatestCallback';
 import useNextMissing from '../../Hooks/useNextMissing';
@@ -8,7 +8,6 @@ import useRememberLocation from '../../Hooks/useRememberLocation';
 import useStoredData from '../../Hooks/useStoredData';
 import useTask from '../../Hooks/useTask';
 import useUndo from '../../Hooks/useUndo';
-import { formatNodePath } from '../../Utils/ActionDescriptions';
 import BackSwipeArea from './Sections/BackSwipeArea';
 import FillSheet from './Sections/FillSheet';
 import LevelFooter from './Sections/LevelFooter';
@@ -54,7 +53,7 @@ const HierarchyLevel = ({
   useRememberLocation(
     'Hierarchy',
     { reportId, tableId, hierarchyValues },
-    formatNodePath([table.name, ...hierarchyValues]),
+    table.name,
   );
 
   const query = searchText.trim();
@@ -125,7 +124,7 @@ const HierarchyLevel = ({
       }
     >
       <LevelHeader
-        hierarchyValues={hierarchyValues}
+        nodeLabels={getNodeLabels(table, hierarchyValues)}
         totals={totals}
         searchText={searchText}
         onSearchChange={handleSearchChange}

@@ -1,7 +1,7 @@
 import { getFillableColumns } from '../../Core/Fill';
 import useDialogs from '../../Hooks/useDialogs';
 import useLatestCallback from '../../Hooks/useLatestCallback';
-import { formatNodePath } from '../../Utils/ActionDescriptions';
+import { formatShortScope } from '../../Utils/ActionDescriptions';
 
 /** Returns `openNodeMenu({ hierarchyValues, totals })`. */
 const useNodeMenu = ({ table, openRoute, onFill, onReview }) => {
@@ -10,7 +10,7 @@ const useNodeMenu = ({ table, openRoute, onFill, onReview }) => {
   return useLatestCallback(async ({ hierarchyValues, totals }) => {
     const isEmpty = totals?.rowCount === 0;
     const runAction = await chooseOption({
-      title: formatNodePath(hierarchyValues.slice(-2)) || table.name,
+      title: formatShortScope(table, hierarchyValues),
       options: [
         {
           label: 'Fill a column',

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { COLUMN_TYPE_OPTIONS } from '../../Controls/ColumnTypes';
 import { getRunnableColumns } from '../../Core/RunColumns';
-import { formatNodePath } from '../../Utils/ActionDescriptions';
+import { formatScope } from '../../Utils/ActionDescriptions';
 import useDialogs from '../../Hooks/useDialogs';
 import useExclusiveAction from '../../Hooks/useExclusiveAction';
 
@@ -22,7 +22,7 @@ const useOpenColumnRun = (table, hierarchyValues) => {
     }
     const columnId = await chooseOption({
       title: 'Column run',
-      message: `Enter one column, row after row, in ${formatNodePath(hierarchyValues) || table.name}.`,
+      message: `Enter one column, row after row, in ${formatScope(table, hierarchyValues)}.`,
       options: columns.map(column => ({
         value: column.id,
         label: column.name,

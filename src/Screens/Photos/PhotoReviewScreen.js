@@ -2,14 +2,14 @@ import { useCallback, useState } from 'react';
 import PhotoPager from '../../Controls/Photos/PhotoPager';
 import RowReviewSheet from '../../Controls/RowReviewSheet';
 import Screen from '../../Controls/Screen';
-import { getHierarchyValues, getRowLabel } from '../../Core/Hierarchy';
+import { getRowLocation } from '../../Core/Hierarchy';
 import { appendRedoNote } from '../../Core/Reviews';
 import useControllers from '../../Hooks/useControllers';
 import useExclusiveAction from '../../Hooks/useExclusiveAction';
 import useOpenRoute from '../../Hooks/useOpenRoute';
 import useStoredData from '../../Hooks/useStoredData';
 import useUndo from '../../Hooks/useUndo';
-import { formatNodePath } from '../../Utils/ActionDescriptions';
+import { formatRowLocation } from '../../Utils/ActionDescriptions';
 import { ellipsizeStart } from '../../Utils/Format';
 import PhotosPlaceholder from './Sections/PhotosPlaceholder';
 import usePhotoList from './usePhotoList';
@@ -28,10 +28,7 @@ const RowLocation = ({ photo }) => {
   }
   const { table, row } = data;
   return ellipsizeStart(
-    formatNodePath([
-      ...getHierarchyValues(table, row),
-      getRowLabel(table, row),
-    ]),
+    formatRowLocation(getRowLocation(table, row), { includesTable: false }),
     MAX_LOCATION_LENGTH,
   );
 };

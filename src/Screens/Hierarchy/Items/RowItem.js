@@ -7,12 +7,12 @@ import RowFlags from '../../../Controls/RowFlags';
 import StatusTag from '../../../Controls/StatusTag';
 import Touchable from '../../../Controls/Touchable';
 import {
-  getHierarchyValues,
+  getLabelColumns,
   getLabelValue,
   getRowLabel,
+  getRowLocation,
 } from '../../../Core/Hierarchy';
 import { getRowTotals } from '../../../Core/RowIndex';
-import { getTitleColumns } from '../../../Core/RowTitles';
 import { SIZES, SPACING } from '../../../Themes/Metrics';
 import { formatNodePath } from '../../../Utils/ActionDescriptions';
 import itemStyles from './ItemStyles';
@@ -20,8 +20,10 @@ import { describeProgress } from './RowTexts';
 
 const RowItem = ({ table, row, isNested, showsPath, onOpen }) => {
   const totals = getRowTotals(table, row);
-  const labelColumns = getTitleColumns(table, row);
-  const path = showsPath ? formatNodePath(getHierarchyValues(table, row)) : '';
+  const labelColumns = getLabelColumns(table, row);
+  const path = showsPath
+    ? formatNodePath(getRowLocation(table, row).nodeLabels)
+    : '';
   const progress = describeProgress(table, row);
 
   return (

@@ -14,7 +14,7 @@ import useControllers from '../../../Hooks/useControllers';
 import useDialogs from '../../../Hooks/useDialogs';
 import useStoredData from '../../../Hooks/useStoredData';
 import useTask from '../../../Hooks/useTask';
-import { formatNodePath } from '../../../Utils/ActionDescriptions';
+import { formatScope } from '../../../Utils/ActionDescriptions';
 import { formatCount } from '../../../Utils/Format';
 import { showToast } from '../../../Utils/Toasts';
 import FillColumnField from './FillColumnField';
@@ -80,7 +80,7 @@ const FillSheet = ({ table, hierarchyValues, onUndo, onClosed }) => {
     <Sheet
       visible={isVisible}
       title="Fill a column"
-      subtitle={`All rows in ${formatNodePath(hierarchyValues) || table.name}`}
+      subtitle={`All rows in ${formatScope(table, hierarchyValues)}`}
       footer={
         <Button
           label={counts ? `Fill ${formatCount(targetCount, 'row')}` : 'Fill'}

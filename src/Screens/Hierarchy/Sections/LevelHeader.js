@@ -2,11 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import Breadcrumb from '../../../Controls/Breadcrumb';
 import CompletionBadge from '../../../Controls/CompletionBadge';
 import SearchField from '../../../Controls/SearchField';
-import { getNodeLabel } from '../../../Core/Hierarchy';
 import { SPACING } from '../../../Themes/Metrics';
 
 const LevelHeader = ({
-  hierarchyValues,
+  nodeLabels,
   totals,
   searchText,
   onSearchChange,
@@ -15,10 +14,7 @@ const LevelHeader = ({
   <View>
     <View testID="level-header" style={styles.pathRow}>
       <View style={styles.breadcrumb}>
-        <Breadcrumb
-          labels={['All', ...hierarchyValues.map(getNodeLabel)]}
-          onSelect={onSelectDepth}
-        />
+        <Breadcrumb labels={['All', ...nodeLabels]} onSelect={onSelectDepth} />
       </View>
       {totals ? <CompletionBadge totals={totals} /> : null}
     </View>

@@ -1,8 +1,8 @@
 import Button from '../../../Controls/Button';
 import EmptyState from '../../../Controls/EmptyState';
-import { formatNodePath } from '../../../Utils/ActionDescriptions';
+import { formatScope } from '../../../Utils/ActionDescriptions';
 
-const NoMatchesState = ({ filter, onSearchWholeTable }) => {
+const NoMatchesState = ({ table, filter, onSearchWholeTable }) => {
   const { hierarchyValues, query, incompleteOnly } = filter;
   if (query === '') {
     return incompleteOnly ? (
@@ -15,7 +15,7 @@ const NoMatchesState = ({ filter, onSearchWholeTable }) => {
     ) : null;
   }
   const subject = incompleteOnly ? 'incomplete row' : 'row';
-  const scope = formatNodePath(hierarchyValues) || 'this table';
+  const scope = formatScope(table, hierarchyValues);
 
   return (
     <EmptyState

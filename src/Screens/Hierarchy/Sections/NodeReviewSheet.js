@@ -1,7 +1,7 @@
 import ReviewSheet from '../../../Controls/ReviewSheet';
 import { buildPath } from '../../../Core/Hierarchy';
 import useSaveReview from '../../../Hooks/useSaveReview';
-import { formatNodePath } from '../../../Utils/ActionDescriptions';
+import { formatScope } from '../../../Utils/ActionDescriptions';
 
 /** Opens when it mounts. `onUndo(actionId)` is the action of its toast. */
 const NodeReviewSheet = ({
@@ -15,7 +15,7 @@ const NodeReviewSheet = ({
 
   return (
     <ReviewSheet
-      subtitle={`All rows in ${formatNodePath(hierarchyValues) || table.name}`}
+      subtitle={`All rows in ${formatScope(table, hierarchyValues)}`}
       totals={totals}
       onSave={choice => saveReview({ tableId: table.id, path, ...choice })}
       onClosed={onClosed}

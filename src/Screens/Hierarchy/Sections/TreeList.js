@@ -49,6 +49,7 @@ const TreeList = ({
       <>
         {summary}
         <NoMatchesState
+          table={table}
           filter={loadedFilter}
           onSearchWholeTable={onSearchWholeTable}
         />

@@ -19,10 +19,10 @@ const setItemSpan = (layout, item, _index, columnCount) => {
   layout.span = isGroup(item) ? columnCount : 1;
 };
 
-const getGroupTitle = ({ tableName, nodeValue }, showsTable) =>
+const getGroupTitle = ({ tableName, nodeLabel }, showsTable) =>
   formatNodePath([
     ...(showsTable ? [tableName] : []),
-    ...(nodeValue === null ? [] : [nodeValue]),
+    ...(nodeLabel === null ? [] : [nodeLabel]),
   ]) || 'All rows';
 
 const PhotoGrid = ({ groups, showsTable, onOpen }) => {

@@ -5,7 +5,7 @@ import CompletionBar from '../../../Controls/CompletionBar';
 import { getHierarchyValues } from '../../../Core/Hierarchy';
 import { getRowTotals } from '../../../Core/RowIndex';
 import useStyles from '../../../Hooks/useStyles';
-import { formatNodePath } from '../../../Utils/ActionDescriptions';
+import { formatScope } from '../../../Utils/ActionDescriptions';
 import { ellipsizeStart } from '../../../Utils/Format';
 
 // Keeps the path near two lines, so that fields fit above the keyboard.
@@ -18,7 +18,7 @@ const RowHeader = ({ table, row }) => {
   const maxPathLength = Math.floor(
     width / fontScale / WINDOW_WIDTH_PER_CHARACTER,
   );
-  const path = formatNodePath(getHierarchyValues(table, row)) || table.name;
+  const path = formatScope(table, getHierarchyValues(table, row));
   const totals = getRowTotals(table, row);
 
   return (
