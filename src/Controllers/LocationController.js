@@ -1,6 +1,10 @@
 import { ignoreStorageFull } from '../Core/AppError';
 import { findColumn } from '../Core/Columns';
-import { buildPath, getHierarchyValues } from '../Core/Hierarchy';
+import {
+  buildPath,
+  getHierarchyValues,
+  getNodeLabels,
+} from '../Core/Hierarchy';
 
 const STORAGE_KEY = 'lastLocation';
 
@@ -37,8 +41,9 @@ export const createLocationController = ({ device, storage }) => {
       device.settings.setItem(STORAGE_KEY, JSON.stringify(location)),
 
     /**
-     * The last location with its node's `hierarchyValues`, or null when there
-     * is none or its target no longer exists.
+     * The last location, or null when there is none or its target no longer
+     * exists. `nodeLabels` describe the target, and `hierarchyValues` name the
+     * tree level to return to: a run's own node, wherever its current row is.
      */
     loadLocation: async () => {
       const location = JSON.parse(
@@ -49,7 +54,13 @@ export const createLocationController = ({ device, storage }) => {
         return null;
       }
       const hierarchyValues = await findHierarchyValues(table, location.params);
-      return hierarchyValues && { ...location, hierarchyValues };
+      return (
+        hierarchyValues && {
+          ...location,
+          nodeLabels: getNodeLabels(table, hierarchyValues),
+          hierarchyValues: location.params.hierarchyValues ?? hierarchyValues,
+        }
+      );
     },
   };
 };

@@ -32,7 +32,16 @@ test('a row’s location survives a relaunch, with the row’s current node', as
     routeName: 'RowEditor',
     params: ids,
     label: 'Fiber 1',
+    nodeLabels: ['East'],
     hierarchyValues: ['East'],
+  });
+});
+
+test('a run returns to the node that it covers, not to its current row’s', async () => {
+  await saveLocation('ColumnRun', { ...ids, hierarchyValues: [] });
+  expect(await app.controllers.locations.loadLocation()).toMatchObject({
+    nodeLabels: ['North'],
+    hierarchyValues: [],
   });
 });
 

@@ -20,11 +20,9 @@ const buildRoutes = ({ routeName, params, hierarchyValues }) => {
 };
 
 /** The tree's label names its table, and any other label something in a node. */
-const describeLocation = ({ routeName, label, hierarchyValues }) =>
+const describeLocation = ({ routeName, label, nodeLabels }) =>
   formatNodePath(
-    routeName === 'Hierarchy'
-      ? [label, ...hierarchyValues]
-      : [...hierarchyValues, label],
+    routeName === 'Hierarchy' ? [label, ...nodeLabels] : [...nodeLabels, label],
   );
 
 const ContinueCard = ({ location, reports }) => {
