@@ -1,6 +1,10 @@
 import { AppError, throwIfCancelled } from '../Core/AppError';
 import { findColumn } from '../Core/Columns';
-import { getCommonDepth, getRowLocation } from '../Core/Hierarchy';
+import {
+  getCommonDepth,
+  getHierarchyValues,
+  getRowLocation,
+} from '../Core/Hierarchy';
 import { createInverseEdits } from '../Core/Undo';
 import { revertLastMerge } from './Merge/MergeReverter';
 import { revertUpdate } from './Merge/UpdateReverter';
