@@ -18,17 +18,13 @@ import {
   listSupersededIds,
 } from '../Core/HandOver/Parts';
 import { createId } from '../Core/Ids';
-import { getPhotosDirectory } from '../Core/Paths';
 import { sumBy } from '../Core/Sums';
 import { createTimestamp } from '../Core/Timestamps';
-import { isContentEntry } from '../Core/Zip/ArchiveEntries';
-import { createFileFinder, openHandOver } from './HandOver/HandOverReader';
+import { inspectFiles } from './HandOver/FileInspection';
+import { openHandOver } from './HandOver/HandOverReader';
 import { writeHandOverZip } from './HandOver/HandOverWriter';
 import { restoreHandOver } from './HandOver/Restoration';
-import { listEntries } from './Output/Directories';
 import { saveOutputFiles } from './Output/OutputFiles';
-import { splitProgress } from './Output/ProgressTracker';
-import { computeFileChecksum } from './Shared/Checksums';
 
 /**
  * A request is that of an export, with `content`: 'everything', 'changes',
@@ -60,11 +56,6 @@ export const createHandOverController = context => {
           scope,
         );
 
-  const countPhotoFiles = async directory =>
-    (await listEntries(storage, getPhotosDirectory(directory))).filter(
-      isContentEntry,
-    ).length;
-
   const createManifest = async (
     { scope, checkpoints, baseline },
     content,
@@ -95,28 +86,6 @@ export const createHandOverController = context => {
       transaction.saveCheckpoint(reportId, { ...getCoverage(scope), parts });
       await transaction.saveReceipts(reportId, [manifest.id]);
     }
-  };
-
-  const findEditedTables = async (directory, { tables }, task) => {
-    const findFile = await createFileFinder(storage, directory);
-    const tasks = splitProgress(task, tables.length);
-    const editedTables = [];
-    for (const [tableIndex, table] of tables.entries()) {
-      const file = findFile(table.exportFileName);
-      const isEdited =
-        file !== undefined &&
-        (file.size !== table.csvBytes ||
-          (await computeFileChecksum(storage, file.path, tasks[tableIndex])) !==
-            table.csvCrc32);
-      if (isEdited) {
-        editedTables.push({
-          tableIndex,
-          tableName: table.name,
-          file: { storedPath: file.path, name: table.exportFileName },
-        });
-      }
-    }
-    return editedTables;
   };
 
   return {
@@ -186,7 +155,6 @@ export const createHandOverController = context => {
       const existing = (await storage.listReports()).find(
         ({ id }) => id === report.id,
       );
-      const photoCount = sumBy(tables, table => table.photoCount);
       return {
         reportName: report.name,
         crew: manifest.crew,
@@ -198,11 +166,7 @@ export const createHandOverController = context => {
           : { tableName: tables[0].name, hierarchyValues },
         tables: tables.map(({ name, rowCount }) => ({ name, rowCount })),
         rowCount: sumBy(tables, table => table.rowCount),
-        photoCount,
-        missingPhotoCount: Math.max(
-          0,
-          photoCount - (await countPhotoFiles(directory)),
-        ),
+        photoCount: sumBy(tables, table => table.photoCount),
         existingReport: existing
           ? { id: existing.id, name: existing.name }
           : null,
@@ -210,7 +174,7 @@ export const createHandOverController = context => {
           manifest,
           existing ? await storage.listReceivedHandOverIds(report.id) : null,
         ),
-        editedTables: await findEditedTables(directory, manifest, task),
+        ...(await inspectFiles(storage, directory, manifest, task)),
       };
     },
 

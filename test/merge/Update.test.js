@@ -14,6 +14,7 @@ import {
   readColumn,
   readPhotoContents,
   rewriteEntry,
+  rewriteZip,
   startJob,
   typeValue,
   undoLastAction,
@@ -334,6 +335,32 @@ describe('a hand-over’s CSV', () => {
     expect(
       (await inspectZip(phone, await exportHandOver(phone))).editedTables,
     ).toEqual([]);
+  });
+
+  test.each([
+    ['renamed', text => text, []],
+    ['renamed and edited', text => `${text}West,9`, ['Corrected.csv']],
+  ])('is recognized when it is %s', async (_, editText, expectedNames) => {
+    const [phone] = await startJob([]);
+    const zipBytes = await rewriteZip(
+      await exportHandOver(phone),
+      async zip => {
+        const text = await zip.file('Splices.csv').async('string');
+        zip.remove('Splices.csv').file('Corrected.csv', editText(text));
+      },
+    );
+    const { editedTables } = await inspectZip(phone, zipBytes);
+    expect(editedTables.map(({ file }) => file.name)).toEqual(expectedNames);
+  });
+
+  test('saved beside it as a workbook is named', async () => {
+    const [phone] = await startJob([]);
+    const zipBytes = await rewriteZip(await exportHandOver(phone), zip =>
+      zip.file('Splices.xlsx', 'PK').file('.DS_Store', ''),
+    );
+    expect((await inspectZip(phone, zipBytes)).addedFileNames).toEqual([
+      'Splices.xlsx',
+    ]);
   });
 
   test('changes only the cells that were edited after export', async () => {

@@ -7,6 +7,7 @@ import RadioCard from '../../Controls/RadioCard';
 import RadioGroup from '../../Controls/RadioGroup';
 import Screen from '../../Controls/Screen';
 import { listChoices } from './HandOverChoices';
+import FileWarnings from './Sections/FileWarnings';
 import HandOverSummary from './Sections/HandOverSummary';
 import useAcceptHandOver from './useAcceptHandOver';
 
@@ -16,7 +17,6 @@ const HandOverForm = ({ handOver, directory, topBarProps }) => {
   const [choiceIndex, setChoiceIndex] = useState(0);
   const choices = listChoices(handOver);
   const choice = choices[choiceIndex];
-  const editedNames = handOver.editedTables.map(({ file }) => file.name);
 
   return (
     <Screen
@@ -31,14 +31,7 @@ const HandOverForm = ({ handOver, directory, topBarProps }) => {
       <FormScrollView>
         <HandOverSummary handOver={handOver} />
         <MissingPartsBanner missingParts={handOver.missingParts} />
-        {editedNames.length > 0 ? (
-          <Banner
-            tone="warning"
-            icon="file-edit-outline"
-            title="Edited after export"
-            message={`Someone changed ${editedNames.join(', ')}. The hand-over comes in as it was exported, and then you check those edits.`}
-          />
-        ) : null}
+        <FileWarnings handOver={handOver} />
         {choices.length > 1 ? (
           <RadioGroup
             label={

@@ -61,4 +61,5 @@ export const listEffects = ({
     describeCount(counts.goneRows, 'row', 'flagged as not in the design'),
     describeCount(counts.addedPhotos, 'photo', 'added'),
     describeCount(counts.renamedPhotos, 'photo', 'given the next number'),
+    describeCount(counts.restoredPhotos, 'missing photo', 'restored'),
   ].filter(Boolean);

@@ -13,7 +13,7 @@ import {
   describeValue,
 } from './ItemTexts';
 
-const PHOTOS_HINT = `A field holds ${MAX_PHOTOS_PER_CELL} photos. The side that you choose keeps all of its own, and the other fills what room is left.`;
+const PHOTOS_HINT = `A field holds ${MAX_PHOTOS_PER_CELL} photos. The side that you choose keeps all of its own, and the other fills what room is left. The rest are removed.`;
 
 /** `choice` is 'local', 'incoming' or null. */
 const ConflictItem = ({ item, choice, incomingLabel, onChoose }) => {
