@@ -22,7 +22,7 @@ const PreviewForm = ({ preview, pendingUpdates, onChangeOffer }) => {
   const { confirmAction } = useDialogs();
   const conflicts = useConflictChoices(preview);
   const allowLeave = useDiscardGuard(conflicts.hasChoices);
-  const applyPreview = useApplyPreview(preview);
+  const applyPreview = useApplyPreview(preview, pendingUpdates);
   const finishStep = useMergeFlow();
   const texts = TEXTS_BY_KIND[preview.kind];
 

@@ -5,8 +5,11 @@ import useUndo from '../../Hooks/useUndo';
 import { showToast } from '../../Utils/Toasts';
 import { TEXTS_BY_KIND } from './MergeTexts';
 
-/** Returns `applyPreview()`, which resolves as `runTask` does and offers Undo. */
-const useApplyPreview = preview => {
+/**
+ * Returns `applyPreview()`, which resolves as `runTask` does. It offers Undo
+ * unless `pendingUpdates` follow, whose key columns the toast would cover.
+ */
+const useApplyPreview = (preview, pendingUpdates = []) => {
   const { merges } = useControllers();
   const { requireSavedEdits } = useAutosave();
   const { undoAction } = useUndo(preview.reportId);
@@ -17,7 +20,7 @@ const useApplyPreview = preview => {
     runTask({ title: progressTitle }, async task => {
       await requireSavedEdits();
       const { actionId } = await merges.applyPreview(preview.id, task);
-      if (actionId !== null) {
+      if (actionId !== null && pendingUpdates.length === 0) {
         showToast({
           title: doneTitle,
           action: { label: 'Undo', onPress: () => undoAction(actionId) },

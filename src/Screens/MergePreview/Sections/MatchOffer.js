@@ -21,12 +21,12 @@ const describeOffer = ({
     ? {
         tone: 'success',
         title: `${formatCount(rowCount, 'row')} matched`,
-        message: `In ${tableName}, added rows with the same ${keyNames} become one row.`,
+        message: `In ${tableName}, rows with the same ${keyNames} become one row.`,
       }
     : {
         tone: 'warning',
         title: `${formatCount(rowCount, 'row looks', 'rows look')} like yours`,
-        message: `Both sides added rows to ${tableName} with the same ${keyNames}. Unless you match them, both are kept.`,
+        message: `The hand-over adds rows to ${tableName} with the same ${keyNames} as rows on this phone. Unless you match them, both are kept.`,
       };
 };
 
