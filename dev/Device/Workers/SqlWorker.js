@@ -1,5 +1,6 @@
 import initializeSqlite from '@sqlite.org/sqlite-wasm';
 import { AppError } from '../../../src/Core/AppError';
+import { createBufferedAccessHandle } from './BufferedAccessHandle';
 import { serveMethods } from './Rpc';
 
 const POOL_DIRECTORY = 'sqlite';
@@ -43,6 +44,17 @@ const waitUntilPoolUnlocked = async () => {
       );
     }
   }
+};
+
+// In a private window, each call to an access handle is a round trip to the
+// browser's main process, and SQLite makes up to four for each changed page.
+// The pool opens its own handles, so the wrapper applies to this whole worker.
+const bufferAccessHandles = () => {
+  const { prototype } = self.FileSystemFileHandle;
+  const { createSyncAccessHandle } = prototype;
+  prototype.createSyncAccessHandle = async function () {
+    return createBufferedAccessHandle(await createSyncAccessHandle.call(this));
+  };
 };
 
 const assertParams = (statement, params, sql) => {
@@ -118,6 +130,7 @@ serveMethods({
       waitUntilPoolUnlocked(),
     ]);
     capi = sqlite.capi;
+    bufferAccessHandles();
     pool = await sqlite.installOpfsSAHPoolVfs({ directory: POOL_DIRECTORY });
   },
   open: () => {
