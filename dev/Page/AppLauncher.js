@@ -5,6 +5,7 @@ import { name as appName } from '../../app.json';
 import { createDevice } from '../Device';
 import { receiveIncomingFile } from '../Device/Documents';
 import { listenForDroppedFiles } from './FileDrop';
+import ResponderRoot from './ResponderRoot';
 import { createSampleFile } from './Sample';
 import { cloneTemplate } from './Templates';
 
@@ -66,6 +67,7 @@ export const launchApp = async rootElement => {
     loadIconFont(),
   ]);
 
+  AppRegistry.setWrapperComponentProvider(() => ResponderRoot);
   AppRegistry.registerComponent(appName, () => App);
   AppRegistry.runApplication(appName, {
     rootTag: rootElement,

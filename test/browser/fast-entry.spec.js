@@ -27,6 +27,7 @@ import {
   startTapCounter,
   tapAndType,
   tapAtFullSpeed,
+  tapWithOverlap,
   test,
 } from './support';
 
@@ -72,6 +73,23 @@ test('Next missing follows the route across nodes', async ({ page }) => {
 });
 
 test.describe('Column run', () => {
+  test('overlapping touches each count once, in order', async ({ page }) => {
+    await openSpliceSheet(page, 12);
+    const run = new ColumnRunPage(page);
+    await run.open('Loss');
+    await expect(run.pad).toBeInViewport({ ratio: 1 });
+    const points = [];
+    for (const name of ['1', 'Decimal mark', '1', '6', 'Next', '4']) {
+      points.push(await getCenter(run.getKey(name)));
+    }
+
+    await tapWithOverlap(page, points);
+    await run.pressKeys('2');
+
+    await expect(run.previousRow).toContainText('1.16');
+    await expect(run.value).toHaveText('42');
+  });
+
   const openRun = async (page, columnName, fiberCount) => {
     const tree = await openSpliceSheet(page, fiberCount);
     const run = new ColumnRunPage(page);

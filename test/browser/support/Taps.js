@@ -42,3 +42,17 @@ export const tapAtFullSpeed = async (page, points) => {
     ),
   );
 };
+
+/** Touches each of `points` before it releases the previous one, as two thumbs do. */
+export const tapWithOverlap = async (page, points) => {
+  const session = await page.context().newCDPSession(page);
+  const sendTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const touches = points.map((point, index) => ({ ...point, id: index % 2 }));
+  await sendTouch('touchStart', [touches[0]]);
+  for (let index = 1; index < touches.length; index++) {
+    await sendTouch('touchStart', [touches[index - 1], touches[index]]);
+    await sendTouch('touchEnd', [touches[index - 1]]);
+  }
+  await sendTouch('touchEnd', []);
+};

@@ -10,6 +10,10 @@ const CHOICES_PER_ROW = 2;
 // The half row shows that a longer list scrolls.
 const MAX_VISIBLE_ROWS = 3.5;
 
+export const hasScrollingChoices = column =>
+  column.type === 'choice' &&
+  Math.ceil(column.choices.length / CHOICES_PER_ROW) > MAX_VISIBLE_ROWS;
+
 const ChoicePad = ({ column, keyHeight, onEnter }) => (
   <ScrollView
     style={{ maxHeight: MAX_VISIBLE_ROWS * (keyHeight + KEY_GAP) }}

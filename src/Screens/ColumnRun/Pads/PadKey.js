@@ -1,9 +1,10 @@
-import { createContext, memo, useContext } from 'react';
+import { createContext, memo, useCallback, useContext } from 'react';
 import AppText from '../../../Controls/AppText';
 import Icon from '../../../Controls/Icon';
 import Touchable from '../../../Controls/Touchable';
 import useStyles from '../../../Hooks/useStyles';
 import useTheme from '../../../Hooks/useTheme';
+import { useMultiTouchKey } from './MultiTouchPad';
 
 const MAX_FONT_SCALE = 1.15;
 
@@ -31,6 +32,11 @@ const PadKey = ({
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const isPadDisabled = useContext(PadDisabledContext);
+  const pressProps = {
+    isDisabled: isDisabled || isPadDisabled,
+    onPress: useCallback(() => onPress(value), [onPress, value]),
+  };
+  const viewRef = useMultiTouchKey(pressProps);
   const color = {
     plain: colors.text,
     value: colors.primaryText,
@@ -45,6 +51,7 @@ const PadKey = ({
 
   return (
     <Touchable
+      ref={viewRef}
       aria-label={label}
       style={[
         styles.key,
@@ -53,8 +60,7 @@ const PadKey = ({
         { minHeight: height },
         style,
       ]}
-      isDisabled={isDisabled || isPadDisabled}
-      onPress={() => onPress(value)}
+      {...pressProps}
       {...touchableProps}
     >
       {leading}

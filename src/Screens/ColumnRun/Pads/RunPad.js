@@ -1,12 +1,12 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { getCellValue } from '../../../Core/Rows';
 import useStyles from '../../../Hooks/useStyles';
 import usePadLayout, { KEY_GAP } from '../usePadLayout';
 import ActionKeys from './ActionKeys';
-import ChoicePad from './ChoicePad';
+import ChoicePad, { hasScrollingChoices } from './ChoicePad';
 import DatePad from './DatePad';
 import KeyRow from './KeyRow';
+import MultiTouchPad from './MultiTouchPad';
 import NumberPad from './NumberPad';
 import { PadDisabledContext } from './PadKey';
 import PhotoPad from './PhotoPad';
@@ -76,11 +76,15 @@ const RunPad = ({ column, session, onOpenCamera }) => {
   };
 
   return (
-    <View testID="run-pad" style={styles.pad}>
+    <MultiTouchPad
+      testID="run-pad"
+      isScrollable={hasScrollingChoices(column)}
+      style={styles.pad}
+    >
       <PadDisabledContext value={row === undefined}>
         {renderKeys()}
       </PadDisabledContext>
-    </View>
+    </MultiTouchPad>
   );
 };
 
