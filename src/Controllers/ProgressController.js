@@ -3,6 +3,22 @@ import { subtractTotals, sumTotals } from '../Core/Completion';
 import { listLocalDays } from '../Core/Days';
 
 export const createProgressController = ({ storage }) => {
+  let fillCountsByRequest = new Map();
+  storage.subscribeToCommits(() => {
+    fillCountsByRequest = new Map();
+  });
+
+  /** Cached until the next commit, because the overview asks at each focus. */
+  const countFills = async (reportId, periods) => {
+    // A commit during the read replaces the map, which discards this result.
+    const cache = fillCountsByRequest;
+    const requestKey = JSON.stringify([reportId, periods]);
+    if (!cache.has(requestKey)) {
+      cache.set(requestKey, await storage.countFills(reportId, periods));
+    }
+    return cache.get(requestKey);
+  };
+
   const loadRemainder = async (table, listedNodes) => ({
     nodeCount: (await storage.countTopLevelNodes(table)) - listedNodes.length,
     totals: subtractTotals(
@@ -34,7 +50,7 @@ export const createProgressController = ({ storage }) => {
      */
     loadDailyFills: async (reportId, { lastDay, dayCount }) => {
       const periods = listLocalDays(lastDay, dayCount);
-      const filledCounts = await storage.countFills(reportId, periods);
+      const filledCounts = await countFills(reportId, periods);
       return {
         days: periods.map(({ startsAt }, index) => ({
           startsAt,

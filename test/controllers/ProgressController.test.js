@@ -100,6 +100,21 @@ describe('fields filled per day', () => {
     expect(await loadCounts()).toEqual([1, 2]);
   });
 
+  test('a save after a count shows in the next count', async () => {
+    await loadCounts();
+    await saveLoss('0.1');
+    expect(await loadCounts()).toEqual([1, 0]);
+  });
+
+  test('a fill that spans several queries counts each cell once', async () => {
+    ({ table } = await seedReport(app, {
+      columns: [{ name: 'Area' }, { name: 'Cabinet' }, { name: 'Loss' }],
+      rows: Array(2001).fill(['North', 'C1', '']),
+    }));
+    await fillLoss();
+    expect(await loadCounts()).toEqual([2001, 0]);
+  });
+
   test('a correction is not a fill', async () => {
     await saveLoss('0.3', 1);
     expect(await loadCounts()).toEqual([0, 0]);

@@ -2,6 +2,9 @@ import { PATH_SEPARATOR } from '../../Core/Hierarchy';
 import { buildBlankTest } from './RowConditions';
 import { TABLE_KEY, TABLE_KEYS_OF_REPORT } from './SqlFragments';
 
+// Queries run one at a time, so a long one would delay the next tap's.
+const CHANGES_PER_QUERY = 1000;
+
 // A unary plus keeps SQLite from choosing the index on that column.
 
 // The cell of fill `c`, in column `col`, holds a value now, and the next change
@@ -20,8 +23,8 @@ const IS_FILL_IN_EFFECT = `
 // Only the few rows that were deleted or had a cell emptied need IS_FILL_IN_EFFECT.
 const COUNT_FILLS = `
   WITH recent_changes AS NOT MATERIALIZED (
-    SELECT * FROM changes INDEXED BY changes_by_time
-    WHERE created_at >= ? AND table_key IN ${TABLE_KEYS_OF_REPORT}
+    SELECT * FROM changes
+    WHERE table_key = ? AND row_id > ? AND row_id <= ? AND +created_at >= ?
   ), emptied_rows AS MATERIALIZED (
     SELECT row_id FROM recent_changes WHERE ${buildBlankTest('new_value')}
   ), fills AS (
@@ -41,6 +44,33 @@ const COUNT_FILLS = `
       AND filled_at < period.value ->> 'endsAt') AS filledCount
   FROM json_each(?) period ORDER BY period.key`;
 
+const findRangeEnd = async (database, tableKey, afterRowId) => {
+  const [{ lastRowId }] = await database.query(
+    `SELECT max(row_id) AS lastRowId FROM (
+       SELECT row_id FROM changes WHERE table_key = ? AND row_id > ?
+       ORDER BY row_id LIMIT ?)`,
+    [tableKey, afterRowId, CHANGES_PER_QUERY],
+  );
+  return lastRowId;
+};
+
+/** Calls `visitRange([tableKey, afterRowId, lastRowId])` for the report's changed rows. */
+const forEachRowRange = async (database, reportId, visitRange) => {
+  const tables = await database.query(
+    `SELECT table_key AS tableKey FROM ${TABLE_KEYS_OF_REPORT}`,
+    [reportId],
+  );
+  for (const { tableKey } of tables) {
+    let afterRowId = '';
+    let lastRowId = await findRangeEnd(database, tableKey, afterRowId);
+    while (lastRowId) {
+      await visitRange([tableKey, afterRowId, lastRowId]);
+      afterRowId = lastRowId;
+      lastRowId = await findRangeEnd(database, tableKey, afterRowId);
+    }
+  }
+};
+
 export const createReader = database => ({
   countTopLevelNodes: async table => {
     const [{ nodeCount }] = await database.query(
@@ -56,12 +86,18 @@ export const createReader = database => ({
    * cells whose latest fill is in it. A fill gives a blank cell a value.
    */
   countFills: async (reportId, periods) => {
-    const records = await database.query(COUNT_FILLS, [
-      periods[0].startsAt,
-      reportId,
-      JSON.stringify(periods),
-    ]);
-    return records.map(record => record.filledCount);
+    const filledCounts = periods.map(() => 0);
+    await forEachRowRange(database, reportId, async rangeParams => {
+      const records = await database.query(COUNT_FILLS, [
+        ...rangeParams,
+        periods[0].startsAt,
+        JSON.stringify(periods),
+      ]);
+      records.forEach(({ filledCount }, index) => {
+        filledCounts[index] += filledCount;
+      });
+    });
+    return filledCounts;
   },
 
   hasChangesBefore: async (reportId, timestamp) => {
