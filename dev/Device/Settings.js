@@ -17,4 +17,6 @@ export const settings = {
         : error;
     }
   },
+  removeItems: async keys =>
+    keys.forEach(key => localStorage.removeItem(KEY_PREFIX + key)),
 };

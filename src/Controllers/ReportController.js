@@ -6,13 +6,14 @@ import { createTimestamp } from '../Core/Timestamps';
 import { listEntries } from './Output/Directories';
 import { duplicateReport } from './Reports/Duplication';
 import { prepareReport, saveReportWithTables } from './Shared/ReportCreation';
+import { deleteQuickKeys } from './Shared/StoredQuickKeys';
 
 const createTables = tableDrafts =>
   tableDrafts.map(({ name, columns }) =>
     createTable({ name, columns: requireValidColumns(columns) }),
   );
 
-export const createReportController = ({ storage }) => {
+export const createReportController = ({ device, storage }) => {
   const hasExportedFiles = async ({ directory }) => {
     const entries = await listEntries(storage, directory);
     return entries.some(({ path }) => path !== getPhotosDirectory(directory));
@@ -67,6 +68,7 @@ export const createReportController = ({ storage }) => {
         );
         return report;
       });
+      await deleteQuickKeys(device, tables);
       await storage.purgeTables(tables.map(table => table.id));
     },
   };

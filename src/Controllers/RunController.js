@@ -1,7 +1,6 @@
 import { getPathDepth, getRowPath, truncatePath } from '../Core/Hierarchy';
 import { EMPTY_QUICK_KEYS } from '../Core/QuickKeys';
-
-const getStorageKey = (table, column) => `quickKeys/${table.id}/${column.id}`;
+import { getQuickKeysSettingKey } from './Shared/StoredQuickKeys';
 
 /** What a column run needs besides the route, edit and undo controllers. */
 export const createRunController = ({ device, storage }) => ({
@@ -33,12 +32,13 @@ export const createRunController = ({ device, storage }) => ({
   },
 
   loadQuickKeys: async (table, column) =>
-    JSON.parse(await device.settings.getItem(getStorageKey(table, column))) ??
-    EMPTY_QUICK_KEYS,
+    JSON.parse(
+      await device.settings.getItem(getQuickKeysSettingKey(table, column)),
+    ) ?? EMPTY_QUICK_KEYS,
 
   saveQuickKeys: (table, column, quickKeys) =>
     device.settings.setItem(
-      getStorageKey(table, column),
+      getQuickKeysSettingKey(table, column),
       JSON.stringify(quickKeys),
     ),
 });

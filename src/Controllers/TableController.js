@@ -3,8 +3,9 @@ import { findColumn } from '../Core/Columns';
 import { requireValidColumns } from '../Core/ColumnValidation';
 import { setTableName } from '../Core/Reports';
 import { applyColumnChange } from './Reports/ColumnChange';
+import { deleteQuickKeys } from './Shared/StoredQuickKeys';
 
-export const createTableController = ({ storage, settings }) => ({
+export const createTableController = ({ device, storage, settings }) => ({
   /** Existing photos and exported files keep their names. */
   renameTable: ({ tableId, name }) =>
     storage.runTransaction(async transaction => {
@@ -22,13 +23,15 @@ export const createTableController = ({ storage, settings }) => ({
   },
 
   deleteTable: async tableId => {
-    await storage.runTransaction(async transaction => {
+    const deletedTable = await storage.runTransaction(async transaction => {
       const table = await storage.loadTable(tableId);
       const photos = await storage.listPhotoFiles(table);
       await transaction.deletePhotos(photos.map(photo => photo.uri));
       transaction.detachTable(tableId);
       transaction.markReportUpdated(table.reportId);
+      return table;
     });
+    await deleteQuickKeys(device, [deletedTable]);
     await storage.purgeTables([tableId]);
   },
 

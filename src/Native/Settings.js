@@ -6,4 +6,5 @@ export const settings = {
   // On Android the store is a database, and opening it can need free space.
   getItem: key => runWrite([], () => AsyncStorage.getItem(key)),
   setItem: (key, value) => runWrite([], () => AsyncStorage.setItem(key, value)),
+  removeItems: keys => AsyncStorage.removeMany(keys),
 };

@@ -127,6 +127,17 @@ describe('deletion', () => {
     );
   });
 
+  test.each([
+    ['report', () => reports.deleteReport(report.id)],
+    ['table', () => tables.deleteTable(table.id)],
+  ])('a %s leaves no quick keys', async (_name, deleteOwner) => {
+    const { runs } = app.controllers;
+    const [column] = table.columns;
+    await runs.saveQuickKeys(table, column, { keys: [{ value: '0.02' }] });
+    await deleteOwner();
+    expect((await runs.loadQuickKeys(table, column)).keys).toEqual([]);
+  });
+
   test('a report leaves its exports', async () => {
     const { files } = await app.controllers.exports.exportCsv(
       { reportId: report.id },

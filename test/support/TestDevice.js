@@ -9,6 +9,7 @@ const createMemorySettings = () => {
     setItem: async (key, value) => {
       valuesByKey.set(key, value);
     },
+    removeItems: async keys => keys.forEach(key => valuesByKey.delete(key)),
   };
 };
 

@@ -25,4 +25,17 @@ export const SETTINGS_CASES = [
     },
     expected: '',
   },
+  {
+    name: 'removing unsets only the listed keys',
+    run: async ({ settings }) => {
+      await settings.setItem('delimiter', ',');
+      await settings.setItem('crew', 'North');
+      await settings.removeItems(['delimiter', 'unset']);
+      return [
+        await settings.getItem('delimiter'),
+        await settings.getItem('crew'),
+      ];
+    },
+    expected: [null, 'North'],
+  },
 ];

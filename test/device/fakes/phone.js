@@ -20,6 +20,7 @@ const createSettingsModule = () => {
       keys.map(key => [key, values.get(key) ?? null]),
     legacy_multiSet: async pairs =>
       pairs.forEach(([key, value]) => values.set(key, value)),
+    legacy_multiRemove: async keys => keys.forEach(key => values.delete(key)),
   };
 };
 
