@@ -1,26 +1,36 @@
-import { useEffect, useRef } from 'react';
-import { useSelector } from 'react-redux';
+import { useEffect } from 'react';
+import { useStore } from 'react-redux';
 import { selectAutosaveError, selectSavedCount } from '../Redux/AutosaveSlice';
 import { hideToast, showErrorToast, showSavedToast } from '../Utils/Toasts';
 
-/** Confirms each autosave, and reports a failure once, not at every retry. */
+const reportChange = (previousState, state) => {
+  const previousError = selectAutosaveError(previousState);
+  const error = selectAutosaveError(state);
+  if (selectSavedCount(state) > selectSavedCount(previousState)) {
+    showSavedToast();
+  }
+  if (error !== null && previousError === null) {
+    showErrorToast(error);
+  }
+  if (error === null && previousError !== null) {
+    hideToast();
+  }
+};
+
+/**
+ * Confirms each autosave, and reports a failure once, not at every retry. It
+ * subscribes to the store directly, so that a save does not render the screen.
+ */
 const useSaveToasts = () => {
-  const savedCount = useSelector(selectSavedCount);
-  const error = useSelector(selectAutosaveError);
-  const reportedRef = useRef({ savedCount, error });
+  const store = useStore();
 
   useEffect(() => {
-    if (savedCount > reportedRef.current.savedCount) {
-      showSavedToast();
-    }
-    if (error !== null && reportedRef.current.error === null) {
-      showErrorToast(error);
-    }
-    if (error === null && reportedRef.current.error !== null) {
-      hideToast();
-    }
-    reportedRef.current = { savedCount, error };
-  }, [savedCount, error]);
+    let previousState = store.getState();
+    return store.subscribe(() => {
+      reportChange(previousState, store.getState());
+      previousState = store.getState();
+    });
+  }, [store]);
 };
 
 export default useSaveToasts;

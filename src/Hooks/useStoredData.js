@@ -1,13 +1,22 @@
-import { selectDataRevision } from '../Redux/ReportsSlice';
+import {
+  selectDataRevision,
+  selectSummaryRevision,
+} from '../Redux/ReportsSlice';
 import useFocusedLoad from './useFocusedLoad';
 
 /**
  * Keeps the result of the memoized async `load` current after every commit.
  * When `load` changes, `data` is undefined until the new result arrives, unless
- * `keepsPreviousData` is set.
+ * `keepsPreviousData` is set. With `ignoresCellSaves`, an autosave does not reload.
  */
-const useStoredData = (load, { keepsPreviousData = false } = {}) => {
-  const { outcome, reload } = useFocusedLoad(load, selectDataRevision);
+const useStoredData = (
+  load,
+  { keepsPreviousData = false, ignoresCellSaves = false } = {},
+) => {
+  const { outcome, reload } = useFocusedLoad(
+    load,
+    ignoresCellSaves ? selectSummaryRevision : selectDataRevision,
+  );
   const isLoading = outcome.load !== load;
   return {
     data: isLoading && !keepsPreviousData ? undefined : outcome.data,

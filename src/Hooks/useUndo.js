@@ -26,9 +26,9 @@ const showOutcome = (action, { keptRowCount }) => {
  * `undoLastAction()` shows what it will revert and asks first. For a toast that
  * already names its action, `undoAction(actionId)` reverts it without asking.
  * `undoLastMerge()` asks too, and skips any later actions. Each resolves the
- * reverted action, or null.
+ * reverted action, or null. `loadOptions` go to `useStoredData`, for `canUndo`.
  */
-const useUndo = reportId => {
+const useUndo = (reportId, loadOptions) => {
   const { undo } = useControllers();
   const { requireSavedEdits } = useAutosave();
   const { confirmAction } = useDialogs();
@@ -36,6 +36,7 @@ const useUndo = reportId => {
   const isBusyRef = useRef(false);
   const { data: canUndo = false } = useStoredData(
     useCallback(() => undo.canUndo(reportId), [undo, reportId]),
+    loadOptions,
   );
 
   const findAction = async loadAction => {

@@ -23,7 +23,9 @@ const ColumnRun = ({ table, column, hierarchyValues, start }) => {
   const path = buildPath(hierarchyValues);
   const isFocused = useIsFocused();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
-  const { canUndo, undoLastAction } = useUndo(reportId);
+  const { canUndo, undoLastAction } = useUndo(reportId, {
+    ignoresCellSaves: true,
+  });
   const session = useRunSession({
     table,
     column,
