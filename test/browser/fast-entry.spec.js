@@ -285,6 +285,21 @@ test('Same as previous copies one value, and Fill completes the empty cells of a
   await tree.expectBadge('C2', '50%, partial');
 });
 
+test('Fill gives a pass-through tube N/A, which a number pad cannot type', async ({
+  page,
+}) => {
+  const tree = await openSpliceSheet(page, 14);
+  await tree.enterNodes('CL-1', 'Feeder');
+  await tree.getNode('2').click();
+  await tree.expectLevel('Tube 2');
+
+  const sheet = await tree.openFill('Loss');
+  await sheet.getByRole('button', { name: 'N/A' }).click();
+  await sheet.getByRole('button', { name: 'Fill 2 rows' }).click();
+
+  await expect(tree.rows).toContainText(['N/A', 'N/A']);
+});
+
 test('Undo takes back a fill from its toast, then a deletion and an edit after a restart', async ({
   page,
 }) => {
@@ -385,7 +400,7 @@ test('Add fibers generates tubes and fibers with their swatches', async ({
 
   await tree.enterNodes('CL-1', 'Feeder');
   await expect(tree.getNode('2')).toContainText('Green');
-  await tree.enterNodes('2');
+  await tree.getNode('2').click();
   await expect(tree.rowLabels).toHaveText(['7 · Red', '8 · Green']);
   await expect(tree.getRow('7').getByTestId('color-swatch')).toHaveCSS(
     'background-color',

@@ -1,10 +1,12 @@
 import { useCallback, useState } from 'react';
 import Banner from '../../../Controls/Banner';
 import Button from '../../../Controls/Button';
+import Chip from '../../../Controls/Chip';
+import ChipGroup from '../../../Controls/ChipGroup';
 import ErrorBanner from '../../../Controls/ErrorBanner';
 import Sheet from '../../../Controls/Sheet';
 import ValueInput from '../../../Controls/ValueInput/ValueInput';
-import { getCellStatus } from '../../../Core/Cells';
+import { getCellStatus, NOT_APPLICABLE } from '../../../Core/Cells';
 import { findColumn } from '../../../Core/Columns';
 import { findFillError } from '../../../Core/Fill';
 import { buildPath } from '../../../Core/Hierarchy';
@@ -104,6 +106,14 @@ const FillSheet = ({ table, hierarchyValues, onUndo, onClosed }) => {
           value={draft.value}
           onChange={value => updateDraft({ value })}
         />
+      ) : null}
+      {column?.allowsNotApplicable ? (
+        <ChipGroup label="Other values" isLabelHidden>
+          <Chip
+            label={NOT_APPLICABLE}
+            onPress={() => updateDraft({ value: NOT_APPLICABLE })}
+          />
+        </ChipGroup>
       ) : null}
       {column && getCellStatus(column, draft.value, []) === 'outOfRange' ? (
         <Banner
