@@ -5,6 +5,7 @@ import { DOUBLE_TAP_INTERVAL_MS } from '../Hooks/useDoubleTapGuard';
 import useHardwareBack from '../Hooks/useHardwareBack';
 import useLatestCallback from '../Hooks/useLatestCallback';
 import useStyles from '../Hooks/useStyles';
+import { hideActionToast } from '../Utils/Toasts';
 import AppText from './AppText';
 import DoubleTapBlocker from './DoubleTapBlocker';
 import IconButton from './IconButton';
@@ -83,6 +84,7 @@ const SheetPanel = ({
   useEffect(() => {
     if (visible) {
       Keyboard.dismiss();
+      hideActionToast();
       sheetRef.current.show();
     } else {
       sheetRef.current.hide();

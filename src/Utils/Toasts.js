@@ -5,8 +5,11 @@ import { describeError } from './ErrorMessages';
 const DEFAULT_DURATION_MS = 3500;
 const EXTENDED_DURATION_MS = 7000;
 
+let hasAction = false;
+
 /** Replaces the current toast. `action` is `{ label, onPress }`. */
 export const showToast = ({ title, message, tone = 'success', action }) => {
+  hasAction = Boolean(action);
   Toast.show({
     type: 'message',
     text1: title,
@@ -21,6 +24,13 @@ export const showToast = ({ title, message, tone = 'success', action }) => {
 };
 
 export const hideToast = () => Toast.hide();
+
+/** Hides a toast whose button could take a tap meant for what is below it. */
+export const hideActionToast = () => {
+  if (hasAction) {
+    hideToast();
+  }
+};
 
 export const showErrorToast = error =>
   showToast({ ...describeError(error), tone: 'danger' });

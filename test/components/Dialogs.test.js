@@ -6,6 +6,7 @@ import {
   screen,
 } from '@testing-library/react-native';
 import useDialogs from '../../src/Hooks/useDialogs';
+import { showToast } from '../../src/Utils/Toasts';
 import { OverlayWrapper, pressButton } from '../support/Overlays';
 
 jest.useFakeTimers();
@@ -43,6 +44,20 @@ test('a dialog does not resolve during its closing animation', async () => {
   await act(async () => fireEvent.press(screen.getByText('OK')));
 
   expect(onResult).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['hides a toast that has an action', { label: 'Undo', onPress: () => {} }, 0],
+  ['keeps a toast that has no action', undefined, 1],
+])('opening a dialog %s', async (_, action, expectedCount) => {
+  const { result } = renderHook(useDialogs, { wrapper: OverlayWrapper });
+  act(() => showToast({ title: 'Added 24 fibers', action }));
+
+  await act(async () => {
+    result.current.showMessage({ title: 'Done' });
+  });
+
+  expect(screen.queryAllByText('Added 24 fibers')).toHaveLength(expectedCount);
 });
 
 test('chooseOption resolves a falsy option value', async () => {
