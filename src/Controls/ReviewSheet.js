@@ -4,6 +4,8 @@ import { findReviewError } from '../Core/Reviews';
 import useDialogs from '../Hooks/useDialogs';
 import { describeError } from '../Utils/ErrorMessages';
 import { formatCount } from '../Utils/Format';
+import { describeOpenProblems } from '../Utils/ProblemTexts';
+import Banner from './Banner';
 import Button from './Button';
 import SegmentedControl from './SegmentedControl';
 import Sheet from './Sheet';
@@ -54,6 +56,7 @@ const ReviewSheet = ({
     ? totals.rowCount
     : totals.approvedCount + totals.redoCount;
   const targetCount = candidateCount - (keepsRedoMarks ? totals.redoCount : 0);
+  const openProblems = describeOpenProblems(totals);
 
   const handleClose = async () => {
     if (!typedNote || (await confirmDiscard())) {
@@ -90,6 +93,9 @@ const ReviewSheet = ({
         value={status}
         onChange={setStatus}
       />
+      {status === 'approved' && openProblems ? (
+        <Banner tone="warning" message={openProblems} />
+      ) : null}
       {review ? (
         <TextField
           multiline

@@ -1,5 +1,5 @@
 import { formatRowLocation, quoteValue } from './ActionDescriptions';
-import { formatRange } from './Format';
+import { formatCount, formatRange } from './Format';
 
 export const PROBLEM_LABELS = {
   redo: 'Rows sent back',
@@ -34,3 +34,20 @@ export const describeProblem = (problem, { includesTable = true } = {}) => ({
   detail: DESCRIBERS_BY_KIND[problem.kind](problem),
   location: formatRowLocation(problem, { includesTable }),
 });
+
+/** "Still open: 3 fields to fill, 1 value out of range.", or '' for none. */
+export const describeOpenProblems = ({
+  countedCount,
+  filledCount,
+  invalidCount,
+  outOfRangeCount,
+}) => {
+  const unfilledCount = countedCount - filledCount;
+  const parts = [
+    unfilledCount > 0 && `${formatCount(unfilledCount, 'field')} to fill`,
+    invalidCount > 0 && formatCount(invalidCount, 'invalid value'),
+    outOfRangeCount > 0 &&
+      `${formatCount(outOfRangeCount, 'value')} out of range`,
+  ].filter(Boolean);
+  return parts.length === 0 ? '' : `Still open: ${parts.join(', ')}.`;
+};

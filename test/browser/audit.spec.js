@@ -49,6 +49,9 @@ test('a review marks a node, an edit clears an approval, and the crew marks a Re
   await report.openTable(PLANTED_NAME);
   await tree.enterNodes('South');
   await tree.chooseAction('Review');
+  await expect(audit.reviewSheet).toContainText(
+    'Still open: 1 field to fill, 1 value out of range.',
+  );
   await audit.submitReview({ mark: 'Approved' }, 'Approve 3 rows');
   await expect(tree.rows).toContainText([
     'Approved',
