@@ -1,6 +1,9 @@
+import { getCellStatus, hasRange } from '../Core/Cells';
 import { getPathDepth, getRowPath, truncatePath } from '../Core/Hierarchy';
 import { EMPTY_QUICK_KEYS } from '../Core/QuickKeys';
 import { getQuickKeysSettingKey } from './Shared/StoredQuickKeys';
+
+const CELLS_PER_PAGE = 1000;
 
 /** What a column run needs besides the route, edit and undo controllers. */
 export const createRunController = ({ device, storage }) => ({
@@ -29,6 +32,29 @@ export const createRunController = ({ device, storage }) => ({
       });
     }
     return { row, rowIndex };
+  },
+
+  /** The rows under `path` whose `column` is out of range, in file order. */
+  loadOutOfRangeRowIds: async (table, { path, column }) => {
+    if (!hasRange(column)) {
+      return [];
+    }
+    const rowIds = [];
+    let cells = [];
+    do {
+      cells = await storage.loadOutOfRangeRowCells(table, {
+        path,
+        column,
+        after: cells[cells.length - 1],
+        limit: CELLS_PER_PAGE,
+      });
+      for (const { id, value } of cells) {
+        if (getCellStatus(column, value, []) === 'outOfRange') {
+          rowIds.push(id);
+        }
+      }
+    } while (cells.length === CELLS_PER_PAGE);
+    return rowIds;
   },
 
   loadQuickKeys: async (table, column) =>

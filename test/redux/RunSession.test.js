@@ -302,6 +302,25 @@ describe('entries', () => {
     expect(session.getSnapshot().outOfRangeCount).toBe(1);
   });
 
+  test('the counter includes stored out-of-range values, across pages', async () => {
+    const session = await openRun([...Array(1001).fill('2.0'), '0.01', '']);
+    expect(session.getSnapshot().outOfRangeCount).toBe(1001);
+  });
+
+  test('the counter leads to a stored out-of-range value of its own node', async () => {
+    await seedRows([
+      ['A', '1', '2.0'],
+      ['A', '1', ''],
+      ['B', '1', '3.0'],
+    ]);
+    const session = await openSession({ hierarchyValues: ['A'] });
+    session.moveToOutOfRangeRow();
+    expect(await readSnapshot(session)).toMatchObject({
+      outOfRangeCount: 1,
+      rowIndex: 0,
+    });
+  });
+
   test('an invalid value takes no quick key', async () => {
     const session = await openRun(createBlanks(2));
     session.pressKey('-');

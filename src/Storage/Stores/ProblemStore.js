@@ -43,6 +43,20 @@ export const createReader = database => ({
       [table.id, ...getPathRange(path), JSON.stringify(fileNameKeys)],
     ),
 
+  /**
+   * One page of `{ id, order, value }`: the cell of `options.column` in each row
+   * that has any value out of range. `options.after` takes one as its cursor.
+   */
+  loadOutOfRangeRowCells: (table, options) => {
+    const filter = buildRowFilter(table, options);
+    return database.query(
+      `SELECT id, position AS "order", coalesce(cells ->> ?, '') AS value
+       FROM ${filter.sql} AND out_of_range_count > 0
+       ORDER BY position, id LIMIT ?`,
+      [`$[${options.column.slot}]`, ...filter.params, options.limit],
+    );
+  },
+
   /** As `loadRows`, for the rows that have a problem of `options.kind`. */
   loadProblemRows: async (table, options) => {
     const filter = buildRowFilter(table, options);

@@ -14,6 +14,7 @@ export const createEntryLog = ({
   store,
   table,
   column,
+  path,
   cursor,
   waitForLoad,
 }) => {
@@ -76,8 +77,14 @@ export const createEntryLog = ({
     addEntry,
     getLastEntry: () => entries[entries.length - 1],
     hasOpenEntry: () => openEntry !== null,
-    /** The rows whose entry in this run is out of range, oldest first. */
+    /** The stored out-of-range rows, then those entered since, oldest first. */
     getOutOfRangeRowIds: () => outOfRangeRowIds,
+
+    loadOutOfRangeRowIds: async () => {
+      outOfRangeRowIds = await waitForLoad(() =>
+        controllers.runs.loadOutOfRangeRowIds(table, { path, column }),
+      );
+    },
 
     writeValue: value => {
       openEntry ??= addEntry(cursor.getRow(), value);

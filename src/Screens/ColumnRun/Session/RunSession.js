@@ -86,6 +86,7 @@ export const createRunSession = (
       controllers.runs.loadQuickKeys(table, column),
     );
     await cursor.loadCounts();
+    await log.loadOutOfRangeRowIds();
     await (startRowId
       ? cursor.moveToRow(startRowId)
       : cursor.moveToFirstMissingRow());
@@ -120,6 +121,7 @@ export const createRunSession = (
       } else if (isSaved) {
         const rowId = cursor.getRow()?.id;
         await cursor.loadCounts();
+        await log.loadOutOfRangeRowIds();
         await cursor.reloadWindow();
         if (cursor.getRow()?.id !== rowId) {
           log.closeEntry();
