@@ -54,9 +54,8 @@ describe('a report with planted problems', () => {
       'F4 · 0.31 Photo a.jpg',
       'F4 · 0.31 Photo b.jpg',
       'F5 · 0.1 Photo Splices_South_Photo_01.jpg',
-      'F2 Loss Not filled in',
-      'F2 Photo No photo',
-      'C2 Length Not filled in',
+      'F2 Loss, Photo',
+      'C2 Length',
     ]);
   });
 });
@@ -114,7 +113,7 @@ describe('measurements', () => {
 
 test('problems past the first 50 of a kind are counted', async () => {
   const { lines } = await exportSeededPdf({ rows: createNodeRows(57, '') });
-  expect(lines.filter(line => line.endsWith('Not filled in'))).toHaveLength(50);
+  expect(lines.filter(line => /^Row in .* Loss$/.test(line))).toHaveLength(50);
   expect(lines).toContain('7 more not listed');
 });
 

@@ -62,8 +62,8 @@ export function* layOutNodeCompletion(typesetter, figures) {
   }
   yield layOutHeading(
     typesetter,
-    'Completion by node',
-    'Each table, divided by the top level of its hierarchy.',
+    'Completion by location',
+    'Each table, divided into its main parts.',
   );
   for (const table of tables) {
     yield* layOutTable(typesetter, {

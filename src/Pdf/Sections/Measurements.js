@@ -6,7 +6,7 @@ import { TEXT_STYLES } from '../Styles';
 
 const COLUMNS = [
   { title: 'Column' },
-  { title: 'Accepted range', width: 106 },
+  { title: 'Pass range', width: 106 },
   { title: 'Readings', width: 54, align: 'right' },
   { title: 'Lowest', width: 62, align: 'right' },
   { title: 'Mean', width: 62, align: 'right' },
@@ -36,7 +36,7 @@ export function* layOutMeasurements(typesetter, figures) {
   yield layOutHeading(
     typesetter,
     'Measurements',
-    'A failure is a reading outside the accepted range. Empty, N/A and invalid values are left out.',
+    'A failure is a reading outside the pass range. Empty, N/A and invalid values are left out.',
   );
   for (const table of tables) {
     yield* layOutTable(typesetter, {

@@ -47,7 +47,24 @@ const COLUMNS_BY_KIND = {
     FIELD_COLUMN,
     createDetailColumn('File', problem => problem.value),
   ],
-  missing: [ROW_COLUMN, FIELD_COLUMN, createDetailColumn('Problem', getDetail)],
+  missing: [
+    ROW_COLUMN,
+    createDetailColumn('Still needed', ({ columnNames }) =>
+      columnNames.join(', '),
+    ),
+  ],
+};
+
+/** One item for each row of `problems`, with the `columnNames` of them all. */
+const groupByRow = problems => {
+  const itemsByRowKey = new Map();
+  for (const problem of problems) {
+    const rowKey = `${problem.tableId}/${problem.rowId}`;
+    const item = itemsByRowKey.get(rowKey) ?? { ...problem, columnNames: [] };
+    item.columnNames.push(problem.column.name);
+    itemsByRowKey.set(rowKey, item);
+  }
+  return [...itemsByRowKey.values()];
 };
 
 const createTile = ({ kind, count }) => ({
@@ -58,9 +75,8 @@ const createTile = ({ kind, count }) => ({
 
 const createTable = ({ kind, count, problems }) => {
   const columns = COLUMNS_BY_KIND[kind];
-  const rows = problems.map(problem =>
-    columns.map(column => column.getCell(problem)),
-  );
+  const items = kind === 'missing' ? groupByRow(problems) : problems;
+  const rows = items.map(item => columns.map(column => column.getCell(item)));
   if (count > problems.length) {
     const text = `${formatInteger(count - problems.length)} more not listed`;
     rows.push([{ text, style: TEXT_STYLES.strong }]);
