@@ -14,7 +14,8 @@ export const createProgressController = ({ storage }) => {
     const cache = fillCountsByRequest;
     const requestKey = JSON.stringify([reportId, periods]);
     if (!cache.has(requestKey)) {
-      cache.set(requestKey, await storage.countFills(reportId, periods));
+      const report = await storage.loadReport(reportId);
+      cache.set(requestKey, await storage.countFills(report, periods));
     }
     return cache.get(requestKey);
   };

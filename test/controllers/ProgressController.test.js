@@ -12,6 +12,7 @@ beforeEach(async () => {
       { name: 'Area', hierarchyLevel: 0 },
       { name: 'Cabinet', hierarchyLevel: 1 },
       { name: 'Loss', required: true },
+      { name: 'Notes' },
     ],
     rows: [
       ['North', 'C1', ''],
@@ -117,6 +118,16 @@ describe('fields filled per day', () => {
 
   test('a correction is not a fill', async () => {
     await saveLoss('0.3', 1);
+    expect(await loadCounts()).toEqual([0, 0]);
+  });
+
+  test('a field that completion does not count is not a fill', async () => {
+    await app.controllers.edits.saveCell({
+      tableId: table.id,
+      rowId: rows[0].id,
+      columnId: table.columns[3].id,
+      value: 'Sealed',
+    });
     expect(await loadCounts()).toEqual([0, 0]);
   });
 

@@ -1,3 +1,4 @@
+import { getCountedColumns } from '../../Core/Columns';
 import { PATH_SEPARATOR } from '../../Core/Hierarchy';
 import { buildBlankTest } from './RowConditions';
 import { TABLE_KEY, TABLE_KEYS_OF_REPORT } from './SqlFragments';
@@ -24,14 +25,15 @@ const IS_FILL_IN_EFFECT = `
 const COUNT_FILLS = `
   WITH recent_changes AS NOT MATERIALIZED (
     SELECT * FROM changes
-    WHERE table_key = ? AND row_id > ? AND row_id <= ? AND +created_at >= ?
+    WHERE table_key = ${TABLE_KEY} AND row_id > ? AND row_id <= ? AND +created_at >= ?
   ), emptied_rows AS MATERIALIZED (
     SELECT row_id FROM recent_changes WHERE ${buildBlankTest('new_value')}
   ), fills AS (
     SELECT max(c.created_at) AS filled_at FROM recent_changes c
     CROSS JOIN table_columns col
-      ON col.table_key = +c.table_key AND col.id = c.field AND NOT col.is_deleted
+      ON col.table_key = +c.table_key AND col.id = c.field
     WHERE c.kind IN ('typed', 'filled', 'restored')
+      AND +col.id IN (SELECT value FROM json_each(?))
       AND ${buildBlankTest('c.old_value')} AND NOT ${buildBlankTest('c.new_value')}
       AND (c.row_id NOT IN emptied_rows OR (${IS_FILL_IN_EFFECT}))
     GROUP BY c.table_key, col.slot, c.row_id
@@ -44,30 +46,24 @@ const COUNT_FILLS = `
       AND filled_at < period.value ->> 'endsAt') AS filledCount
   FROM json_each(?) period ORDER BY period.key`;
 
-const findRangeEnd = async (database, tableKey, afterRowId) => {
+const findRangeEnd = async (database, tableId, afterRowId) => {
   const [{ lastRowId }] = await database.query(
     `SELECT max(row_id) AS lastRowId FROM (
-       SELECT row_id FROM changes WHERE table_key = ? AND row_id > ?
+       SELECT row_id FROM changes WHERE table_key = ${TABLE_KEY} AND row_id > ?
        ORDER BY row_id LIMIT ?)`,
-    [tableKey, afterRowId, CHANGES_PER_QUERY],
+    [tableId, afterRowId, CHANGES_PER_QUERY],
   );
   return lastRowId;
 };
 
-/** Calls `visitRange([tableKey, afterRowId, lastRowId])` for the report's changed rows. */
-const forEachRowRange = async (database, reportId, visitRange) => {
-  const tables = await database.query(
-    `SELECT table_key AS tableKey FROM ${TABLE_KEYS_OF_REPORT}`,
-    [reportId],
-  );
-  for (const { tableKey } of tables) {
-    let afterRowId = '';
-    let lastRowId = await findRangeEnd(database, tableKey, afterRowId);
-    while (lastRowId) {
-      await visitRange([tableKey, afterRowId, lastRowId]);
-      afterRowId = lastRowId;
-      lastRowId = await findRangeEnd(database, tableKey, afterRowId);
-    }
+/** Calls `visitRange([tableId, afterRowId, lastRowId])` for the table's changed rows. */
+const forEachRowRange = async (database, tableId, visitRange) => {
+  let afterRowId = '';
+  let lastRowId = await findRangeEnd(database, tableId, afterRowId);
+  while (lastRowId) {
+    await visitRange([tableId, afterRowId, lastRowId]);
+    afterRowId = lastRowId;
+    lastRowId = await findRangeEnd(database, tableId, afterRowId);
   }
 };
 
@@ -83,20 +79,24 @@ export const createReader = database => ({
 
   /**
    * For each of the ascending `periods`, `{ startsAt, endsAt }`, the number of
-   * cells whose latest fill is in it. A fill gives a blank cell a value.
+   * counted cells whose latest fill is in it. A fill gives a blank cell a value.
    */
-  countFills: async (reportId, periods) => {
+  countFills: async (report, periods) => {
     const filledCounts = periods.map(() => 0);
-    await forEachRowRange(database, reportId, async rangeParams => {
-      const records = await database.query(COUNT_FILLS, [
-        ...rangeParams,
-        periods[0].startsAt,
-        JSON.stringify(periods),
-      ]);
-      records.forEach(({ filledCount }, index) => {
-        filledCounts[index] += filledCount;
+    for (const table of report.tables) {
+      const columnIds = getCountedColumns(table).map(({ id }) => id);
+      await forEachRowRange(database, table.id, async rangeParams => {
+        const records = await database.query(COUNT_FILLS, [
+          ...rangeParams,
+          periods[0].startsAt,
+          JSON.stringify(columnIds),
+          JSON.stringify(periods),
+        ]);
+        records.forEach(({ filledCount }, index) => {
+          filledCounts[index] += filledCount;
+        });
       });
-    });
+    }
     return filledCounts;
   },
 
