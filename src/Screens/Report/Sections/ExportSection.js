@@ -10,7 +10,10 @@ const ExportSection = ({ reportId }) => {
 
   return (
     <>
-      <SectionTitle title="Send" hint="A ZIP holds the photos too." />
+      <SectionTitle
+        title="Send"
+        hint="A ZIP holds the photos too. A hand-over opens on another phone."
+      />
       <ButtonRow>
         <Button
           label="Export CSV"
@@ -30,8 +33,8 @@ const ExportSection = ({ reportId }) => {
           variant="outlined"
           onPress={() => openExport('handOver')}
         />
+        <PdfButton reportId={reportId} />
       </ButtonRow>
-      <PdfButton reportId={reportId} />
     </>
   );
 };

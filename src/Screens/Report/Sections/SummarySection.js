@@ -1,11 +1,6 @@
-import SummaryCard from '../../../Controls/SummaryCard';
+import SummaryCard, { createCountTile } from '../../../Controls/SummaryCard';
 import { getPercentage } from '../../../Core/Completion';
-import { formatInteger, formatRelativeTime } from '../../../Utils/Format';
-
-const createCountTile = (count, singular) => ({
-  value: formatInteger(count),
-  label: count === 1 ? singular : `${singular}s`,
-});
+import { formatRelativeTime } from '../../../Utils/Format';
 
 const SummarySection = ({ report: { name, tables, totals, updatedAt } }) => (
   <SummaryCard
