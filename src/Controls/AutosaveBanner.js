@@ -5,6 +5,7 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
+import useDiscardedEditToast from '../Hooks/useDiscardedEditToast';
 import useStyles from '../Hooks/useStyles';
 import useTheme from '../Hooks/useTheme';
 import { selectAutosaveError } from '../Redux/AutosaveSlice';
@@ -21,6 +22,8 @@ const AutosaveBanner = ({ children }) => {
     () => (error ? { ...insets, top: 0 } : insets),
     [error, insets],
   );
+
+  useDiscardedEditToast();
 
   return (
     <>

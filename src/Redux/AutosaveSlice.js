@@ -10,24 +10,40 @@ const PERMANENT_ERROR_KINDS = ['recordMissing', 'columnLocked'];
 const getCellKey = ({ tableId, rowId, columnId }) =>
   `${tableId}/${rowId}/${columnId}`;
 
+/** Removes `edit` from the queue, unless its cell has a newer value. */
+const removeEdit = (state, edit) => {
+  const cellKey = getCellKey(edit);
+  if (state.editsByCell[cellKey].value === edit.value) {
+    delete state.editsByCell[cellKey];
+  }
+  if (Object.keys(state.editsByCell).length === 0) {
+    state.error = null;
+  }
+};
+
 /**
  * The queue of unsaved edits, each `{ tableId, rowId, columnId, value, visitId }`.
  * It holds only the newest edit of a cell, so a retry cannot restore an older one.
  */
 const slice = createSlice({
   name: 'autosave',
-  initialState: { editsByCell: {}, error: null, savedCount: 0 },
+  initialState: {
+    editsByCell: {},
+    error: null,
+    savedCount: 0,
+    discardedEdit: null,
+  },
   reducers: {
     editQueued: (state, { payload: edit }) => {
       state.editsByCell[getCellKey(edit)] = edit;
     },
-    editSettled: (state, { payload: { edit, isSaved } }) => {
-      const cellKey = getCellKey(edit);
-      if (state.editsByCell[cellKey].value === edit.value) {
-        delete state.editsByCell[cellKey];
-      }
-      state.savedCount += isSaved ? 1 : 0;
-      state.error = null;
+    editSaved: (state, { payload: edit }) => {
+      removeEdit(state, edit);
+      state.savedCount++;
+    },
+    editDiscarded: (state, { payload: { edit, errorKind } }) => {
+      removeEdit(state, edit);
+      state.discardedEdit = { value: edit.value, errorKind };
     },
     saveFailed: (state, { payload: error }) => {
       state.error = error;
@@ -35,9 +51,11 @@ const slice = createSlice({
   },
 });
 
-const { editSettled, saveFailed } = slice.actions;
+const { editSaved, editDiscarded, saveFailed } = slice.actions;
 export const { editQueued } = slice.actions;
 export const selectAutosaveError = state => state.autosave.error;
+/** The last `{ value, errorKind }` that could never be saved, or null. */
+export const selectDiscardedEdit = state => state.autosave.discardedEdit;
 export const selectSavedCount = state => state.autosave.savedCount;
 
 /** The cell's queued value, or else its value in `row`. */
@@ -52,27 +70,44 @@ export const selectCellValue = (state, { table, row, column }) => {
   );
 };
 
-const selectOldestEdit = state => Object.values(state.autosave.editsByCell)[0];
+/** Resolves whether `edit` needs a retry. */
+const saveEdit =
+  edit =>
+  async (dispatch, getState, { controllers }) => {
+    try {
+      await controllers.edits.saveCell(edit);
+      dispatch(editSaved(edit));
+      return false;
+    } catch ({ kind, details, message }) {
+      const needsRetry = !PERMANENT_ERROR_KINDS.includes(kind);
+      dispatch(
+        needsRetry
+          ? saveFailed({ kind, details, message })
+          : editDiscarded({ edit, errorKind: kind }),
+      );
+      return needsRetry;
+    }
+  };
 
 /** Saves the queue now. Resolves whether it is empty; never rejects. */
 export const flushEdits =
   () =>
-  (dispatch, getState, { controllers, autosaveMutex }) =>
+  (dispatch, getState, { autosaveMutex }) =>
     autosaveMutex.runExclusive(async () => {
-      while (selectOldestEdit(getState()) !== undefined) {
-        const edit = selectOldestEdit(getState());
-        try {
-          await controllers.edits.saveCell(edit);
-          dispatch(editSettled({ edit, isSaved: true }));
-        } catch ({ kind, details, message }) {
-          if (!PERMANENT_ERROR_KINDS.includes(kind)) {
-            dispatch(saveFailed({ kind, details, message }));
-            return false;
-          }
-          dispatch(editSettled({ edit, isSaved: false }));
+      // A cell that keeps failing must not block the others.
+      const failedKeys = new Set();
+      const findNextEdit = () =>
+        Object.values(getState().autosave.editsByCell).find(
+          edit => !failedKeys.has(getCellKey(edit)),
+        );
+
+      for (let edit = findNextEdit(); edit; edit = findNextEdit()) {
+        const needsRetry = await dispatch(saveEdit(edit));
+        if (needsRetry) {
+          failedKeys.add(getCellKey(edit));
         }
       }
-      return true;
+      return failedKeys.size === 0;
     });
 
 /** Precedes any work that must see every edit: export, fill, undo, merge. */

@@ -2,6 +2,7 @@ import '../support/ComponentSetup';
 import { configureStore } from '@reduxjs/toolkit';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
+import Toast from 'react-native-toast-message';
 import { Provider } from 'react-redux';
 import AppProvider from '../../src/Context/AppProvider';
 import OverlayProvider from '../../src/Context/OverlayProvider';
@@ -68,5 +69,23 @@ test.each([
 
   expect(screen.queryAllByText('Changes not saved yet')).toHaveLength(
     expectedCount,
+  );
+});
+
+test('a discarded edit is reported with its value', () => {
+  const showToast = jest.spyOn(Toast, 'show');
+  const discardedEdit = { value: '0.25', errorKind: 'columnLocked' };
+  const store = configureStore({
+    reducer: () => ({ autosave: { error: null, discardedEdit } }),
+  });
+
+  render(
+    <Provider store={store}>
+      <AutosaveBanner />
+    </Provider>,
+  );
+
+  expect(showToast.mock.calls[0][0].text2).toBe(
+    'Its field was locked. The value was “0.25”.',
   );
 });

@@ -4,6 +4,7 @@ import {
   flushEdits,
   requireSavedEdits,
   selectAutosaveError,
+  selectDiscardedEdit,
 } from '../../src/Redux/AutosaveSlice';
 import { loadReport, selectReport } from '../../src/Redux/ReportsSlice';
 import { createStore } from '../../src/Redux/Store';
@@ -93,6 +94,46 @@ test('a retry never overwrites a newer value', async () => {
   typeValue(0, 'newer');
   await jest.advanceTimersByTimeAsync(10000);
   expect(await readNotes()).toEqual(['newer', '']);
+});
+
+describe('when one cell keeps failing', () => {
+  beforeEach(async () => {
+    const { edits } = app.controllers;
+    const { saveCell } = edits;
+    jest
+      .spyOn(edits, 'saveCell')
+      .mockImplementation(edit =>
+        edit.value === 'first'
+          ? Promise.reject(new Error('disk I/O error'))
+          : saveCell(edit),
+      );
+    typeValue(0, 'first');
+    typeValue(1, 'second');
+    await store.dispatch(flushEdits());
+  });
+
+  test('later edits are saved', async () => {
+    expect(await readNotes()).toEqual(['', 'second']);
+  });
+
+  test('the error stays', () => {
+    expect(selectAutosaveError(store.getState()).message).toBe(
+      'disk I/O error',
+    );
+  });
+});
+
+test('an edit whose column was locked meanwhile is reported with its value', async () => {
+  typeValue(0, 'a');
+  await app.controllers.tables.changeColumns({
+    tableId: seed.table.id,
+    columns: [{ ...seed.table.columns[0], isLocked: true }],
+  });
+  await store.dispatch(flushEdits());
+  expect(selectDiscardedEdit(store.getState())).toEqual({
+    value: 'a',
+    errorKind: 'columnLocked',
+  });
 });
 
 test('work that needs every edit saves the pending one without the delay', async () => {
