@@ -5,7 +5,7 @@ import {
   getHierarchyValues,
   getRowLocation,
 } from '../Core/Hierarchy';
-import { createInverseEdits } from '../Core/Undo';
+import { countUnrestorablePhotos, createInverseEdits } from '../Core/Undo';
 import { revertLastMerge } from './Merge/MergeReverter';
 import { revertUpdate } from './Merge/UpdateReverter';
 import { createActionRecorder } from './Shared/ActionRecorder';
@@ -89,8 +89,9 @@ export const createUndoController = ({ storage, settings }) => {
 
     /**
      * Describes the action that undo would revert, or resolves null. `change`,
-     * `column` and `rowLabel` are of its first row. `hierarchyValues` and
-     * `nodeLabels` name the deepest node that holds all its rows.
+     * `column`, `rowLabel` and `unrestorablePhotoCount` are of its first row.
+     * `hierarchyValues` and `nodeLabels` name the deepest node that holds all
+     * its rows.
      */
     loadLastAction: async reportId => {
       const action = await storage.loadUndoableAction(reportId);
@@ -119,6 +120,7 @@ export const createUndoController = ({ storage, settings }) => {
         rowCount: sumRowCounts(scopes),
         column: findColumn(table, change.field),
         change,
+        unrestorablePhotoCount: countUnrestorablePhotos(table, row, change),
       };
     },
 

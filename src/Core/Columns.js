@@ -110,6 +110,9 @@ export const getCountedColumns = table => {
   return requiredColumns.length > 0 ? requiredColumns : table.columns;
 };
 
+export const getPhotoColumns = table =>
+  table.columns.filter(column => column.type === 'photo');
+
 /** Top level first. */
 export const getHierarchyColumns = table =>
   table.columns

@@ -89,6 +89,11 @@ const DESCRIBERS_BY_KIND = {
   }),
 };
 
+const appendPhotoWarning = (effect, { unrestorablePhotoCount }) =>
+  unrestorablePhotoCount > 0
+    ? `${effect} ${formatCount(unrestorablePhotoCount, 'photo is', 'photos are')} not on this phone, and will show “File missing”.`
+    : effect;
+
 const describeMerge = ({ crew, handOverName }) => ({
   name: 'merge',
   effect: `What came from ${crew || 'the hand-over'} is taken out, photos included. Edits made since stay, and the ZIP can be merged again.`,
@@ -110,5 +115,6 @@ export const describeUndo = action => {
     ...action.nodeLabels,
     ...(action.rowCount === 1 ? [action.rowLabel] : []),
   ]);
-  return { ...describeAction(action), location };
+  const { name, effect } = describeAction(action);
+  return { name, effect: appendPhotoWarning(effect, action), location };
 };

@@ -45,6 +45,13 @@ const exportText = async () => {
   return readStoredFile(app, files[0].path).toString();
 };
 
+const undoLastAction = async () => {
+  const { undo } = app.controllers;
+  const reportId = fixture.report.id;
+  const action = await undo.loadLastAction(reportId);
+  await undo.undoAction({ reportId, actionId: action.id });
+};
+
 describe('type', () => {
   const COMMA_VALUES = ['0,10', '-19,4', '007', 'see note, v1.2', ''];
 
@@ -96,6 +103,22 @@ describe('type', () => {
     expect(await app.controllers.undo.canUndo(fixture.report.id)).toBe(false);
   });
 
+  test.each(['1', '0,30'])(
+    'undo of the earlier edit to %s restores the number with a dot',
+    async value => {
+      await seedColumn({}, ['0,25']);
+      await app.controllers.edits.saveCell({
+        tableId: fixture.table.id,
+        rowId: fixture.rows[0].id,
+        columnId: fixture.table.columns[0].id,
+        value,
+      });
+      await changeFirstColumn({ type: 'number' });
+      await undoLastAction();
+      expect(await readFirstColumn()).toEqual(['0.25']);
+    },
+  );
+
   test('a photo column that becomes text and changes back keeps its photos', async () => {
     fixture = await seedPhotoReport(app);
     const { reports, files } = await takeSnapshot(app);
@@ -144,23 +167,33 @@ describe('date conversion', () => {
   });
 
   test('can be undone', async () => {
-    const reportId = fixture.report.id;
     await convertDates();
-    const action = await app.controllers.undo.loadLastAction(reportId);
-    await app.controllers.undo.undoAction({ reportId, actionId: action.id });
+    await undoLastAction();
     expect(await readFirstColumn()).toEqual(['3/4/2026', '2026-01-02', 'soon']);
   });
 
-  test('keeps a row’s approval', async () => {
-    const { table, rows } = fixture;
+  describe('of an approved row', () => {
     const review = { status: 'approved', note: '' };
-    await app.storage.runTransaction(transaction =>
-      transaction.saveRows(table, [{ ...rows[0], review }]),
-    );
-    await convertDates();
-    expect((await app.storage.loadRow(table, rows[0].id)).review).toEqual(
-      review,
-    );
+    const loadReview = async () =>
+      (await app.storage.loadRow(fixture.table, fixture.rows[0].id)).review;
+
+    beforeEach(async () => {
+      await app.controllers.reviews.reviewRow({
+        tableId: fixture.table.id,
+        rowId: fixture.rows[0].id,
+        review,
+      });
+      await convertDates();
+    });
+
+    test('keeps the approval', async () => {
+      expect(await loadReview()).toEqual(review);
+    });
+
+    test('keeps the approval when it is undone', async () => {
+      await undoLastAction();
+      expect(await loadReview()).toEqual(review);
+    });
   });
 });
 

@@ -250,6 +250,37 @@ describe('with a photo', () => {
     expect(listPhotoFiles()).toEqual([]);
   });
 
+  describe.each([
+    ['row', ({ edits }, cellIds) => edits.deleteRow(cellIds)],
+    [
+      'photo',
+      ({ photos }, cellIds) =>
+        photos.removePhoto(cellIds, 'Splices_Photo_01.jpg'),
+    ],
+  ])('after the removal of the %s', (_subject, removeSubject) => {
+    beforeEach(() =>
+      removeSubject(app.controllers, {
+        tableId: table.id,
+        rowId: rows[0].id,
+        columnId: table.columns[0].id,
+      }),
+    );
+
+    test('the description has no warning while the photo is in the trash', async () => {
+      expect(describeUndo(await loadLastAction()).effect).not.toContain(
+        'File missing',
+      );
+    });
+
+    test('the description warns once the photo has expired', async () => {
+      await app.device.sql.query("UPDATE photos SET removed_at = '2000-01-01'");
+      app = await launchTestApp(app.device);
+      expect(describeUndo(await loadLastAction()).effect).toContain(
+        '1 photo is not on this phone, and will show “File missing”.',
+      );
+    });
+  });
+
   test('undoing the deletion of its row brings the file back', async () => {
     await app.controllers.edits.deleteRow({
       tableId: table.id,
