@@ -1,5 +1,5 @@
 import { createId } from '../Core/Ids';
-import { TEMP_DIRECTORY } from '../Core/Paths';
+import { getParentPath, TEMP_DIRECTORY } from '../Core/Paths';
 import { planMoves } from './MovePlan';
 
 const CLEAR_JOURNAL = { sql: 'DELETE FROM file_moves' };
@@ -16,6 +16,21 @@ export const createFileJournal = (database, fileStore) => {
   // While true, a temporary directory may hold the only copy of a user's file.
   let isRollbackPending = true;
 
+  const checkExists = async path => (await fileStore.statFile(path)) !== null;
+
+  const reverseMove = async ({ source, destination }) => {
+    const wasPerformed =
+      !(await checkExists(source)) && (await checkExists(destination));
+    if (!wasPerformed) {
+      return;
+    }
+    // The source may be in an extracted archive that was released since.
+    if (!(await checkExists(getParentPath(source)))) {
+      await fileStore.makeDirectory(getParentPath(source));
+    }
+    await fileStore.renameFile(destination, source);
+  };
+
   const completeRollback = async () => {
     if (!isRollbackPending) {
       return;
@@ -23,13 +38,8 @@ export const createFileJournal = (database, fileStore) => {
     const moves = await database.query(
       'SELECT source, destination FROM file_moves ORDER BY move_key DESC',
     );
-    for (const { source, destination } of moves) {
-      const wasPerformed =
-        (await fileStore.statFile(source)) === null &&
-        (await fileStore.statFile(destination)) !== null;
-      if (wasPerformed) {
-        await fileStore.renameFile(destination, source);
-      }
+    for (const move of moves) {
+      await reverseMove(move);
     }
     if (moves.length > 0) {
       await database.batch([CLEAR_JOURNAL]);

@@ -79,6 +79,25 @@ test('a failed commit restores the previous file', async () => {
   expect(app.device.files.listFiles()).toEqual([EXPORT_PATH]);
 });
 
+test('the app launches after an interrupted rollback whose source directory was removed', async () => {
+  const { sql, files } = app.device;
+  await app.storage.makeDirectory('Temp/archive');
+  await app.storage.writeFile('Temp/archive/day1.csv', 'new');
+  jest.spyOn(sql, 'batch').mockImplementationOnce(async () => {
+    jest.spyOn(files, 'move').mockRejectedValueOnce(new Error('move failed'));
+    throw new Error('commit failed');
+  });
+  await expect(
+    app.storage.runTransaction(transaction =>
+      transaction.moveFile('Temp/archive/day1.csv', EXPORT_PATH),
+    ),
+  ).rejects.toThrow('commit failed');
+  await app.storage.removePath('Temp/archive');
+
+  await launchTestApp(app.device);
+  expect(files.listFiles()).toEqual([]);
+});
+
 test('a path cannot leave the documents directory', () => {
   expect(() => app.storage.getAbsolutePath('Reports/../../x')).toThrow(
     /relative and normalized/,
