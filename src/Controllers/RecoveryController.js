@@ -1,13 +1,15 @@
 import { AppError } from '../Core/AppError';
 import { getMimeType } from '../Core/FileEntries';
-import { REPORTS_DIRECTORY, TEMP_DIRECTORY } from '../Core/Paths';
+import {
+  RECOVERY_ARCHIVE_NAME,
+  REPORTS_DIRECTORY,
+  TEMP_DIRECTORY,
+} from '../Core/Paths';
 import { expandEntries, listEntries, toZipEntry } from './Output/Directories';
 import { writeZip } from './Output/ZipWriter';
 
-const ARCHIVE_NAME = 'Splicebook-recovered-files.zip';
-// Android shares only from the reports directory.
-const ARCHIVE_PATH = `${REPORTS_DIRECTORY}/${ARCHIVE_NAME}`;
-const TEMP_PATH = `${TEMP_DIRECTORY}/${ARCHIVE_NAME}`;
+const ARCHIVE_PATH = `${REPORTS_DIRECTORY}/${RECOVERY_ARCHIVE_NAME}`;
+const TEMP_PATH = `${TEMP_DIRECTORY}/${RECOVERY_ARCHIVE_NAME}`;
 
 /** Operations that work while the database cannot be opened. */
 export const createRecoveryController = ({ device, storage }) => ({
@@ -38,7 +40,7 @@ export const createRecoveryController = ({ device, storage }) => ({
     device.shareFiles([
       {
         path: storage.getAbsolutePath(ARCHIVE_PATH),
-        mimeType: getMimeType({ name: ARCHIVE_NAME }),
+        mimeType: getMimeType({ name: RECOVERY_ARCHIVE_NAME }),
       },
     ]),
 });

@@ -7,6 +7,11 @@ export const REPORTS_DIRECTORY = 'Reports';
 export const TEMP_DIRECTORY = 'Temp';
 /** Removed photos that undo can still restore. */
 export const TRASH_DIRECTORY = 'Trash';
+/** Holds disk space for deletions. See Storage/SpaceReserve. */
+export const RESERVE_FILE_PATH = 'Reserve/space';
+/** In the reports directory, because Android shares files only from there. */
+export const RECOVERY_ARCHIVE_NAME = 'Splicebook-recovered-files.zip';
+
 export const PHOTOS_DIRECTORY_NAME = 'photos';
 
 export const getPhotosDirectory = reportDirectory =>

@@ -7,7 +7,7 @@ import {
   MAX_TABLE_NAME_LENGTH,
   MAX_TABLES_PER_REPORT,
 } from './Limits';
-import { REPORTS_DIRECTORY } from './Paths';
+import { RECOVERY_ARCHIVE_NAME, REPORTS_DIRECTORY } from './Paths';
 import { findUniqueName, normalizeName } from './Text';
 import { createTimestamp } from './Timestamps';
 
@@ -28,10 +28,10 @@ export const requireName = (name, maxLength) => {
 
 export const createReport = (fields, takenDirectoryNames) => {
   const name = requireName(fields.name, MAX_REPORT_NAME_LENGTH);
-  const directoryName = findUniqueName(
-    toSafeFileName(name),
-    takenDirectoryNames,
-  );
+  const directoryName = findUniqueName(toSafeFileName(name), [
+    ...takenDirectoryNames,
+    RECOVERY_ARCHIVE_NAME,
+  ]);
   const createdAt = createTimestamp();
   return {
     id: createId(),

@@ -5,7 +5,7 @@ import {
   seedPhotoReport,
 } from '../support/Exports';
 import { hashFiles } from '../support/Snapshot';
-import { launchTestApp } from '../support/TestApp';
+import { launchTestApp, seedReport } from '../support/TestApp';
 
 const ARCHIVE_PATH = 'Reports/Splicebook-recovered-files.zip';
 
@@ -52,4 +52,15 @@ test('without files, no archive is created', async () => {
   await expect(createRecovery().createArchive()).rejects.toMatchObject({
     kind: 'nothingToRecover',
   });
+});
+
+test('the archive does not replace the directory of a report with its name', async () => {
+  await app.storage.writeFile('Reports/day1.csv', 'a');
+  const { report } = await seedReport(app, {
+    name: 'Splicebook-recovered-files.zip',
+    columns: [{ name: 'Note' }],
+  });
+  await app.storage.writeFile(`${report.directory}/day2.csv`, 'b');
+  await app.controllers.recovery.createArchive();
+  expect(await app.storage.readFile(`${report.directory}/day2.csv`)).toBe('b');
 });
