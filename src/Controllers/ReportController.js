@@ -19,6 +19,21 @@ export const createReportController = ({ device, storage }) => {
     return entries.some(({ path }) => path !== getPhotosDirectory(directory));
   };
 
+  /** Deletes all but the report's tables, and resolves the report. */
+  const detachReport = reportId =>
+    storage.runTransaction(async transaction => {
+      const report = await storage.loadReport(reportId);
+      report.tables.forEach(table => transaction.detachTable(table.id));
+      transaction.deleteReport(reportId);
+      transaction.deletePath(getTrashDirectory(reportId));
+      transaction.deletePath(
+        (await hasExportedFiles(report))
+          ? getPhotosDirectory(report.directory)
+          : report.directory,
+      );
+      return report;
+    });
+
   return {
     /** `tables` are drafts, each `{ name, columns }`. Resolves the report. */
     createReport: ({ name, tables }) =>
@@ -56,18 +71,9 @@ export const createReportController = ({ device, storage }) => {
 
     /** Keeps the report's directory when it holds exported files. */
     deleteReport: async reportId => {
-      const { tables } = await storage.runTransaction(async transaction => {
-        const report = await storage.loadReport(reportId);
-        report.tables.forEach(table => transaction.detachTable(table.id));
-        transaction.deleteReport(reportId);
-        transaction.deletePath(getTrashDirectory(reportId));
-        transaction.deletePath(
-          (await hasExportedFiles(report))
-            ? getPhotosDirectory(report.directory)
-            : report.directory,
-        );
-        return report;
-      });
+      const { tables } = await storage.runWithReserve(() =>
+        detachReport(reportId),
+      );
       await deleteQuickKeys(device, tables);
       await storage.purgeTables(tables.map(table => table.id));
     },

@@ -5,6 +5,16 @@ import { setTableName } from '../Core/Reports';
 import { applyColumnChange } from './Reports/ColumnChange';
 import { deleteQuickKeys } from './Shared/StoredQuickKeys';
 
+const detachTable = (storage, tableId) =>
+  storage.runTransaction(async transaction => {
+    const table = await storage.loadTable(tableId);
+    const photos = await storage.listPhotoFiles(table);
+    await transaction.deletePhotos(photos.map(photo => photo.uri));
+    transaction.detachTable(tableId);
+    transaction.markReportUpdated(table.reportId);
+    return table;
+  });
+
 export const createTableController = ({ device, storage, settings }) => ({
   /** Existing photos and exported files keep their names. */
   renameTable: ({ tableId, name }) =>
@@ -23,15 +33,10 @@ export const createTableController = ({ device, storage, settings }) => ({
   },
 
   deleteTable: async tableId => {
-    const deletedTable = await storage.runTransaction(async transaction => {
-      const table = await storage.loadTable(tableId);
-      const photos = await storage.listPhotoFiles(table);
-      await transaction.deletePhotos(photos.map(photo => photo.uri));
-      transaction.detachTable(tableId);
-      transaction.markReportUpdated(table.reportId);
-      return table;
-    });
-    await deleteQuickKeys(device, [deletedTable]);
+    const table = await storage.runWithReserve(() =>
+      detachTable(storage, tableId),
+    );
+    await deleteQuickKeys(device, [table]);
     await storage.purgeTables([tableId]);
   },
 

@@ -8,6 +8,7 @@ import { createFillController } from './FillController';
 import { createHandOverController } from './HandOverController';
 import { createHistoryController } from './HistoryController';
 import { createImportController } from './ImportController';
+import { createLaunchController } from './LaunchController';
 import { createLocationController } from './LocationController';
 import { createPreviews } from './Merge/Previews';
 import { createMergeController } from './MergeController';
@@ -41,11 +42,7 @@ export const createControllers = (device, storage = createStorage(device)) => {
   };
 
   return {
-    /** Must resolve before any call outside `recovery`. Resolves the settings. */
-    launchApp: async () => {
-      await storage.open();
-      return settings.loadSettings();
-    },
+    ...createLaunchController(context),
     subscribeToCommits: storage.subscribeToCommits,
 
     archives: createArchiveController(context),

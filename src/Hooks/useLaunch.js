@@ -16,6 +16,7 @@ const useLaunch = () => {
     try {
       dispatch(settingsChanged(await controllers.launchApp()));
       setLaunch({ status: 'ready', error: null });
+      controllers.runMaintenance();
     } catch (error) {
       setLaunch({ status: 'failed', error });
     }

@@ -1,6 +1,7 @@
-import { TABLE_KEY } from './Stores/SqlFragments';
-
 const RECORDS_PER_COMMIT = 500;
+
+// A hand-over can restore a table's id while its purge is still pending.
+const UNFINISHED_TABLE = 'report_tables WHERE id = ? AND report_key IS NULL';
 
 /** The tables that grow with the row count, and the key of a record in each. */
 const KEYS_BY_SQL_TABLE = {
@@ -12,7 +13,8 @@ const KEYS_BY_SQL_TABLE = {
 
 const deleteInPages = async (database, sqlTable, tableId) => {
   const key = KEYS_BY_SQL_TABLE[sqlTable];
-  const selectKeys = `SELECT ${key} FROM ${sqlTable} WHERE table_key = ${TABLE_KEY} LIMIT ?`;
+  const selectKeys = `SELECT ${key} FROM ${sqlTable}
+    WHERE table_key = (SELECT table_key FROM ${UNFINISHED_TABLE}) LIMIT ?`;
   while ((await database.query(selectKeys, [tableId, 1])).length > 0) {
     await database.query(
       `DELETE FROM ${sqlTable} WHERE (${key}) IN (${selectKeys})`,
@@ -23,7 +25,7 @@ const deleteInPages = async (database, sqlTable, tableId) => {
 };
 
 /**
- * Deletes tables that belong to no report. One DELETE would need a
+ * Deletes those of `tableIds` that belong to no report. One DELETE would need a
  * write-ahead log as large as the table, which a nearly full phone cannot hold,
  * so each page is committed and checkpointed on its own.
  */
@@ -32,16 +34,6 @@ export const purgeTables = async (database, tableIds) => {
     for (const sqlTable of Object.keys(KEYS_BY_SQL_TABLE)) {
       await deleteInPages(database, sqlTable, tableId);
     }
-    await database.query('DELETE FROM report_tables WHERE id = ?', [tableId]);
+    await database.query(`DELETE FROM ${UNFINISHED_TABLE}`, [tableId]);
   }
-};
-
-export const purgeUnfinishedTables = async database => {
-  const tables = await database.query(
-    'SELECT id FROM report_tables WHERE report_key IS NULL',
-  );
-  await purgeTables(
-    database,
-    tables.map(table => table.id),
-  );
 };

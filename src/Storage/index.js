@@ -1,9 +1,10 @@
-import { runBulkInsert } from './BulkInsert';
+import { commitUnfinishedPage, runBulkInsert } from './BulkInsert';
 import { createDatabase } from './Database';
 import { createFileJournal, ignoreCleanupError } from './FileJournal';
 import { createFileStore } from './FileStore';
 import { recoverAtLaunch } from './Launch';
 import { MIGRATIONS } from './Migrations';
+import { createSpaceReserve } from './SpaceReserve';
 import * as changeStore from './Stores/ChangeStore';
 import * as columnStore from './Stores/ColumnStore';
 import * as copyStore from './Stores/CopyStore';
@@ -62,18 +63,21 @@ const STORES = [
 const mergeStores = createMembers =>
   Object.assign({}, ...STORES.map(createMembers));
 
+const createWriters = batch =>
+  mergeStores(store => store.createWriter?.(batch));
+
 /** The app's only access to the database and the documents directory. */
 export const createStorage = device => {
   const database = createDatabase(device.sql, MIGRATIONS);
   const fileStore = createFileStore(device.files);
   const journal = createFileJournal(database, fileStore);
+  const reserve = createSpaceReserve(fileStore);
 
   const storage = {
     ...fileStore,
     ...mergeStores(store => store.createReader?.(database)),
-    ...createTransactionRunner(database, journal, batch =>
-      mergeStores(store => store.createWriter?.(batch)),
-    ),
+    ...createTransactionRunner(database, journal, createWriters),
+    ...reserve,
 
     /**
      * Runs `work(directory)`, then removes the directory. A transaction that
@@ -83,6 +87,9 @@ export const createStorage = device => {
 
     runBulkInsert: work => runBulkInsert(database, work),
 
+    commitUnfinishedPage: work =>
+      commitUnfinishedPage(database, batch => work(createWriters(batch))),
+
     saveReport: report =>
       storage.runTransaction(transaction => transaction.saveReport(report)),
 
@@ -91,11 +98,13 @@ export const createStorage = device => {
      * deletes whatever is left.
      */
     purgeTables: tableIds =>
-      purgeTables(database, tableIds).catch(ignoreCleanupError),
+      reserve
+        .runWithReserve(() => purgeTables(database, tableIds))
+        .catch(ignoreCleanupError),
 
     open: async () => {
       await database.open();
-      await recoverAtLaunch({ database, journal, storage });
+      await recoverAtLaunch({ database, journal, fileStore });
     },
   };
   return storage;

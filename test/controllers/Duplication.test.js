@@ -105,3 +105,35 @@ test('a cancelled copy leaves nothing', async () => {
   await expect(duplicateReport(task)).rejects.toThrow('cancelled');
   expect(await takeSnapshot(app)).toEqual(expected);
 });
+
+describe('with a concurrent write', () => {
+  /** Starts `write` at the first progress report, and resolves the copy. */
+  const duplicateDuring = async write => {
+    let pendingWrite;
+    const copy = await duplicateReport({
+      onProgress: () => {
+        pendingWrite ??= write();
+      },
+    });
+    await pendingWrite;
+    return copy;
+  };
+
+  test('the copy has its photos when the original is deleted', async () => {
+    const copy = await duplicateDuring(() =>
+      app.controllers.reports.deleteReport(report.id),
+    );
+    expect(await app.controllers.reports.countPhotos(copy.id)).toBe(2);
+  });
+
+  test('the copy has the values of a column that is deleted in the original', async () => {
+    const expected = await readTableValues(app, table.id);
+    const copy = await duplicateDuring(() =>
+      app.controllers.tables.changeColumns({
+        tableId: table.id,
+        columns: table.columns.slice(0, 1),
+      }),
+    );
+    expect(await readTableValues(app, copy.tables[0].id)).toEqual(expected);
+  });
+});

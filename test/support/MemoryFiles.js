@@ -1,5 +1,6 @@
 import { posix } from 'path';
 import { AppError } from '../../src/Core/AppError';
+import { RESERVE_FILE_PATH } from '../../src/Core/Paths';
 
 const DEFAULT_CAPACITY_BYTES = 64 * 1024 ** 3;
 export const CACHE_DIRECTORY = '/cache';
@@ -115,11 +116,12 @@ export const createMemoryFiles = () => {
     },
     /** Returns a Buffer. */
     getContent: path => requireEntry(path).content,
-    /** Every file under `root`, as sorted relative paths. */
+    /** Every file under `root` but the space reserve, as sorted relative paths. */
     listFiles: (root = '/documents') =>
       listSubtree(root)
         .filter(path => entries.get(path).content !== null)
         .map(path => posix.relative(root, path))
+        .filter(path => path !== RESERVE_FILE_PATH)
         .sort(),
   };
 };

@@ -11,11 +11,15 @@ import { createTimestamp } from '../../src/Core/Timestamps';
 import { createStorage } from '../../src/Storage';
 import { createTestDevice } from './TestDevice';
 
-/** Launches the app without screens. Pass an earlier `device` to relaunch. */
+/**
+ * Launches the app without screens and without the space reserve. Pass an
+ * earlier `device` to relaunch.
+ */
 export const launchTestApp = async (device = createTestDevice()) => {
   const storage = createStorage(device);
   const controllers = createControllers(device, storage);
   await controllers.launchApp();
+  await controllers.deleteObsoleteData();
   return { device, storage, controllers };
 };
 

@@ -18,21 +18,14 @@ const copyPhotoFile = async (storage, photo, directory) => {
 const planCopy = async (storage, sources, targets, photosDirectory) => {
   const steps = [];
   let photoBytes = 0;
-  const addTransactionStep = work =>
-    steps.push(() =>
-      storage.runTransaction(transaction => {
-        transaction.setCommitEvent(null);
-        return work(transaction);
-      }),
-    );
+  const addCommitStep = work =>
+    steps.push(() => storage.commitUnfinishedPage(work));
 
   for (const [index, source] of sources.entries()) {
     const target = targets[index];
-    addTransactionStep(transaction => transaction.saveTable(target));
+    addCommitStep(writer => writer.saveTable(target));
     for (const range of await storage.loadRowOrderRanges(source)) {
-      addTransactionStep(transaction =>
-        transaction.copyRows(source, target, range),
-      );
+      addCommitStep(writer => writer.copyRows(source, target, range));
     }
     const photos = await storage.listPhotoFiles(source);
     for (const photo of photos.filter(({ removedAt }) => removedAt === null)) {
@@ -60,44 +53,58 @@ const saveCopy = async (storage, transaction, source, targets) => {
   return copy;
 };
 
+const writeCopy = async (
+  { storage, transaction, tempDirectory },
+  { source, targets },
+  task,
+) => {
+  const photosDirectory = getPhotosDirectory(tempDirectory);
+  const { steps, photoBytes } = await planCopy(
+    storage,
+    source.tables,
+    targets,
+    photosDirectory,
+  );
+  await storage.requireFreeSpace(photoBytes);
+  await storage.makeDirectory(photosDirectory);
+
+  const addProgress = createProgressTracker(task, steps.length);
+  for (const runStep of steps) {
+    await runStep();
+    addProgress(1);
+  }
+
+  const copy = await saveCopy(storage, transaction, source, targets);
+  if (photoBytes > 0) {
+    transaction.moveFile(photosDirectory, getPhotosDirectory(copy.directory));
+  }
+  return copy;
+};
+
+const toUnfinishedCopy = table => ({
+  ...table,
+  id: createId(),
+  reportId: null,
+  reportDirectory: null,
+});
+
 /**
  * Copies rows into unfinished tables and photos into a temporary directory, and
- * attaches both to a new report in the last transaction. Resolves that report.
+ * resolves the new report that gets both. One transaction spans all of it, so
+ * other writes wait and the copy shows a single state.
  */
 export const duplicateReport = (storage, reportId, task) =>
   storage.withTempDirectory(async tempDirectory => {
-    const source = await storage.loadReport(reportId);
-    const targets = source.tables.map(table => ({
-      ...table,
-      id: createId(),
-      reportId: null,
-      reportDirectory: null,
-    }));
-    const photosDirectory = getPhotosDirectory(tempDirectory);
-    const { steps, photoBytes } = await planCopy(
-      storage,
-      source.tables,
-      targets,
-      photosDirectory,
-    );
-    await storage.requireFreeSpace(photoBytes);
-    await storage.makeDirectory(photosDirectory);
-
+    let targets = [];
     try {
-      const addProgress = createProgressTracker(task, steps.length);
-      for (const runStep of steps) {
-        await runStep();
-        addProgress(1);
-      }
       return await storage.runTransaction(async transaction => {
-        const copy = await saveCopy(storage, transaction, source, targets);
-        if (photoBytes > 0) {
-          transaction.moveFile(
-            photosDirectory,
-            getPhotosDirectory(copy.directory),
-          );
-        }
-        return copy;
+        const source = await storage.loadReport(reportId);
+        targets = source.tables.map(toUnfinishedCopy);
+        return writeCopy(
+          { storage, transaction, tempDirectory },
+          { source, targets },
+          task,
+        );
       });
     } catch (error) {
       await storage.purgeTables(targets.map(table => table.id));

@@ -59,6 +59,13 @@ export const createReader = database => ({
     }
     return toTable(record);
   },
+
+  listUnfinishedTableIds: async () => {
+    const records = await database.query(
+      'SELECT id FROM report_tables WHERE report_key IS NULL',
+    );
+    return records.map(record => record.id);
+  },
 });
 
 export const createWriter = batch => ({
