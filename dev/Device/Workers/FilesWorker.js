@@ -6,6 +6,7 @@ import {
   getFileHandle,
   listHandles,
   moveHandle,
+  removePath,
   resolveParent,
   writeBytes,
 } from './Opfs';
@@ -43,13 +44,6 @@ const describeHandle = async handle => {
   }
   const { size, lastModified } = await handle.getFile();
   return { size, modifiedAt: lastModified, isDirectory: false };
-};
-
-const removePath = async path => {
-  if (await findHandle(path)) {
-    const { parent, name } = await resolveParent(path);
-    await parent.removeEntry(name, { recursive: true });
-  }
 };
 
 const createFile = async (path, blob) => {

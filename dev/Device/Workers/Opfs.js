@@ -4,6 +4,9 @@ import { AppError } from '../../../src/Core/AppError';
 const ROOT_DIRECTORY = 'files';
 const MAX_NAME_BYTES = 255;
 
+// Each segment of a path is a round trip to the browser's main process.
+const parentsByPath = new Map();
+
 const splitPath = path => {
   if (!path.startsWith('/')) {
     throw new Error(`path must be absolute: ${path}`);
@@ -31,7 +34,11 @@ export const getDirectory = (path, options) =>
 export const resolveParent = async path => {
   const names = splitPath(path);
   const name = names.pop();
-  return { parent: await resolveDirectory(names), name };
+  const parentPath = names.join('/');
+  if (!parentsByPath.has(parentPath)) {
+    parentsByPath.set(parentPath, await resolveDirectory(names));
+  }
+  return { parent: parentsByPath.get(parentPath), name };
 };
 
 export const getFileHandle = async (path, options) => {
@@ -52,6 +59,17 @@ export const findHandle = async path => {
       return null;
     }
     throw error;
+  }
+};
+
+export const removePath = async path => {
+  const handle = await findHandle(path);
+  if (handle) {
+    const { parent, name } = await resolveParent(path);
+    await parent.removeEntry(name, { recursive: true });
+    if (handle.kind === 'directory') {
+      parentsByPath.clear();
+    }
   }
 };
 
