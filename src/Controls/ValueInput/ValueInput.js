@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { getCellStatus } from '../../Core/Cells';
 import ChoiceInput from './ChoiceInput';
 import DateInput from './DateInput';
@@ -37,4 +38,4 @@ const ValueInput = ({ column, value, label = column.name, ...inputProps }) => {
   );
 };
 
-export default ValueInput;
+export default memo(ValueInput);

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import AppText from '../../../Controls/AppText';
 import { getCellStatus } from '../../../Core/Cells';
 import { QUICK_KEY_COUNT } from '../../../Core/QuickKeys';
@@ -19,17 +20,17 @@ const TEXT_VARIANTS = [
   { name: 'small', maxRowLength: Infinity },
 ];
 
-const QuickKeyGrid = ({ column, keys, layout, onEnter }) => {
+const QuickKeyGrid = ({ column, values, layout, onEnter }) => {
   const styles = useStyles(createStyles);
   const { keyHeight, quickKeysPerRow } = layout;
 
   const renderKey = keyIndex => {
-    if (keyIndex >= keys.length) {
+    if (keyIndex >= values.length) {
       return (
         <View key={keyIndex} style={[styles.freeKey, { height: keyHeight }]} />
       );
     }
-    const { value } = keys[keyIndex];
+    const value = values[keyIndex];
     const isOutOfRange = getCellStatus(column, value, []) === 'outOfRange';
     const textVariant = TEXT_VARIANTS.find(
       ({ maxRowLength }) => value.length * quickKeysPerRow <= maxRowLength,
@@ -54,7 +55,7 @@ const QuickKeyGrid = ({ column, keys, layout, onEnter }) => {
       {splitIntoRows(KEY_INDEXES, quickKeysPerRow).map(keyIndexes => (
         <KeyRow key={keyIndexes[0]}>{keyIndexes.map(renderKey)}</KeyRow>
       ))}
-      {keys.length === 0 ? (
+      {values.length === 0 ? (
         <View style={[styles.freeKey, styles.hintLayer]}>
           <AppText variant="caption" style={styles.hint}>
             Values you type become quick keys: one tap enters and moves on.
@@ -89,4 +90,10 @@ const createStyles = ({ colors, radius, spacing }) => ({
   },
 });
 
-export default memo(QuickKeyGrid);
+// Each entry makes a new `values` array, but few entries change its items.
+const arePropsEqual = (
+  { values: previousValues, ...previousProps },
+  { values, ...props },
+) => shallowEqual(previousValues, values) && shallowEqual(previousProps, props);
+
+export default memo(QuickKeyGrid, arePropsEqual);

@@ -5,7 +5,9 @@ import useRunState from '../useRunState';
 
 /** Renders nothing. Keeps the current row as the target of Home's Continue. */
 const RunLocation = ({ table, column, hierarchyValues, session }) => {
-  const snapshot = useRunState(session);
+  const rowId = useRunState(session, state => state.row?.id);
+  const skipsFilled = useRunState(session, state => state.skipsFilled);
+  const position = useRunState(session, formatPosition);
 
   useRememberLocation(
     'ColumnRun',
@@ -14,10 +16,10 @@ const RunLocation = ({ table, column, hierarchyValues, session }) => {
       tableId: table.id,
       hierarchyValues,
       columnId: column.id,
-      rowId: snapshot.row?.id,
-      skipsFilled: snapshot.skipsFilled,
+      rowId,
+      skipsFilled,
     },
-    `${column.name}, row ${formatPosition(snapshot)}`,
+    `${column.name}, row ${position}`,
   );
   return null;
 };

@@ -15,6 +15,7 @@ const RunRows = ({ table, column, session }) => {
   const snapshot = useRunState(session);
   const { row, previousRow, followingRows, rowIndex, rowCount } = snapshot;
   const listRef = useRef(null);
+  const isScrolledRef = useRef(false);
   // The number pad leaves room for one row on each side.
   const isCompact = column.type === 'number';
   const laterRows = isCompact ? [] : followingRows.slice(1, MAX_FOLLOWING_ROWS);
@@ -24,8 +25,14 @@ const RunRows = ({ table, column, session }) => {
     currentPath: row && getRowPath(table, row),
   };
 
+  const handleScroll = event => {
+    isScrolledRef.current = event.nativeEvent.contentOffset.y > 0;
+  };
+
   useEffect(() => {
-    listRef.current.scrollTo({ y: 0, animated: false });
+    if (isScrolledRef.current) {
+      listRef.current.scrollTo({ y: 0, animated: false });
+    }
   }, [rowIndex]);
 
   return (
@@ -34,6 +41,7 @@ const RunRows = ({ table, column, session }) => {
       keyboardShouldPersistTaps="handled"
       style={styles.list}
       contentContainerStyle={[styles.content, isCompact && styles.stretched]}
+      onScroll={handleScroll}
     >
       <NeighborRow
         {...neighborProps}

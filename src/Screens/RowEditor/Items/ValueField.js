@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import RangeHint from '../../../Controls/ValueInput/RangeHint';
 import ValueInput from '../../../Controls/ValueInput/ValueInput';
 import { getCellStatus, hasRange, isFilledStatus } from '../../../Core/Cells';
 import { isNumberPrefix } from '../../../Core/ValueEntry';
+import useLatestCallback from '../../../Hooks/useLatestCallback';
 import useFieldValue from '../useFieldValue';
 import FieldCard from './FieldCard';
 import FieldShortcuts from './FieldShortcuts';
@@ -38,25 +39,31 @@ const ValueField = ({
     onVisit({ rowId: row.id, columnId: column.id });
   };
 
-  const handleType = text => {
+  // Stable handlers let the input skip a change of row that keeps its value.
+  const handleInputRef = useCallback(
+    input => onInputRef(column.id, input),
+    [onInputRef, column.id],
+  );
+
+  const handleType = useLatestCallback(text => {
     markVisited();
     typeValue(text);
-  };
+  });
 
-  const handleChoose = chosenValue => {
+  const handleChoose = useLatestCallback(chosenValue => {
     markVisited();
     chooseValue(chosenValue);
-  };
+  });
 
-  const handleFocus = () => {
+  const handleFocus = useLatestCallback(() => {
     markVisited();
     setIsFocused(true);
-  };
+  });
 
-  const handleBlur = () => {
+  const handleBlur = useLatestCallback(() => {
     setIsFocused(false);
     endVisit();
-  };
+  });
 
   return (
     <FieldCard
@@ -66,7 +73,7 @@ const ValueField = ({
       isHighlighted={isHighlighted}
     >
       <ValueInput
-        ref={input => onInputRef(column.id, input)}
+        ref={handleInputRef}
         isLabelHidden
         column={column}
         value={value}
