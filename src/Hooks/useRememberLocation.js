@@ -1,7 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import useControllers from './useControllers';
-import useLatestCallback from './useLatestCallback';
 
 // A failed write only leaves Home offering the previous location.
 const ignoreWriteError = () => {};
@@ -13,17 +12,18 @@ const ignoreWriteError = () => {};
  */
 const useRememberLocation = (routeName, params, label) => {
   const { locations } = useControllers();
-  const isFocused = useIsFocused();
-  const paramsKey = JSON.stringify(params);
-  const saveLocation = useLatestCallback(() =>
-    locations.saveLocation({ routeName, params, label }),
-  );
+  // Callers pass a new `params` object at each render.
+  const paramsJson = JSON.stringify(params);
 
-  useEffect(() => {
-    if (isFocused && label) {
-      saveLocation().catch(ignoreWriteError);
-    }
-  }, [isFocused, routeName, paramsKey, label, saveLocation]);
+  useFocusEffect(
+    useCallback(() => {
+      if (label) {
+        locations
+          .saveLocation({ routeName, params: JSON.parse(paramsJson), label })
+          .catch(ignoreWriteError);
+      }
+    }, [locations, routeName, paramsJson, label]),
+  );
 };
 
 export default useRememberLocation;

@@ -1,10 +1,10 @@
 import {
   CommonActions,
-  useIsFocused,
+  useFocusEffect,
   useNavigation,
   useRoute,
 } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { getHierarchyColumns } from '../../Core/Columns';
 import { buildPath } from '../../Core/Hierarchy';
 
@@ -41,7 +41,6 @@ const createMissingRoutes = (previousRoute, route) => {
 const useLevelNavigation = table => {
   const navigation = useNavigation();
   const route = useRoute();
-  const isFocused = useIsFocused();
   const depth = getNodeValues(route).length;
   const hierarchyKey = getHierarchyColumns(table)
     .map(column => column.id)
@@ -62,11 +61,13 @@ const useLevelNavigation = table => {
     }
   }, [navigation, route]);
 
-  useEffect(() => {
-    if (isFocused && isNodeObsolete) {
-      navigation.pop(depth);
-    }
-  }, [navigation, isFocused, isNodeObsolete, depth]);
+  useFocusEffect(
+    useCallback(() => {
+      if (isNodeObsolete) {
+        navigation.pop(depth);
+      }
+    }, [navigation, isNodeObsolete, depth]),
+  );
 
   // The focus checks ignore the second tap of a double tap.
   return {

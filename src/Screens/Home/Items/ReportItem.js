@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 import CompletionCard from '../../../Controls/CompletionCard';
+import useRelativeTime from '../../../Hooks/useRelativeTime';
 import { SPACING } from '../../../Themes/Metrics';
-import { formatCount, formatRelativeTime } from '../../../Utils/Format';
+import { formatCount } from '../../../Utils/Format';
 
 const SOURCES = {
   imported: { label: 'Imported', icon: 'file-import-outline' },
@@ -10,12 +11,13 @@ const SOURCES = {
 
 const ReportItem = ({ report, onPress, onOpenMenu }) => {
   const source = SOURCES[report.source];
+  const relativeTime = useRelativeTime(report.updatedAt);
 
   return (
     <CompletionCard
       title={report.name}
       subtitle={`${source.label} · ${formatCount(report.totals.rowCount, 'row')}`}
-      caption={`Edited ${formatRelativeTime(report.updatedAt)}`}
+      caption={`Edited ${relativeTime}`}
       icon={source.icon}
       totals={report.totals}
       style={styles.card}
