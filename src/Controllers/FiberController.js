@@ -1,4 +1,3 @@
-import { throwIfCancelled } from '../Core/AppError';
 import {
   buildFiberCells,
   findFiberCountError,
@@ -11,6 +10,7 @@ import { buildPath } from '../Core/Hierarchy';
 import { createIdSequence } from '../Core/Ids';
 import { allocateRowOrders } from '../Core/Rows';
 import { getPageSize } from '../Storage/Stores/RowStore';
+import { createProgressTracker } from './Output/ProgressTracker';
 import { createActionRecorder } from './Shared/ActionRecorder';
 
 export const createFiberController = ({ storage, settings }) => ({
@@ -19,7 +19,7 @@ export const createFiberController = ({ storage, settings }) => ({
    * `locationValues` maps the ids of `getLocationColumns` to their values.
    * Resolves `{ actionId }`.
    */
-  addFibers: (request, { signal, onProgress } = {}) =>
+  addFibers: (request, task = {}) =>
     storage.runTransaction(async transaction => {
       const { tableId, cable, columnIdsByRole, locationValues } = request;
       const error =
@@ -51,6 +51,7 @@ export const createFiberController = ({ storage, settings }) => ({
       });
 
       const pageSize = getPageSize(table);
+      const addProgress = createProgressTracker(task, orders.length);
       for (let offset = 0; offset < orders.length; offset += pageSize) {
         const edits = orders
           .slice(offset, offset + pageSize)
@@ -67,8 +68,7 @@ export const createFiberController = ({ storage, settings }) => ({
             }),
           );
         await recorder.editRows(table, edits);
-        onProgress?.((offset + edits.length) / orders.length);
-        throwIfCancelled(signal);
+        addProgress(edits.length);
       }
       return { actionId: recorder.actionId };
     }),

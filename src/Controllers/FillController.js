@@ -1,10 +1,10 @@
-import { throwIfCancelled } from '../Core/AppError';
 import { toStoredValue } from '../Core/Cells';
 import { requireEditableColumn } from '../Core/Columns';
 import { findFillError } from '../Core/Fill';
 import { ROOT_PATH } from '../Core/Hierarchy';
 import { getCellValue } from '../Core/Rows';
 import { isBlank } from '../Core/Text';
+import { createProgressTracker } from './Output/ProgressTracker';
 import { createActionRecorder } from './Shared/ActionRecorder';
 
 export const createFillController = ({ storage, settings }) => ({
@@ -17,7 +17,7 @@ export const createFillController = ({ storage, settings }) => ({
    */
   fillColumn: (
     { tableId, path = ROOT_PATH, columnId, value, overwrites = false },
-    { signal, onProgress } = {},
+    task = {},
   ) =>
     storage.runTransaction(async transaction => {
       const table = await storage.loadTable(tableId);
@@ -34,7 +34,7 @@ export const createFillController = ({ storage, settings }) => ({
       });
       const valuesByField = { [columnId]: toStoredValue(column, value) };
       const { rowCount } = await storage.loadTotals(table, path);
-      let visitedRowCount = 0;
+      const addProgress = createProgressTracker(task, rowCount);
       let filledCount = 0;
 
       await storage.forEachRowPage(table, { path }, async rows => {
@@ -42,9 +42,7 @@ export const createFillController = ({ storage, settings }) => ({
           .filter(row => overwrites || isBlank(getCellValue(row, column)))
           .map(row => ({ row, valuesByField }));
         filledCount += (await recorder.editRows(table, edits)).length;
-        visitedRowCount += rows.length;
-        onProgress?.(visitedRowCount / rowCount);
-        throwIfCancelled(signal);
+        addProgress(rows.length);
       });
       return { actionId: recorder.actionId, filledCount };
     }),

@@ -3,7 +3,6 @@ import {
   CONTENTS,
   FORMAT_VERSION,
   isTemplateContent,
-  MANIFEST_PATH,
   toReportRecord,
 } from '../Core/HandOver/Format';
 import {
@@ -144,9 +143,6 @@ export const createHandOverController = context => {
             ),
         };
       }),
-
-    isHandOver: async directory =>
-      (await storage.statFile(`${directory}/${MANIFEST_PATH}`)) !== null,
 
     /** Validates the manifest, and resolves what the user must know to go on. */
     inspectHandOver: async (directory, task = {}) => {

@@ -8,6 +8,7 @@ import {
   getRestoreOptions,
   listReturningPhotoNames,
 } from '../Core/History';
+import { forEachPage } from '../Core/Paging';
 import { getPageSize } from '../Storage/Stores/RowStore';
 import { createHistoryFile } from './Output/HistoryCsv';
 import { saveOutputFiles } from './Output/OutputFiles';
@@ -77,13 +78,13 @@ export const createHistoryController = ({ storage, settings }) => {
       ...report.tables.map(getPageSize),
     );
 
-    let entries = await loadEntryPage(report, target, { limit });
-    while (entries.length > 0) {
-      await file.appendEntries(entries);
-      addProgress(entries.length);
-      const after = entries[entries.length - 1];
-      entries = await loadEntryPage(report, target, { after, limit });
-    }
+    await forEachPage(
+      after => loadEntryPage(report, target, { after, limit }),
+      async entries => {
+        await file.appendEntries(entries);
+        addProgress(entries.length);
+      },
+    );
     return { changeCount, guardedCellCount: file.getGuardedCellCount() };
   };
 

@@ -4,7 +4,7 @@ import { loadProgressFigures } from './Output/ProgressFigures';
 import { scaleProgress } from './Output/ProgressTracker';
 
 // The fraction of the progress that loading the figures takes.
-const FIGURES_PROGRESS = 0.4;
+const FIGURES_FRACTION = 0.4;
 
 export const createPdfController = context => {
   const { storage } = context;
@@ -13,12 +13,12 @@ export const createPdfController = context => {
     const figures = await loadProgressFigures(
       context,
       reportId,
-      scaleProgress(options, 0, FIGURES_PROGRESS),
+      scaleProgress(options, 0, FIGURES_FRACTION),
     );
     const { renderProgressReport } = await import('../Pdf');
     const { base64, missingCharacters } = await renderProgressReport(
       figures,
-      scaleProgress(options, FIGURES_PROGRESS, 1),
+      scaleProgress(options, FIGURES_FRACTION, 1),
     );
     const binary = atob(base64);
     await storage.requireFreeSpace(binary.length);

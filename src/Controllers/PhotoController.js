@@ -1,4 +1,4 @@
-import { AppError, throwIfCancelled } from '../Core/AppError';
+import { AppError } from '../Core/AppError';
 import { requireEditableColumn } from '../Core/Columns';
 import { createId } from '../Core/Ids';
 import { MAX_PHOTOS_PER_CELL } from '../Core/Limits';
@@ -11,6 +11,7 @@ import {
 import { getCellValue } from '../Core/Rows';
 import { createTimestamp } from '../Core/Timestamps';
 import { ignoreCleanupError } from '../Storage/FileJournal';
+import { createProgressTracker } from './Output/ProgressTracker';
 import { createActionRecorder } from './Shared/ActionRecorder';
 import { describePhotoFile, loadTakenPhotoNames } from './Shared/PhotoFiles';
 
@@ -108,15 +109,15 @@ export const createPhotoController = ({ device, storage, settings }) => {
       return newNames;
     });
 
-  const keepImages = (cellIds, imagePaths, { source, signal, onProgress }) =>
+  const keepImages = (cellIds, imagePaths, { source, ...task }) =>
     storage.withTempDirectory(async directory => {
       await storage.requireFreeSpace(0);
+      const addProgress = createProgressTracker(task, imagePaths.length);
       const files = [];
       for (const imagePath of imagePaths) {
         const uri = `${directory}/${files.length}.jpg`;
         files.push(await writePhotoFile(imagePath, uri));
-        onProgress?.(files.length / imagePaths.length);
-        throwIfCancelled(signal);
+        addProgress(1);
       }
       return attachPhotoFiles(cellIds, files, source);
     });
@@ -153,10 +154,10 @@ export const createPhotoController = ({ device, storage, settings }) => {
     },
 
     /** Keeps every image or none, and resolves the photos' names. */
-    keepGalleryImages: async (cellIds, imagePaths, taskOptions = {}) => {
+    keepGalleryImages: async (cellIds, imagePaths, task = {}) => {
       try {
         return await keepImages(cellIds, imagePaths, {
-          ...taskOptions,
+          ...task,
           source: 'gallery',
         });
       } finally {

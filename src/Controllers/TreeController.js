@@ -1,30 +1,13 @@
 import { getHierarchyColumns } from '../Core/Columns';
 import { findColorColumnOf } from '../Core/FiberColumns';
 import { buildPath, toPathSegment } from '../Core/Hierarchy';
+import { createLoadCache } from '../Core/LoadCache';
 import { isBlank } from '../Core/Text';
 import { countOutlineItems, locateOutlineItems } from '../Core/TreeOutline';
 
 const ROW_PAGE_SIZE = 40;
 // A page of nodes groups all the rows of their parent, whatever its size.
 const NODE_PAGE_SIZE = 200;
-
-/** Memoizes async loads. `evictUnused` drops those not read since its last call. */
-const createLoadCache = () => {
-  let previousResults = new Map();
-  let results = new Map();
-  return {
-    getOrLoad: async (key, load) => {
-      const result =
-        results.get(key) ?? previousResults.get(key) ?? (await load());
-      results.set(key, result);
-      return result;
-    },
-    evictUnused: () => {
-      previousResults = results;
-      results = new Map();
-    },
-  };
-};
 
 export const createTreeController = ({ storage }) => {
   /** Adds `colorCell`, the `{ column, value }` that may name each node's color. */

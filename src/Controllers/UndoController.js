@@ -1,32 +1,35 @@
-import { AppError, throwIfCancelled } from '../Core/AppError';
+import { AppError } from '../Core/AppError';
 import { findColumn } from '../Core/Columns';
 import {
   getCommonDepth,
   getHierarchyValues,
   getRowLocation,
 } from '../Core/Hierarchy';
+import { forEachPage } from '../Core/Paging';
+import { sumBy } from '../Core/Sums';
 import { countUnrestorablePhotos, createInverseEdits } from '../Core/Undo';
 import { revertLastMerge } from './Merge/MergeReverter';
 import { revertUpdate } from './Merge/UpdateReverter';
+import { createProgressTracker } from './Output/ProgressTracker';
 import { createActionRecorder } from './Shared/ActionRecorder';
 
-const sumRowCounts = scopes =>
-  scopes.reduce((sum, scope) => sum + scope.rowCount, 0);
+const sumRowCounts = scopes => sumBy(scopes, scope => scope.rowCount);
 
 export const createUndoController = ({ storage, settings }) => {
-  const forEachChangePage = async (table, actionId, onPage) => {
-    let changes = await storage.loadActionChanges(table, { actionId });
-    while (changes.length > 0) {
-      await onPage(changes);
-      const afterKey = changes[changes.length - 1].changeKey;
-      changes = await storage.loadActionChanges(table, { actionId, afterKey });
-    }
-  };
+  const forEachChangePage = (table, actionId, onPage) =>
+    forEachPage(
+      after =>
+        storage.loadActionChanges(table, {
+          actionId,
+          afterKey: after?.changeKey,
+        }),
+      onPage,
+    );
 
-  const revertRowChanges = async ({ action, recorder, signal, onProgress }) => {
+  const revertRowChanges = async ({ action, recorder, task }) => {
     const scopes = await storage.loadActionScopes(action.id);
     const rowCount = sumRowCounts(scopes);
-    let visitedRowCount = 0;
+    const addProgress = createProgressTracker(task, rowCount);
     let revertedRowCount = 0;
 
     for (const { tableId } of scopes) {
@@ -36,9 +39,7 @@ export const createUndoController = ({ storage, settings }) => {
         const rows = await storage.loadRowsById(table, rowIds);
         const edits = createInverseEdits(table, rows, changes);
         revertedRowCount += (await recorder.editRows(table, edits)).length;
-        visitedRowCount += rows.length;
-        onProgress?.(visitedRowCount / rowCount);
-        throwIfCancelled(signal);
+        addProgress(rows.length);
       });
     }
     return { revertedRowCount, keptRowCount: rowCount - revertedRowCount };
@@ -46,12 +47,8 @@ export const createUndoController = ({ storage, settings }) => {
 
   // An action kind that changes more than rows needs a reverter of its own here.
   const revertersByKind = {
-    edit: revertRowChanges,
-    fill: revertRowChanges,
-    addRows: revertRowChanges,
-    deleteRow: revertRowChanges,
-    merge: ({ signal, onProgress, ...request }) =>
-      revertLastMerge({ ...request, storage }, { signal, onProgress }),
+    merge: ({ task, ...request }) =>
+      revertLastMerge({ ...request, storage }, task),
     update: request => revertUpdate(storage, request, revertRowChanges),
   };
 
@@ -128,7 +125,7 @@ export const createUndoController = ({ storage, settings }) => {
      * Reverts `actionId`, which must still be the report's last action or its
      * last merge. Resolves `{ revertedRowCount, keptRowCount }`.
      */
-    undoAction: ({ reportId, actionId }, { signal, onProgress } = {}) =>
+    undoAction: ({ reportId, actionId }, task = {}) =>
       storage.runTransaction(async transaction => {
         const action = await requireUndoableAction(reportId, actionId);
         const recorder = createActionRecorder(transaction, {
@@ -139,14 +136,7 @@ export const createUndoController = ({ storage, settings }) => {
         });
         const revertAction = revertersByKind[action.kind] ?? revertRowChanges;
         transaction.markActionUndone(actionId);
-        return revertAction({
-          reportId,
-          action,
-          transaction,
-          recorder,
-          signal,
-          onProgress,
-        });
+        return revertAction({ reportId, action, transaction, recorder, task });
       }),
   };
 };

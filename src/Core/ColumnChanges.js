@@ -5,6 +5,7 @@ import {
   getHierarchyColumns,
   hasSameDefinition,
 } from './Columns';
+import { getDecimalMark } from './Csv/NumberStatistics';
 import { convertValue } from './DateConversion';
 import { REVIEW_FIELD, serializeReview } from './Fields';
 import { getCellValue, setCellValue } from './Rows';
@@ -61,11 +62,8 @@ export const createDecimalMarkCounter = columns => {
     /** A draft keeps its mark on a tie, as when no value has decimals. */
     applyDecimalMark: draft => {
       const counts = countsById.get(draft.id);
-      if (counts === undefined || counts.commaCount === counts.dotCount) {
-        return draft;
-      }
-      const decimalMark = counts.commaCount > counts.dotCount ? ',' : '.';
-      return { ...draft, decimalMark };
+      const decimalMark = counts && getDecimalMark(counts);
+      return decimalMark ? { ...draft, decimalMark } : draft;
     },
   };
 };

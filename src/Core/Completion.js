@@ -1,3 +1,5 @@
+import { sumBy } from './Sums';
+
 /** The figures of a row, a node, a table or a report. */
 export const EMPTY_TOTALS = {
   rowCount: 0,
@@ -15,7 +17,7 @@ const mapTotals = getCount =>
   );
 
 export const sumTotals = totalsList =>
-  mapTotals(key => totalsList.reduce((sum, totals) => sum + totals[key], 0));
+  mapTotals(key => sumBy(totalsList, totals => totals[key]));
 
 export const subtractTotals = (minuend, subtrahend) =>
   mapTotals(key => minuend[key] - subtrahend[key]);

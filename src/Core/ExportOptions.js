@@ -1,6 +1,6 @@
 import { AppError } from './AppError';
-import { buildPath } from './Hierarchy';
 import { MAX_OUTPUT_NAME_LENGTH } from './OutputNames';
+import { getScope } from './Scopes';
 import { normalizeName } from './Text';
 
 const BLANK_NAME_PART = 'blank';
@@ -10,15 +10,15 @@ const BLANK_NAME_PART = 'blank';
  * Without `tableId` that is the whole report.
  */
 export const getExportScope = (report, { tableId, hierarchyValues = [] }) => {
-  const tables = report.tables.filter(({ id }) => !tableId || id === tableId);
+  const { tables, path } = getScope(report, { tableId, hierarchyValues });
   if (tables.length === 0) {
-    throw new AppError(tableId ? 'recordMissing' : 'nothingToExport');
+    throw new AppError('nothingToExport');
   }
   return {
     report,
     tables,
     hierarchyValues,
-    path: buildPath(hierarchyValues),
+    path,
     isWholeReport:
       tables.length === report.tables.length && hierarchyValues.length === 0,
   };

@@ -1,9 +1,10 @@
-// An outline places a partly expanded tree in one list without its items. It is
+import { sumBy } from './Sums';
+
+// An outline maps a partly expanded tree to one list, without its items. It is
 // an array of spans, `{ parentValues, offset, count }`: `count` consecutive
 // children of the node that `parentValues` names, from its child `offset`.
 
-export const countOutlineItems = spans =>
-  spans.reduce((sum, span) => sum + span.count, 0);
+export const countOutlineItems = spans => sumBy(spans, span => span.count);
 
 /** `{ index, parentValues, childIndex }` for the list indexes in the half-open range. */
 export const locateOutlineItems = (spans, startIndex, endIndex) => {

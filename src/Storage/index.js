@@ -9,6 +9,7 @@ import * as changeStore from './Stores/ChangeStore';
 import * as columnStore from './Stores/ColumnStore';
 import * as copyStore from './Stores/CopyStore';
 import * as designStore from './Stores/DesignStore';
+import * as exportRecordStore from './Stores/ExportRecordStore';
 import * as exportStore from './Stores/ExportStore';
 import * as handOverStore from './Stores/HandOverStore';
 import * as headerStore from './Stores/HeaderStore';
@@ -39,6 +40,7 @@ const STORES = [
   columnStore,
   copyStore,
   designStore,
+  exportRecordStore,
   exportStore,
   handOverStore,
   headerStore,

@@ -12,13 +12,18 @@ export const formatInteger = integer =>
 export const formatCount = (count, singular, plural = `${singular}s`) =>
   `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 
-/** "A, B, C, D, E and 2 more". `names` may be only the first of `totalCount`. */
-export const formatNames = (names, totalCount = names.length) => {
-  const listedNames = names.slice(0, MAX_LISTED_NAMES);
-  const otherCount = totalCount - listedNames.length;
-  const suffix = otherCount > 0 ? ` and ${formatInteger(otherCount)} more` : '';
-  return listedNames.join(', ') + suffix;
+/** Joins `items`, the first of `totalCount`, and ends with "and 2 more". */
+export const formatPartialList = (items, totalCount, separator) => {
+  const otherCount = totalCount - items.length;
+  const lastSeparator = separator === '\n' ? separator : ' ';
+  return otherCount > 0
+    ? `${items.join(separator)}${lastSeparator}and ${formatInteger(otherCount)} more`
+    : items.join(separator);
 };
+
+/** "A, B, C, D, E and 2 more". `names` may be only the first of `totalCount`. */
+export const formatNames = (names, totalCount = names.length) =>
+  formatPartialList(names.slice(0, MAX_LISTED_NAMES), totalCount, ', ');
 
 /** 1536 → "1.5 KB". */
 export const formatBytes = byteCount => {

@@ -6,16 +6,16 @@ import {
   REVIEW_FIELD,
 } from '../Core/Fields';
 
-const LABELS_BY_CHANGE_KIND = {
-  typed: 'Typed',
-  filled: 'Filled',
-  merged: 'Merged',
-  undone: 'Undone',
-  restored: 'Restored',
-  converted: 'Converted',
-  design: 'Design update',
-  kept: 'Kept over the design',
-};
+const LABELS_BY_CHANGE_KIND = new Map([
+  ['typed', 'Typed'],
+  ['filled', 'Filled'],
+  ['merged', 'Merged'],
+  ['undone', 'Undone'],
+  ['restored', 'Restored'],
+  ['converted', 'Converted'],
+  ['design', 'Design update'],
+  ['kept', 'Kept over the design'],
+]);
 
 const REVIEW_LABELS = { approved: 'Approved', redo: 'Redo' };
 
@@ -57,7 +57,7 @@ const getTitle = ({ field, column, kind, newValue }) => {
 };
 
 const getMethod = ({ kind, isMerged }) => {
-  const label = LABELS_BY_CHANGE_KIND[kind] ?? 'Changed';
+  const label = LABELS_BY_CHANGE_KIND.get(kind) ?? 'Changed';
   return isMerged && kind !== 'merged' ? `${label}, merged` : label;
 };
 

@@ -1,4 +1,4 @@
-import { formatCount, formatInteger } from './Format';
+import { formatCount, formatPartialList } from './Format';
 
 /** Drawn in place of each character that the PDF's font lacks. */
 export const SUBSTITUTE_CHARACTER = '\ufffd';
@@ -16,10 +16,9 @@ export const describeMissingCharacters = characters => {
   const labels = characters
     .slice(0, MAX_LISTED_CHARACTERS)
     .map(formatCharacter);
-  const otherCount = characters.length - labels.length;
-  const suffix = otherCount > 0 ? ` and ${formatInteger(otherCount)} more` : '';
+  const list = formatPartialList(labels, characters.length, ' ');
   return {
     title: `${formatCount(characters.length, 'character')} shown as ${SUBSTITUTE_CHARACTER}`,
-    message: `The PDF’s font lacks ${labels.join(' ')}${suffix}. Your data and other exports keep every character.`,
+    message: `The PDF’s font lacks ${list}. Your data and other exports keep every character.`,
   };
 };

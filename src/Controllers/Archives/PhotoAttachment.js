@@ -1,4 +1,5 @@
 import { throwIfCancelled } from '../../Core/AppError';
+import { getPhotoColumns } from '../../Core/Columns';
 import { ROOT_PATH } from '../../Core/Hierarchy';
 import { createIdSequence } from '../../Core/Ids';
 import { MAX_PHOTOS_PER_CELL } from '../../Core/Limits';
@@ -149,7 +150,7 @@ export const attachArchivePhotos = async (
   };
 
   for (const target of targets) {
-    const columns = target.table.columns.filter(({ type }) => type === 'photo');
+    const columns = getPhotoColumns(target.table);
     if (columns.length > 0 && matchCount > 0) {
       await storage.forEachRowPage(target.table, {}, rows =>
         attachRows(target, columns, rows),

@@ -1,3 +1,4 @@
+import { getPhotoColumns } from '../../Core/Columns';
 import { REMOVED_PHOTOS_PATH } from '../../Core/HandOver/Format';
 import { getRowSelection, wasPhotoOmitted } from '../../Core/HandOver/Parts';
 import { getPhotosDirectory, getTrashDirectory } from '../../Core/Paths';
@@ -21,7 +22,7 @@ export const createPhotoCollector = async (storage, output, table) => {
     storage,
     getTrashDirectory(table.reportId),
   );
-  const photoColumns = table.columns.filter(column => column.type === 'photo');
+  const photoColumns = getPhotoColumns(table);
   const entries = [];
   const missingNames = [];
 

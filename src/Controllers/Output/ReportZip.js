@@ -35,9 +35,9 @@ export const requirePhotoFiles = (missingNames, { allowsMissingPhotos }) => {
 };
 
 /**
- * Writes the CSV files and `photos/` of `scope` to
- * `zipPath`. Unless `options.allowsMissingPhotos`, a photo without a file throws
- * kind `photosMissing` before anything is written.
+ * Writes the CSV files and `photos/` of `scope` to `zipPath`. Unless
+ * `options.allowsMissingPhotos`, a photo without a file throws kind
+ * `photosMissing` before anything is written.
  */
 export const writeReportZip = async (
   context,
@@ -61,11 +61,11 @@ export const writeReportZip = async (
 
   // Zipping a CSV file takes about as long as formatting it.
   const csvCost = csvPlan.estimatedBytes * CSV_COST;
-  const csvShare = csvCost / (2 * csvCost + otherBytes);
+  const csvFraction = csvCost / (2 * csvCost + otherBytes);
   const csvPaths = csvNames.map(() => `${tempDirectory}/${createId()}`);
   const csvSummary = await csvPlan.writeFiles(
     csvPaths,
-    scaleProgress(options, 0, csvShare),
+    scaleProgress(options, 0, csvFraction),
   );
   const csvEntries = [];
   for (const [index, name] of csvNames.entries()) {
@@ -75,7 +75,7 @@ export const writeReportZip = async (
     storage,
     zipPath,
     [...csvEntries, ...otherEntries],
-    scaleProgress(options, csvShare, 1),
+    scaleProgress(options, csvFraction, 1),
   );
   return {
     ...csvSummary,

@@ -1,4 +1,3 @@
-import { throwIfCancelled } from '../../Core/AppError';
 import {
   clearColumns,
   createConversionEdit,
@@ -20,25 +19,24 @@ import { rememberTableColumns } from '../Shared/RememberedColumns';
 // The share of the progress that reading the decimal marks takes.
 const MARK_SCAN_FRACTION = 0.1;
 
-/** Visits every row, deleted ones too, since undo can restore them. */
-const scanRows = async (storage, table, { signal, onProgress }, onPage) => {
-  const { rowCount } = await storage.loadTotals(table);
-  let visitedCount = 0;
-  await storage.forEachRowPage(table, { includeDeleted: true }, async rows => {
+// Undo can restore a deleted row, so it is converted too.
+const ALL_ROWS = { includeDeleted: true };
+
+const scanRows = async (storage, table, task, onPage) => {
+  const rowCount = await storage.countRows(table, ALL_ROWS);
+  const addProgress = createProgressTracker(task, rowCount);
+  await storage.forEachRowPage(table, ALL_ROWS, async rows => {
     await onPage(rows);
-    visitedCount += rows.length;
-    onProgress(Math.min(visitedCount / rowCount, 1));
-    throwIfCancelled(signal);
+    addProgress(rows.length);
   });
 };
 
 const countDecimalMarks = async (storage, table, columns, task) => {
   const markCounter = createDecimalMarkCounter(columns);
-  const filter = { includeDeleted: true };
-  const rowCount = await storage.countRows(table, filter);
+  const rowCount = await storage.countRows(table, ALL_ROWS);
   const addProgress = createProgressTracker(task, rowCount * columns.length);
   for (const column of columns) {
-    await storage.forEachColumnPage(table, { ...filter, column }, values => {
+    await storage.forEachColumnPage(table, { ...ALL_ROWS, column }, values => {
       markCounter.addValues(column, values);
       addProgress(values.length);
     });

@@ -5,6 +5,7 @@ import {
   MAX_TABLE_NAME_LENGTH,
 } from '../../Core/Limits';
 import { requireName, requireTableCapacity } from '../../Core/Reports';
+import { splitProgress } from '../Output/ProgressTracker';
 import { discardUnfinishedTables, loadUnfinishedTable } from './CsvLoading';
 import { rememberSourceColumns } from './RememberedColumns';
 import { prepareReport, saveReportWithTables } from './ReportCreation';
@@ -75,24 +76,16 @@ const revealTables = (storage, request, tables) =>
  * to which `request.beforeCommit(transaction, report)` may add. Resolves the
  * report.
  */
-export const importSources = async (
-  storage,
-  request,
-  { signal, onProgress },
-) => {
+export const importSources = async (storage, request, task) => {
   await requireValidRequest(storage, request);
   const { sources } = request;
+  const tasks = splitProgress(task, sources.length);
   const tables = [];
   try {
     await forEachSource(sources, async (source, index) => {
-      const table = await loadUnfinishedTable(storage, source, {
-        signal,
-        onProgress: fraction =>
-          onProgress?.((index + fraction) / sources.length),
-      });
-      tables.push(table);
+      tables.push(await loadUnfinishedTable(storage, source, tasks[index]));
     });
-    throwIfCancelled(signal);
+    throwIfCancelled(task.signal);
     return await revealTables(storage, request, tables);
   } catch (error) {
     await discardUnfinishedTables(storage, tables);

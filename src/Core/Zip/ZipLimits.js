@@ -1,5 +1,6 @@
 import { AppError } from '../AppError';
 import { encodeUtf8 } from '../Bytes';
+import { sumBy } from '../Sums';
 import {
   DIRECTORY_RECORD_BYTES,
   END_RECORD_BYTES,
@@ -34,10 +35,7 @@ export const measureArchive = entries => {
       limit: MAX_ARCHIVE_ENTRIES,
     });
   }
-  const sizeBytes = entries.reduce(
-    (sum, entry) => sum + getEntryBytes(entry),
-    END_RECORD_BYTES,
-  );
+  const sizeBytes = sumBy(entries, getEntryBytes) + END_RECORD_BYTES;
   if (sizeBytes > MAX_ARCHIVE_BYTES) {
     throw new AppError('archiveTooLarge', { limit: MAX_ARCHIVE_BYTES });
   }

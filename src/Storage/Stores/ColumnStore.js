@@ -1,16 +1,15 @@
+import { forEachPage } from '../../Core/Paging';
 import { createPathBuilder, createRowCounter } from '../../Core/RowIndex';
 import {
   MAX_DISTINCT_VALUE_LENGTH,
   MAX_DISTINCT_VALUES,
 } from '../../Core/Limits';
+import { buildBlankTest } from './RowConditions';
 import { parseCell } from './RowRecords';
 import { buildRowFilter } from './RowStore';
 import { TABLE_KEY } from './SqlFragments';
 
 const VALUES_PER_PAGE = 500;
-
-// Space, tab, LF, CR and no-break space.
-const WHITE_SPACE = 'char(32, 9, 10, 13, 160)';
 
 /**
  * Awaits `onPage(values)` for the non-empty values of `options.column`, in the
@@ -26,11 +25,9 @@ export const forEachColumnPage = async (database, table, options, onPage) => {
       [`$[${options.column.slot}]`, ...filter.params, VALUES_PER_PAGE],
     );
   };
-  let records = await loadPage();
-  while (records.length > 0) {
-    await onPage(records.map(record => parseCell(record.cell)));
-    records = await loadPage(records[records.length - 1]);
-  }
+  await forEachPage(loadPage, records =>
+    onPage(records.map(record => parseCell(record.cell))),
+  );
 };
 
 export const createReader = database => ({
@@ -58,7 +55,7 @@ export const createReader = database => ({
     const [counts] = await database.query(
       `SELECT
          (SELECT count(*) FROM live_rows, json_each(cells) cell
-          WHERE table_key = ${TABLE_KEY} AND trim(cell.value, ${WHITE_SPACE}) <> ''
+          WHERE table_key = ${TABLE_KEY} AND NOT ${buildBlankTest('cell.value')}
             AND cell.key IN (SELECT value FROM json_each(?))) AS valueCount,
          (SELECT count(*) FROM photos
           WHERE table_key = ${TABLE_KEY} AND removed_at IS NULL

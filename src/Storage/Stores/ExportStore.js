@@ -1,17 +1,13 @@
+import { getPhotoColumns } from '../../Core/Columns';
 import { getPathRange } from '../../Core/Hierarchy';
+import { forEachPage } from '../../Core/Paging';
 import { forEachColumnPage } from './ColumnStore';
 import { buildRowFilter, getPageSize } from './RowStore';
-import {
-  ATTACHED_PHOTOS_UNDER_NODE,
-  IS_UNDER_NODE,
-  REPORT_KEY,
-} from './SqlFragments';
+import { ATTACHED_PHOTOS_UNDER_NODE, IS_UNDER_NODE } from './SqlFragments';
 
 const MAX_PAGE_BYTES = 128 * 1024;
 const PAGES_PER_QUERY = 4;
 const PHOTOS_PER_PAGE = 500;
-
-const isPhotoColumn = column => column.type === 'photo';
 
 const emitValuePages = async (records, onPage) => {
   const pageSize = Math.ceil(records.length / PAGES_PER_QUERY);
@@ -67,7 +63,7 @@ export const createReader = database => {
 
     /** Calls `onCell(column, value)` for each non-empty photo cell under `path`. */
     forEachPhotoCell: async (table, path, onCell) => {
-      for (const column of table.columns.filter(isPhotoColumn)) {
+      for (const column of getPhotoColumns(table)) {
         await forEachColumnPage(database, table, { column, path }, values =>
           values.forEach(value => onCell(column, value)),
         );
@@ -87,52 +83,16 @@ export const createReader = database => {
     /** The file details of the attached photos of the rows under `path`. */
     loadPhotoFiles: async (table, path) => {
       const photos = [];
-      let page;
-      do {
-        page = await database.query(
+      const loadPage = after =>
+        database.query(
           `SELECT p.id, p.file_name AS fileName, p.uri, p.taken_at AS takenAt,
              p.size_bytes AS sizeBytes, p.crc32
            FROM ${ATTACHED_PHOTOS_UNDER_NODE} AND p.id > ?
            ORDER BY p.id LIMIT ?`,
-          [
-            table.id,
-            ...getPathRange(path),
-            photos[photos.length - 1]?.id ?? '',
-            PHOTOS_PER_PAGE,
-          ],
+          [table.id, ...getPathRange(path), after?.id ?? '', PHOTOS_PER_PAGE],
         );
-        photos.push(...page);
-      } while (page.length === PHOTOS_PER_PAGE);
+      await forEachPage(loadPage, page => photos.push(...page));
       return photos;
     },
-
-    /** Newest first. A record outlives its file. */
-    listExportRecords: reportId =>
-      database.query(
-        `SELECT id, ? AS reportId, kind, path, default_name AS defaultName,
-           size_bytes AS sizeBytes, created_at AS createdAt
-         FROM export_records WHERE report_key = ${REPORT_KEY}
-         ORDER BY export_key DESC`,
-        [reportId, reportId],
-      ),
   };
 };
-
-export const createWriter = batch => ({
-  saveExportRecord: record => {
-    batch.addStatement(
-      `INSERT INTO export_records (id, report_key, kind, path, default_name,
-         size_bytes, created_at)
-       VALUES (?, ${REPORT_KEY}, ?, ?, ?, ?, ?)`,
-      [
-        record.id,
-        record.reportId,
-        record.kind,
-        record.path,
-        record.defaultName ?? null,
-        record.sizeBytes,
-        record.createdAt,
-      ],
-    );
-  },
-});

@@ -1,3 +1,4 @@
+import { forEachPage } from '../../Core/Paging';
 import { ROW_COLUMNS, toRow } from './RowRecords';
 import { buildRowFilter, getPageSize } from './RowStore';
 import { TABLE_KEY } from './SqlFragments';
@@ -81,14 +82,8 @@ export const createReader = database => {
      * As `forEachRowPage`. With `options.lastKeys`, those of a checkpoint,
      * it visits only the rows that were changed or merged since.
      */
-    forEachRowHistoryPage: async (table, options, onPage) => {
-      let rows = await loadPage(table, options);
-      while (rows.length > 0) {
-        const after = rows[rows.length - 1];
-        await onPage(rows);
-        rows = await loadPage(table, { ...options, after });
-      }
-    },
+    forEachRowHistoryPage: (table, options, onPage) =>
+      forEachPage(after => loadPage(table, { ...options, after }), onPage),
 
     /** The number of rows that `forEachRowHistoryPage` visits. */
     countRowHistories: async (table, options) => {

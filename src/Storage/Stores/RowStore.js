@@ -1,5 +1,6 @@
 import { AppError } from '../../Core/AppError';
 import { getPathRange, isLeafPath, ROOT_PATH } from '../../Core/Hierarchy';
+import { forEachPage } from '../../Core/Paging';
 import { buildCompletionCondition } from './RowConditions';
 import { ROW_COLUMNS, toRow } from './RowRecords';
 import { IS_UNDER_NODE, TABLE_KEY } from './SqlFragments';
@@ -89,14 +90,8 @@ export const createReader = database => {
     },
 
     /** Awaits `onPage(rows)` for each page that `loadRows` gives for `options`. */
-    forEachRowPage: async (table, options, onPage) => {
-      let rows = await loadRows(table, options);
-      while (rows.length > 0) {
-        const after = rows[rows.length - 1];
-        await onPage(rows);
-        rows = await loadRows(table, { ...options, after });
-      }
-    },
+    forEachRowPage: (table, options, onPage) =>
+      forEachPage(after => loadRows(table, { ...options, after }), onPage),
 
     /** The number of rows in all the pages of `loadRows`. */
     countRows: async (table, options) => {

@@ -1,12 +1,9 @@
-import { formatBytes, formatCount, formatInteger } from '../Format';
-
-const listNames = (names, totalCount, separator) =>
-  [
-    ...names,
-    ...(totalCount > names.length
-      ? [`and ${formatInteger(totalCount - names.length)} more`]
-      : []),
-  ].join(separator);
+import {
+  formatBytes,
+  formatCount,
+  formatInteger,
+  formatPartialList,
+} from '../Format';
 
 export default {
   nothingToExport: () => ({
@@ -15,11 +12,11 @@ export default {
   }),
   outputNameTaken: ({ fileNames }) => ({
     title: 'That name is taken',
-    message: `The folder already has ${listNames([`“${fileNames[0]}”`], fileNames.length, ' ')}.`,
+    message: `The folder already has ${formatPartialList([`“${fileNames[0]}”`], fileNames.length, ' ')}.`,
   }),
   photosMissing: ({ missingPhotoCount, fileNames }) => ({
     title: `${formatCount(missingPhotoCount, 'photo is', 'photos are')} missing`,
-    message: `Named in the report, but not on this phone:\n\n${listNames(
+    message: `Named in the report, but not on this phone:\n\n${formatPartialList(
       fileNames,
       missingPhotoCount,
       '\n',

@@ -1,12 +1,4 @@
-import { formatCount, formatInteger } from '../Format';
-
-const listKeys = (keys, keyCount) => {
-  const otherCount = keyCount - keys.length;
-  return [
-    ...keys,
-    ...(otherCount > 0 ? [`and ${formatInteger(otherCount)} more`] : []),
-  ].join('\n');
-};
+import { formatCount, formatPartialList } from '../Format';
 
 export default {
   handOverTooNew: () => ({
@@ -43,7 +35,7 @@ export default {
   }),
   duplicateKeys: ({ side, keys, keyCount }) => ({
     title: `Duplicate keys in the ${side}`,
-    message: `More than one row has the same key. Add a key column, or correct the ${side}:\n\n${listKeys(keys, keyCount)}`,
+    message: `More than one row has the same key. Add a key column, or correct the ${side}:\n\n${formatPartialList(keys, keyCount, '\n')}`,
   }),
   noSharedColumns: ({ tableName }) => ({
     title: 'This file doesn’t match the table',
