@@ -144,8 +144,10 @@ export const createFilesController = ({ device, storage }) => {
           throw error;
         }
         // The journal needs free space, which this deletion is meant to provide.
-        await storage.runTransaction(() =>
-          deleteSelection(selection, storage.removePath),
+        await storage.runWithReserve(() =>
+          storage.runTransaction(() =>
+            deleteSelection(selection, storage.removePath),
+          ),
         );
       }
     },

@@ -7,8 +7,13 @@ import {
 import { DELETE_STAGED_PAYLOADS } from './StatementBatch';
 import { DELETE_PREVIEWS } from './Stores/PreviewStore';
 
-const revertInterruptedWork = async ({ database, journal, fileStore }) => {
-  await journal.completeRollback();
+const revertInterruptedWork = async ({
+  database,
+  journal,
+  fileStore,
+  reserve,
+}) => {
+  await reserve.runWithReserve(journal.completeRollback);
   await fileStore.removePath(TEMP_DIRECTORY);
   for (const path of [REPORTS_DIRECTORY, TEMP_DIRECTORY, TRASH_DIRECTORY]) {
     await fileStore.makeDirectory(path);

@@ -106,7 +106,7 @@ export const createStorage = device => {
 
     open: async () => {
       await database.open();
-      await recoverAtLaunch({ database, journal, fileStore });
+      await recoverAtLaunch({ database, journal, fileStore, reserve });
     },
   };
   return storage;

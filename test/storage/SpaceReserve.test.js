@@ -1,4 +1,4 @@
-import { AppError } from '../../src/Core/AppError';
+import { AppError, ignoreStorageFull } from '../../src/Core/AppError';
 import { RESERVE_FILE_PATH } from '../../src/Core/Paths';
 import { seedPhotoReport } from '../support/Exports';
 import { expectNoLeftovers } from '../support/Snapshot';
@@ -57,4 +57,31 @@ test('a deletion that frees enough space writes the reserve again', async () => 
   fillDisk();
   await app.controllers.reports.deleteReport(fixture.report.id);
   expect(await app.storage.getFileSize(RESERVE_FILE_PATH)).toBe(expectedSize);
+});
+
+describe('after a commit that filled the disk', () => {
+  beforeEach(async () => {
+    await app.controllers.runMaintenance();
+    await app.storage.writeFile('Reports/Job/day1.csv', 'old');
+    const saveExport = async directory => {
+      await app.storage.writeFile(`${directory}/export`, 'new');
+      fillDisk();
+      await app.storage.runTransaction(transaction =>
+        transaction.moveFile(`${directory}/export`, 'Reports/Job/day2.csv'),
+      );
+    };
+    await app.storage.withTempDirectory(saveExport).catch(ignoreStorageFull);
+  });
+
+  test('an export can be deleted', async () => {
+    await app.controllers.files.deleteEntries({
+      directory: 'Reports/Job',
+      names: ['day1.csv'],
+    });
+    expect(await app.storage.statFile('Reports/Job/day1.csv')).toBeNull();
+  });
+
+  test('the next launch removes its temporary files', async () => {
+    await expectNoLeftovers(await launchTestApp(app.device));
+  });
 });
