@@ -7,6 +7,7 @@ import {
   updateRow,
 } from '../../Core/Merge/DesignRows';
 import { ADDED_ROW_ITEM } from '../../Core/Merge/PreviewItems';
+import { forEachPage } from '../../Core/Paging';
 import { getRowOrderStep } from '../../Core/Rows';
 import { createTimestamp } from '../../Core/Timestamps';
 import { getHistoryPageSize } from '../../Storage/Stores/RowHistoryStore';
@@ -20,14 +21,10 @@ export const getDeclinedActionId = actionId => `${actionId}-declined`;
 
 const forEachStagedPage = async (table, loadPage, onPage) => {
   const limit = getHistoryPageSize(table);
-  let records = await loadPage({ afterPosition: 0, limit });
-  while (records.length > 0) {
-    await onPage(records);
-    records = await loadPage({
-      afterPosition: records[records.length - 1].position,
-      limit,
-    });
-  }
+  await forEachPage(
+    after => loadPage({ afterPosition: after?.position ?? 0, limit }),
+    onPage,
+  );
 };
 
 /**

@@ -7,6 +7,7 @@ import {
   revertMergedRow,
   revertRowColumns,
 } from '../../Core/Merge/MergeUndo';
+import { forEachPage } from '../../Core/Paging';
 import { getHistoryPageSize } from '../../Storage/Stores/RowHistoryStore';
 import {
   createProgressTracker,
@@ -15,16 +16,17 @@ import {
 
 const forEachMergedRowPage = async ({ storage, merge }, table, onPage) => {
   const query = { actionId: merge.actionId, limit: getHistoryPageSize(table) };
-  let records = await storage.listMergedRows(table, { ...query, afterKey: 0 });
-  while (records.length > 0) {
-    const rowsById = await storage.loadRowsWithHistory(
-      table,
-      records.map(record => record.rowId),
-    );
-    await onPage([...rowsById.values()]);
-    const afterKey = records[records.length - 1].key;
-    records = await storage.listMergedRows(table, { ...query, afterKey });
-  }
+  await forEachPage(
+    after =>
+      storage.listMergedRows(table, { ...query, afterKey: after?.key ?? 0 }),
+    async records => {
+      const rowsById = await storage.loadRowsWithHistory(
+        table,
+        records.map(record => record.rowId),
+      );
+      await onPage([...rowsById.values()]);
+    },
+  );
 };
 
 const listRemovedPhotoUris = ({ storedRow, row }) =>

@@ -9,6 +9,7 @@ import {
   isAddedRow,
   selectKeyColumns,
 } from '../../Core/Merge/RowKeys';
+import { forEachPage } from '../../Core/Paging';
 import { getHistoryPageSize } from '../../Storage/Stores/RowHistoryStore';
 import { runSilentTransaction } from '../Shared/SilentTransaction';
 
@@ -32,12 +33,13 @@ const stageLocalRows = ({ storage, plan, keyColumns }, rows) =>
 
 const stageAddedRows = async (matching, { signal }) => {
   const { storage, plan } = matching;
-  let rows = await loadAddedRows(storage, plan.table);
-  while (rows.length > 0) {
-    throwIfCancelled(signal);
-    await stageLocalRows(matching, rows);
-    rows = await loadAddedRows(storage, plan.table, rows[rows.length - 1].id);
-  }
+  await forEachPage(
+    after => loadAddedRows(storage, plan.table, after?.id),
+    rows => {
+      throwIfCancelled(signal);
+      return stageLocalRows(matching, rows);
+    },
+  );
 };
 
 /** A crew that holds only a part can add a row that was imported here. */

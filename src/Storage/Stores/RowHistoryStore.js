@@ -1,7 +1,7 @@
 import { forEachPage } from '../../Core/Paging';
 import { ROW_COLUMNS, toRow } from './RowRecords';
 import { buildRowFilter, getPageSize } from './RowStore';
-import { TABLE_KEY } from './SqlFragments';
+import { ROWS_BY_ID, TABLE_KEY } from './SqlFragments';
 
 // Loads rows with their whole history as `changes`, oldest first. A change's
 // `sequence` is its key in this database.
@@ -58,8 +58,7 @@ export const createReader = database => {
     /** Resolves a map by id. Includes deleted rows, and omits unknown ids. */
     loadRowsWithHistory: async (table, rowIds) => {
       const records = await database.query(
-        `${SELECT_ROWS} FROM json_each(?) ids
-         CROSS JOIN table_rows r ON r.table_key = ${TABLE_KEY} AND r.id = ids.value`,
+        `${SELECT_ROWS} FROM ${ROWS_BY_ID}`,
         [JSON.stringify(rowIds), table.id],
       );
       return new Map(

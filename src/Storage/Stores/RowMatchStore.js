@@ -1,5 +1,5 @@
 import { EXISTS_FIELD } from '../../Core/Fields';
-import { BULK_ITEMS, TABLE_KEY } from './SqlFragments';
+import { BULK_ITEMS, ROWS_BY_ID, TABLE_KEY } from './SqlFragments';
 
 // Matches a hand-over's added rows with this phone's. Each side's keys are
 // staged in `preview_rows`. A `staging` is `{ previewId, tableId }`.
@@ -31,11 +31,10 @@ export const createReader = database => ({
 
   /** Those of `rowIds` that `table` has, deleted or not, as a set. */
   findStoredRowIds: async (table, rowIds) => {
-    const records = await database.query(
-      `SELECT r.id FROM json_each(?) ids
-       CROSS JOIN table_rows r ON r.table_key = ${TABLE_KEY} AND r.id = ids.value`,
-      [JSON.stringify(rowIds), table.id],
-    );
+    const records = await database.query(`SELECT r.id FROM ${ROWS_BY_ID}`, [
+      JSON.stringify(rowIds),
+      table.id,
+    ]);
     return new Set(records.map(record => record.id));
   },
 

@@ -3,7 +3,7 @@ import { getPathRange, isLeafPath, ROOT_PATH } from '../../Core/Hierarchy';
 import { forEachPage } from '../../Core/Paging';
 import { buildCompletionCondition } from './RowConditions';
 import { ROW_COLUMNS, toRow } from './RowRecords';
-import { IS_UNDER_NODE, TABLE_KEY } from './SqlFragments';
+import { IS_UNDER_NODE, ROWS_BY_ID, TABLE_KEY } from './SqlFragments';
 
 export { createWriter } from './RowWriter';
 
@@ -71,11 +71,10 @@ export const createReader = database => {
 
   /** Includes deleted rows, and omits unknown ids. */
   const loadRowsById = (table, rowIds) =>
-    queryRows(
-      `SELECT ${ROW_COLUMNS} FROM json_each(?) ids
-       CROSS JOIN table_rows r ON r.table_key = ${TABLE_KEY} AND r.id = ids.value`,
-      [JSON.stringify(rowIds), table.id],
-    );
+    queryRows(`SELECT ${ROW_COLUMNS} FROM ${ROWS_BY_ID}`, [
+      JSON.stringify(rowIds),
+      table.id,
+    ]);
 
   return {
     loadRows,
@@ -89,7 +88,7 @@ export const createReader = database => {
       return row;
     },
 
-    /** Awaits `onPage(rows)` for each page that `loadRows` gives for `options`. */
+    /** Awaits `onPage(rows)` for each page of `loadRows`, from the first. */
     forEachRowPage: (table, options, onPage) =>
       forEachPage(after => loadRows(table, { ...options, after }), onPage),
 

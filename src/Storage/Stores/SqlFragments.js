@@ -16,6 +16,11 @@ export const ATTACHED_PHOTOS_UNDER_NODE = `
   WHERE p.table_key = ${TABLE_KEY} AND p.removed_at IS NULL
     AND r.path >= ? AND r.path < ?`;
 
+/** Binds a JSON array of row ids and a table id. The rows are aliased `r`. */
+export const ROWS_BY_ID = `
+  json_each(?) ids
+  CROSS JOIN table_rows r ON r.table_key = ${TABLE_KEY} AND r.id = ids.value`;
+
 export const LAST_CHANGE_KEY =
   '(SELECT coalesce(max(change_key), 0) FROM changes)';
 
