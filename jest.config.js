@@ -3,6 +3,19 @@ const shared = {
   modulePathIgnorePatterns: ['<rootDir>/bench/'],
 };
 
+// The preset resolves modules as iOS, unless `haste` overrides it.
+const reactNative = {
+  ...shared,
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  transform: {
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@react-navigation|@rneui|@shopify|@bam.tech|@reduxjs|react-redux|immer))',
+  ],
+};
+
 module.exports = {
   testTimeout: 60000,
   projects: [
@@ -13,17 +26,15 @@ module.exports = {
       testPathIgnorePatterns: ['<rootDir>/test/(components|device)/'],
     },
     {
-      ...shared,
+      ...reactNative,
       displayName: 'react-native',
       testMatch: ['<rootDir>/test/{components,device}/**/*.test.js'],
-      preset: '@react-native/jest-preset',
-      resolver: 'react-native-reanimated/jest/resolver',
-      transform: {
-        '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
-      },
-      transformIgnorePatterns: [
-        'node_modules/(?!(@?react-native|@react-navigation|@rneui|@shopify|@bam.tech|@reduxjs|react-redux|immer))',
-      ],
+    },
+    {
+      ...reactNative,
+      displayName: 'android',
+      testMatch: ['<rootDir>/test/components/Routes.test.js'],
+      haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
     },
   ],
 };

@@ -1,5 +1,6 @@
 import { Text } from 'react-native';
 import useTheme from '../Hooks/useTheme';
+import { MAX_FONT_SCALE } from '../Themes/Metrics';
 
 const MUTED_VARIANTS = ['caption', 'small'];
 
@@ -12,6 +13,7 @@ const AppText = ({ variant = 'body', tone, color, style, ...textProps }) => {
 
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: color ?? tones[tone]?.text ?? defaultColor },

@@ -11,6 +11,7 @@ import useTheme from '../Hooks/useTheme';
 import { selectAutosaveError } from '../Redux/AutosaveSlice';
 import AppText from './AppText';
 import Icon from './Icon';
+import LiveRegion from './LiveRegion';
 
 /** While autosave fails, draws a banner above `children` in their top inset. */
 const AutosaveBanner = ({ children }) => {
@@ -28,7 +29,7 @@ const AutosaveBanner = ({ children }) => {
   return (
     <>
       {error ? (
-        <View
+        <LiveRegion
           role="alert"
           aria-live="assertive"
           style={[styles.banner, { paddingTop: insets.top }]}
@@ -44,7 +45,7 @@ const AutosaveBanner = ({ children }) => {
                 : 'Trying again. Keep the app open.'}
             </AppText>
           </View>
-        </View>
+        </LiveRegion>
       ) : null}
       <SafeAreaInsetsContext value={childInsets}>
         <View style={styles.content}>{children}</View>

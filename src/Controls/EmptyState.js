@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../Themes/Metrics';
 import AppText from './AppText';
 import IconDisc from './IconDisc';
+import KeyboardSpacer from './KeyboardSpacer';
 
 /** `children` are the buttons for the next action. */
 const EmptyState = ({
@@ -28,6 +29,7 @@ const EmptyState = ({
       ) : null}
     </View>
     {children ? <View style={styles.column}>{children}</View> : null}
+    <KeyboardSpacer />
   </ScrollView>
 );
 

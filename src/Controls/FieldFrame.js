@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../Themes/Metrics';
 import AppText from './AppText';
 import Icon from './Icon';
+import LiveRegion from './LiveRegion';
 
 /** Draws `label` above an input, and `error` or else `hint` below it. */
 const FieldFrame = ({
@@ -27,12 +28,12 @@ const FieldFrame = ({
     ) : null}
     {children}
     {error ? (
-      <View role="alert" aria-live="polite" style={styles.error}>
+      <LiveRegion role="alert" style={styles.error}>
         <Icon name="alert-circle" size={20} tone="danger" />
         <AppText variant="caption" tone="danger" style={styles.errorText}>
           {error}
         </AppText>
-      </View>
+      </LiveRegion>
     ) : null}
     {hint && !error ? <AppText variant="caption">{hint}</AppText> : null}
   </View>

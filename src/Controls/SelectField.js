@@ -1,79 +1,11 @@
-import { Picker } from '@react-native-picker/picker';
-import { useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import useStyles from '../Hooks/useStyles';
 import AppText from './AppText';
-import Button from './Button';
 import FieldFrame from './FieldFrame';
 import Icon from './Icon';
 import { createInputStyles } from './InputStyles';
-import Sheet from './Sheet';
-import Touchable from './Touchable';
-
-const renderItems = options =>
-  options.map(({ value, label }) => (
-    <Picker.Item key={String(value)} value={String(value)} label={label} />
-  ));
-
-/** A transparent picker over the field; a tap opens the system's list. */
-const ListPicker = ({ label, options, selectedIndex, onSelect }) => {
-  const styles = useStyles(createStyles);
-
-  return (
-    <Picker
-      accessibilityLabel={label}
-      prompt={label}
-      selectedValue={String(options[selectedIndex].value)}
-      onValueChange={(_value, index) => onSelect(index)}
-      style={styles.listPicker}
-    >
-      {renderItems(options)}
-    </Picker>
-  );
-};
-
-/** iOS draws the picker as an inline wheel, so it opens in a sheet. */
-const WheelPicker = ({ label, options, selectedIndex, onSelect }) => {
-  const styles = useStyles(createStyles);
-  const [isOpen, setIsOpen] = useState(false);
-  const [draftIndex, setDraftIndex] = useState(selectedIndex);
-
-  const handleOpen = () => {
-    setDraftIndex(selectedIndex);
-    setIsOpen(true);
-  };
-
-  const handleDone = () => {
-    setIsOpen(false);
-    onSelect(draftIndex);
-  };
-
-  return (
-    <>
-      <Touchable
-        aria-label={label}
-        aria-valuetext={options[selectedIndex].label}
-        style={StyleSheet.absoluteFill}
-        onPress={handleOpen}
-      />
-      <Sheet
-        visible={isOpen}
-        title={label}
-        isDraggable={false}
-        footer={<Button label="Done" onPress={handleDone} />}
-        onClose={() => setIsOpen(false)}
-      >
-        <Picker
-          selectedValue={String(options[draftIndex]?.value)}
-          onValueChange={(_value, index) => setDraftIndex(index)}
-          itemStyle={styles.wheelItem}
-        >
-          {renderItems(options)}
-        </Picker>
-      </Sheet>
-    </>
-  );
-};
+import ListPicker from './Pickers/ListPicker';
+import WheelPicker from './Pickers/WheelPicker';
 
 const PlatformPicker = Platform.OS === 'ios' ? WheelPicker : ListPicker;
 
@@ -86,7 +18,6 @@ const SelectField = ({
   value,
   onChange,
   placeholder = 'Choose…',
-  leading,
   isDisabled = false,
   ...frameProps
 }) => {
@@ -109,7 +40,6 @@ const SelectField = ({
   return (
     <FieldFrame {...frameProps}>
       <View style={[styles.box, Boolean(frameProps.error) && styles.invalid]}>
-        {leading ? <View style={styles.leading}>{leading}</View> : null}
         <AppText
           aria-hidden={!isDisabled}
           style={[styles.text, isMuted && styles.muted]}
@@ -131,15 +61,5 @@ const SelectField = ({
     </FieldFrame>
   );
 };
-
-const createStyles = ({ colors }) => ({
-  listPicker: {
-    position: 'absolute',
-    width: '100%',
-    height: '100%',
-    opacity: 0,
-  },
-  wheelItem: { color: colors.text },
-});
 
 export default SelectField;

@@ -23,6 +23,9 @@ const SummaryCard = ({ title, subtitle, tiles, children, style }) => {
         aria-hidden
         width="100%"
         height="100%"
+        // Android does not resolve a shape's percentages again after a resize.
+        viewBox="0 0 100 100"
+        preserveAspectRatio="none"
         style={StyleSheet.absoluteFill}
       >
         <Defs>
@@ -31,7 +34,7 @@ const SummaryCard = ({ title, subtitle, tiles, children, style }) => {
             <Stop offset="1" stopColor={colors.gradientEnd} />
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </Svg>
       <View style={styles.content}>
         {title ? (

@@ -4,6 +4,7 @@ import useStyles from '../Hooks/useStyles';
 import useTheme from '../Hooks/useTheme';
 import AppText from './AppText';
 import Button from './Button';
+import KeyboardSpacer from './KeyboardSpacer';
 import ProgressBar from './ProgressBar';
 
 /**
@@ -54,6 +55,7 @@ const TaskOverlay = ({
           />
         ) : null}
       </View>
+      <KeyboardSpacer />
     </View>
   );
 };

@@ -3,6 +3,7 @@ import { TextInput, View } from 'react-native';
 import useControlledText from '../Hooks/useControlledText';
 import useStyles from '../Hooks/useStyles';
 import useTheme from '../Hooks/useTheme';
+import { MAX_FONT_SCALE } from '../Themes/Metrics';
 import AppText from './AppText';
 import FieldFrame from './FieldFrame';
 import Icon from './Icon';
@@ -66,7 +67,10 @@ const TextField = ({
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
+          autoComplete="off"
           autoCorrect={false}
+          smartInsertDelete={false}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           readOnly={isDisabled}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.mutedText}

@@ -31,7 +31,13 @@ const MessageToast = ({ title, message, tone, action }) => {
         </View>
       </View>
       {action ? (
-        <Button label={action.label} variant="text" onPress={handleAction} />
+        <Button
+          label={action.label}
+          variant="text"
+          // The library's PanResponder requests any touch that moves 2 points.
+          cancelable={false}
+          onPress={handleAction}
+        />
       ) : null}
     </View>
   );
@@ -50,7 +56,12 @@ const ToastHost = () => {
   const insets = useSafeAreaInsets();
 
   return (
-    <Toast config={TOAST_CONFIG} topOffset={insets.top} swipeable={false} />
+    <Toast
+      type="message"
+      config={TOAST_CONFIG}
+      topOffset={insets.top}
+      swipeable={false}
+    />
   );
 };
 

@@ -18,6 +18,9 @@ export const SIZES = {
   maxSheetWidth: 560,
 };
 
+// iOS scales text by up to 3.6, at which a footer alone fills a small screen.
+export const MAX_FONT_SCALE = 2;
+
 export const TYPOGRAPHY = {
   figure: {
     fontSize: 28,

@@ -10,3 +10,12 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// @react-navigation/stack reads InteractionManager when it is imported.
+const IGNORED_WARNING = /^InteractionManager has been deprecated/;
+const printWarning = console.warn;
+console.warn = (message, ...args) => {
+  if (!IGNORED_WARNING.test(message)) {
+    printWarning(message, ...args);
+  }
+};

@@ -151,7 +151,7 @@ const ColumnSheet = ({ column, columns, errors, actions }) => {
 };
 
 const styles = StyleSheet.create({
-  typeChip: { flexGrow: 1, maxWidth: '32%', paddingHorizontal: SPACING.sm },
+  typeChip: { flexGrow: 1, minWidth: '30%', paddingHorizontal: SPACING.sm },
 });
 
 export default ColumnSheet;

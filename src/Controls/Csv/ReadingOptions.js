@@ -39,6 +39,7 @@ const ReadingOptions = ({ options, firstLines, onChange }) => {
     promptText({
       title: 'Header line',
       label: 'Line number',
+      inputMode: 'numeric',
       maxLength: 6,
       confirmLabel: 'Use this line',
       validate: text =>

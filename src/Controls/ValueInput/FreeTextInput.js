@@ -7,6 +7,7 @@ const FreeTextInput = ({ column, onChange, ...fieldProps }) => {
   return (
     <TextField
       multiline
+      autoCapitalize="none"
       submitBehavior={isNodeName ? 'blurAndSubmit' : 'newline'}
       returnKeyType={isNodeName ? 'done' : undefined}
       onChangeText={onChange}

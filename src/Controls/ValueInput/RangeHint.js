@@ -1,18 +1,19 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACING } from '../../Themes/Metrics';
 import { formatRange } from '../../Utils/Format';
 import AppText from '../AppText';
+import LiveRegion from '../LiveRegion';
 
 /** `column` must have a range. */
 const RangeHint = ({ column, isOutOfRange }) => (
-  <View aria-live="polite" style={styles.hint}>
+  <LiveRegion style={styles.hint}>
     {isOutOfRange ? (
       <AppText variant="label" tone="warning">
         Out of range
       </AppText>
     ) : null}
     <AppText variant="caption">Pass range: {formatRange(column)}</AppText>
-  </View>
+  </LiveRegion>
 );
 
 const styles = StyleSheet.create({

@@ -55,6 +55,7 @@ const LocationFields = ({ table, columns, values, showsErrors, onChange }) => {
           }}
           label={column.name}
           isRequired
+          autoCapitalize="none"
           enterKeyHint={isLast ? 'done' : 'next'}
           submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
           value={value}

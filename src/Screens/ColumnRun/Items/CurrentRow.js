@@ -54,7 +54,6 @@ const CurrentRow = ({ table, column, row, isTyping, isLoading, children }) => {
     <RunCard
       testID="run-row"
       style={!isNumberColumn && styles.paddedCard}
-      aria-live="polite"
       tone={problem?.tone ?? 'primary'}
     >
       <View style={styles.line}>

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import LiveRegion from '../../../Controls/LiveRegion';
 import useTheme from '../../../Hooks/useTheme';
 import { RADIUS, SPACING } from '../../../Themes/Metrics';
 
@@ -7,7 +8,7 @@ const RunCard = ({ tone, style, ...viewProps }) => {
   const { tint, text } = useTheme().tones[tone];
 
   return (
-    <View
+    <LiveRegion
       style={[styles.card, { backgroundColor: tint, borderColor: text }, style]}
       {...viewProps}
     />

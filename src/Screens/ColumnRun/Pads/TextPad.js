@@ -33,6 +33,7 @@ const TextPad = ({ column, session }) => {
     <>
       <TextField
         autoFocus
+        autoCapitalize="none"
         isLabelHidden
         label={column.name}
         placeholder={column.name}

@@ -14,12 +14,7 @@ const RunEnd = ({ snapshot, session }) => {
   const tone = blankCount + outOfRangeCount === 0 ? 'success' : 'primary';
 
   return (
-    <RunCard
-      testID="run-end"
-      aria-live="polite"
-      tone={tone}
-      style={styles.card}
-    >
+    <RunCard testID="run-end" tone={tone} style={styles.card}>
       <View style={styles.summary}>
         <Icon name="flag-checkered" size={36} tone={tone} />
         <View style={styles.texts}>

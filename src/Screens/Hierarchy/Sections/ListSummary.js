@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import AppText from '../../../Controls/AppText';
 import Chip from '../../../Controls/Chip';
 import CompletionBar from '../../../Controls/CompletionBar';
+import LiveRegion from '../../../Controls/LiveRegion';
 import useStyles from '../../../Hooks/useStyles';
 import { formatCount } from '../../../Utils/Format';
 
@@ -18,9 +19,11 @@ const ListSummary = ({
     <View style={styles.summary}>
       <View style={styles.figures}>
         {matchCount !== null ? (
-          <AppText variant="label" aria-live="polite">
-            {formatCount(matchCount, 'match', 'matches')}
-          </AppText>
+          <LiveRegion>
+            <AppText variant="label">
+              {formatCount(matchCount, 'match', 'matches')}
+            </AppText>
+          </LiveRegion>
         ) : null}
         {matchCount === null && totals ? (
           <>

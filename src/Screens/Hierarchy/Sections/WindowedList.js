@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import KeyboardSpacer from '../../../Controls/KeyboardSpacer';
 
 // FlashList lays out every index that it is given, in one JS block.
 const INDEX_BATCH_SIZE = 2000;
@@ -17,7 +16,6 @@ const WindowedList = ({
   ...listProps
 }) => {
   const [indexLimit, setIndexLimit] = useState(INDEX_BATCH_SIZE);
-  const keyboardHeight = useKeyboardState(state => state.height);
   const length = Math.min(itemCount, indexLimit);
   const indexes = useMemo(
     () => Array.from({ length }, (_, index) => index),
@@ -40,7 +38,7 @@ const WindowedList = ({
       onViewableItemsChanged={handleViewableItemsChanged}
       onEndReachedThreshold={END_THRESHOLD_SCREENS}
       onEndReached={() => setIndexLimit(length + INDEX_BATCH_SIZE)}
-      ListFooterComponent={<View style={{ height: keyboardHeight }} />}
+      ListFooterComponent={KeyboardSpacer}
       {...listProps}
     />
   );

@@ -1,20 +1,18 @@
 import { StyleSheet } from 'react-native';
 import AppText from '../../../Controls/AppText';
 import Button from '../../../Controls/Button';
+import LiveRegion from '../../../Controls/LiveRegion';
 import { formatCount } from '../../../Utils/Format';
 
 const ApplyFooter = ({ label, unresolvedCount, onApply }) => (
   <>
     {unresolvedCount > 0 ? (
-      <AppText
-        variant="label"
-        tone="warning"
-        aria-live="polite"
-        style={styles.status}
-      >
-        {formatCount(unresolvedCount, 'conflict needs', 'conflicts need')} your
-        choice
-      </AppText>
+      <LiveRegion>
+        <AppText variant="label" tone="warning" style={styles.status}>
+          {formatCount(unresolvedCount, 'conflict needs', 'conflicts need')}{' '}
+          your choice
+        </AppText>
+      </LiveRegion>
     ) : null}
     <Button
       label={label}

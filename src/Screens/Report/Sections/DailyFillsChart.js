@@ -9,8 +9,9 @@ import { formatCount, formatDate, formatInteger } from '../../../Utils/Format';
 const PLOT_HEIGHT = 104;
 const MIN_BAR_HEIGHT = 3;
 const BAR_RADIUS = 3;
-// The share of a day's width that its bar takes.
-const BAR_FRACTION = 0.6;
+// In viewBox units, which stretch to the chart's width.
+const DAY_WIDTH = 50;
+const BAR_WIDTH = 30;
 const MAX_FONT_SCALE = 1.1;
 
 /** A day's column has room for four digits. */
@@ -26,7 +27,6 @@ const DayLabel = ({ children, color }) => (
 const DailyFillsChart = ({ days }) => {
   const { colors } = useTheme();
   const maxCount = Math.max(1, ...days.map(day => day.filledCount));
-  const toPercentage = dayCount => `${(100 * dayCount) / days.length}%`;
 
   const renderBar = ({ startsAt, filledCount }, index) => {
     const height = Math.max(
@@ -36,9 +36,9 @@ const DailyFillsChart = ({ days }) => {
     return (
       <Rect
         key={startsAt}
-        x={toPercentage(index + (1 - BAR_FRACTION) / 2)}
+        x={index * DAY_WIDTH + (DAY_WIDTH - BAR_WIDTH) / 2}
         y={PLOT_HEIGHT - height}
-        width={toPercentage(BAR_FRACTION)}
+        width={BAR_WIDTH}
         height={height}
         rx={BAR_RADIUS}
         fill={filledCount > 0 ? colors.primaryText : colors.track}
@@ -61,7 +61,13 @@ const DailyFillsChart = ({ days }) => {
 
   return (
     <View testID="daily-fills" style={styles.chart}>
-      <Svg aria-hidden width="100%" height={PLOT_HEIGHT}>
+      <Svg
+        aria-hidden
+        width="100%"
+        height={PLOT_HEIGHT}
+        viewBox={`0 0 ${days.length * DAY_WIDTH} ${PLOT_HEIGHT}`}
+        preserveAspectRatio="none"
+      >
         {days.map(renderBar)}
       </Svg>
       <View style={styles.days}>{days.map(renderLabels)}</View>
