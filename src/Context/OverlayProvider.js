@@ -1,9 +1,7 @@
-import { createContext, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-
-export const OverlayContext = createContext(null);
-/** Whether any sheet, dialog or task is open. */
-export const HasOverlayContext = createContext(false);
+import HasOverlayContext from './HasOverlayContext';
+import OverlayContext from './OverlayContext';
 
 /**
  * Stacks sheets, dialogs and task progress above `children`, oldest first.

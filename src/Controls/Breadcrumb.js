@@ -37,7 +37,7 @@ const EdgeFade = () => {
  * `labels` is the path from the root. `onSelect` receives an ancestor's index.
  * A path that overflows scrolls, and gets a button that lists every ancestor.
  */
-const Breadcrumb = ({ labels, onSelect, style }) => {
+const Breadcrumb = ({ labels, onSelect }) => {
   const { chooseOption } = useDialogs();
   const scrollViewRef = useRef(null);
   const [width, setWidth] = useState(Infinity);
@@ -82,7 +82,7 @@ const Breadcrumb = ({ labels, onSelect, style }) => {
     <View
       role="navigation"
       aria-label="Breadcrumb"
-      style={[styles.breadcrumb, style]}
+      style={styles.breadcrumb}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
     >
       {isOverflowing ? (

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../Themes/Metrics';
 
 /** Lays buttons side by side, and stacks them when their labels do not fit. */
-const ButtonRow = ({ children, style }) => (
-  <View style={[styles.row, style]}>
+const ButtonRow = ({ children }) => (
+  <View style={styles.row}>
     {Children.map(children, child =>
       child ? <View style={styles.cell}>{child}</View> : null,
     )}

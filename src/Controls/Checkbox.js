@@ -1,25 +1,15 @@
 import { StyleSheet } from 'react-native';
-import { SIZES, SPACING } from '../Themes/Metrics';
+import { SIZES } from '../Themes/Metrics';
 import Icon from './Icon';
-import OptionLabel from './OptionLabel';
 import Touchable from './Touchable';
 
-const Checkbox = ({
-  label,
-  hint,
-  value,
-  onChange,
-  isLabelHidden = false,
-  isDisabled,
-  style,
-}) => (
+/** `label` is for screen readers only. */
+const Checkbox = ({ label, value, onChange, style }) => (
   <Touchable
     role="checkbox"
     aria-label={label}
     aria-checked={Boolean(value)}
-    accessibilityHint={hint}
-    isDisabled={isDisabled}
-    style={[styles.row, style]}
+    style={[styles.checkbox, style]}
     onPress={() => onChange(!value)}
   >
     <Icon
@@ -27,19 +17,15 @@ const Checkbox = ({
       size={28}
       tone={value ? 'primary' : 'neutral'}
     />
-    {isLabelHidden ? null : <OptionLabel label={label} hint={hint} />}
   </Touchable>
 );
 
 const styles = StyleSheet.create({
-  row: {
+  checkbox: {
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.xs,
   },
 });
 

@@ -8,9 +8,9 @@ const STATUS_ICONS = {
   empty: 'circle-outline',
 };
 
-const CompletionBadge = ({ totals, style }) => {
+const CompletionBadge = ({ totals }) => {
   if (totals.rowCount === 0) {
-    return <StatusTag label="No rows" style={style} />;
+    return <StatusTag label="No rows" />;
   }
   const status = getCompletionStatus(totals);
   const label = `${getPercentage(totals)}%`;
@@ -21,7 +21,6 @@ const CompletionBadge = ({ totals, style }) => {
       description={`${label}, ${status}`}
       icon={STATUS_ICONS[status]}
       tone={COMPLETION_TONES[status]}
-      style={style}
     />
   );
 };

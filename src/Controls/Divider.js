@@ -1,10 +1,10 @@
 import { Divider as BaseDivider } from '@rneui/base';
 import useTheme from '../Hooks/useTheme';
 
-const Divider = ({ style }) => {
+const Divider = () => {
   const { colors } = useTheme();
 
-  return <BaseDivider color={colors.divider} width={1} style={style} />;
+  return <BaseDivider color={colors.divider} width={1} />;
 };
 
 export default Divider;

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useContext, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { HasOverlayContext } from '../Context/OverlayProvider';
+import HasOverlayContext from '../Context/HasOverlayContext';
 import useAutosave from '../Hooks/useAutosave';
 import useControllers from '../Hooks/useControllers';
 import useDevice from '../Hooks/useDevice';

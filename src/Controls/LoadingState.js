@@ -3,11 +3,11 @@ import useTheme from '../Hooks/useTheme';
 import { SPACING } from '../Themes/Metrics';
 import AppText from './AppText';
 
-const LoadingState = ({ label = 'Loading…', style }) => {
+const LoadingState = ({ label = 'Loading…' }) => {
   const { colors } = useTheme();
 
   return (
-    <View role="status" style={[styles.container, style]}>
+    <View role="status" style={styles.container}>
       <ActivityIndicator aria-hidden size="large" color={colors.primaryText} />
       <AppText tone="neutral">{label}</AppText>
     </View>

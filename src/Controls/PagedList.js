@@ -1,11 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import usePagedItems from '../Hooks/usePagedItems';
+import AppList from './AppList';
 import Divider from './Divider';
 import ErrorState from './ErrorState';
 import LoadingState from './LoadingState';
-
-// Otherwise a new first item would be inserted above the visible area.
-const CONTENT_POSITION_OPTIONS = { disabled: true };
 
 /**
  * A list of stored items that loads as it scrolls. `loadPage` is that of
@@ -22,12 +19,11 @@ const PagedList = ({ loadPage, emptyState, ...listProps }) => {
   };
 
   return (
-    <FlashList
+    <AppList
       data={items ?? []}
       ItemSeparatorComponent={Divider}
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={hasMore ? <LoadingState /> : null}
-      maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
       onEndReachedThreshold={2}
       onEndReached={loadMore}
       {...listProps}

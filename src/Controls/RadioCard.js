@@ -8,7 +8,6 @@ const RadioCard = ({
   hint,
   icon,
   isSelected = false,
-  style,
   ...touchableProps
 }) => {
   const styles = useStyles(createStyles);
@@ -20,7 +19,7 @@ const RadioCard = ({
       aria-label={title}
       aria-checked={isSelected}
       accessibilityHint={hint}
-      style={[styles.card, isSelected && styles.selected, style]}
+      style={[styles.card, isSelected && styles.selected]}
       {...touchableProps}
     >
       {icon ? <Icon name={icon} size={28} tone={tone} /> : null}

@@ -31,14 +31,14 @@ const getFlagLabel = ({ countKey, label }, totals) =>
     : `${formatInteger(totals[countKey])} ${label.toLowerCase()}`;
 
 /** The flags of a row, node or table, followed by `children` (more tags). */
-const RowFlags = ({ totals, children, style }) => {
+const RowFlags = ({ totals, children }) => {
   const flags = FLAGS.filter(flag => totals[flag.countKey] > 0);
   if (flags.length === 0 && !children) {
     return null;
   }
 
   return (
-    <View style={[styles.flags, style]}>
+    <View style={styles.flags}>
       {flags.map(flag => (
         <StatusTag
           key={flag.countKey}

@@ -16,7 +16,7 @@ const SWIPE_REQUEST_TYPE = 0;
 // Screen readers and keyboards use the Close button instead of the backdrop.
 const BACKDROP_PROPS = { accessible: false, 'aria-hidden': true, tabIndex: -1 };
 
-// The backdrop outlasts a double tap on one of the sheet's buttons.
+// The backdrop stays mounted for the second tap of a double tap on a button.
 const CLOSE_ANIMATION_CONFIG = { duration: DOUBLE_TAP_INTERVAL_MS };
 
 /** Draws a Sheet or a dialog. It must be rendered inside an overlay layer. */

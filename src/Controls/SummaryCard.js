@@ -12,13 +12,13 @@ export const createCountTile = (count, singular) => ({
 });
 
 /** `tiles` is three `{ value, label }`. `children` are drawn above the tiles. */
-const SummaryCard = ({ title, subtitle, tiles, children, style }) => {
+const SummaryCard = ({ title, subtitle, tiles, children }) => {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const gradientId = useId();
 
   return (
-    <View style={[styles.card, style]}>
+    <View style={styles.card}>
       <Svg
         aria-hidden
         width="100%"

@@ -6,7 +6,7 @@ import OptionLabel from './OptionLabel';
 import Touchable from './Touchable';
 
 /** The whole row is the switch: the system's own is below 48 points high. */
-const SwitchRow = ({ label, hint, value, onChange, isDisabled, style }) => {
+const SwitchRow = ({ label, hint, value, onChange }) => {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
 
@@ -16,8 +16,7 @@ const SwitchRow = ({ label, hint, value, onChange, isDisabled, style }) => {
       aria-label={label}
       aria-checked={Boolean(value)}
       accessibilityHint={hint}
-      isDisabled={isDisabled}
-      style={[styles.row, style]}
+      style={styles.row}
       onPress={() => onChange(!value)}
     >
       <OptionLabel label={label} hint={hint} />

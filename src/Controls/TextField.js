@@ -26,7 +26,6 @@ const TextField = ({
   onFocus,
   onBlur,
   style,
-  inputStyle,
   ...inputProps
 }) => {
   const styles = useStyles(createInputStyles);
@@ -78,7 +77,6 @@ const TextField = ({
             styles.text,
             inputProps.multiline && styles.multiline,
             isDisabled && styles.muted,
-            inputStyle,
           ]}
           {...textProps}
           {...inputProps}

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useStyles from '../Hooks/useStyles';
 import useTheme from '../Hooks/useTheme';
+import { goBackIfFocused } from '../Utils/Navigation';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import SavedToast from './SavedToast';
@@ -26,7 +27,7 @@ const useDefaultBackHandler = () => {
     return null;
   }
   // The focus check ignores a second tap during the closing transition.
-  return () => navigation.isFocused() && navigation.goBack();
+  return () => goBackIfFocused(navigation);
 };
 
 /**

@@ -44,6 +44,8 @@ const foldCharacter = character => {
 export const foldForSearch = text =>
   text.replace(NON_ASCII_BMP_CHARACTERS, foldCharacter).toLowerCase();
 
+export const hasLineBreak = text => /[\r\n]/.test(text);
+
 /** Truncates `text` to `maxLength` code points. */
 export const truncateText = (text, maxLength) =>
   text.length <= maxLength

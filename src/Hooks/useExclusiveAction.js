@@ -4,6 +4,7 @@ import { showErrorToast } from '../Utils/Toasts';
 /**
  * Returns `[runAction, isRunning]`. `runAction` does nothing while the async
  * `action` is running, and reports its error. Unlike a task, it blocks no input.
+ * It resolves the result of `action`, or null after an ignored call or an error.
  */
 const useExclusiveAction = action => {
   const isRunningRef = useRef(false);
@@ -11,16 +12,17 @@ const useExclusiveAction = action => {
 
   const runAction = async (...args) => {
     if (isRunningRef.current) {
-      return;
+      return null;
     }
     isRunningRef.current = true;
     setIsRunning(true);
     try {
-      await action(...args);
+      return await action(...args);
     } catch (error) {
       if (error.kind !== 'cancelled') {
         showErrorToast(error);
       }
+      return null;
     } finally {
       isRunningRef.current = false;
       setIsRunning(false);

@@ -1,7 +1,8 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { describeError } from '../Utils/ErrorMessages';
 import useAutosave from './useAutosave';
 import useDialogs from './useDialogs';
+import useExclusiveAction from './useExclusiveAction';
 import useTask from './useTask';
 
 const KEEP_BOTH_OPTION = {
@@ -51,7 +52,6 @@ const useFileOutput = () => {
   const runTask = useTask();
   const { requireSavedEdits } = useAutosave();
   const [output, setOutput] = useState(null);
-  const isWritingRef = useRef(false);
 
   const writeWithAnswers = async (title, write, answers) => {
     let questionError = null;
@@ -77,16 +77,14 @@ const useFileOutput = () => {
       : null;
   };
 
-  const writeOutput = async (title, write) => {
-    if (isWritingRef.current || output !== null) {
+  const [writeOutput] = useExclusiveAction(async (title, write) => {
+    if (output !== null) {
       return null;
     }
-    isWritingRef.current = true;
     const result = await writeWithAnswers(title, write, {});
-    isWritingRef.current = false;
     setOutput(result);
     return result;
-  };
+  });
 
   return {
     writeOutput,

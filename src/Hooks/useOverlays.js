@@ -1,5 +1,5 @@
 import { useContext } from 'react';
-import { OverlayContext } from '../Context/OverlayProvider';
+import OverlayContext from '../Context/OverlayContext';
 
 const useOverlays = () => useContext(OverlayContext);
 

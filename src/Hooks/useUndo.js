@@ -1,10 +1,11 @@
-import { useCallback, useRef } from 'react';
+import { useCallback } from 'react';
 import { describeUndo } from '../Utils/ActionDescriptions';
 import { formatCount, formatRelativeTime } from '../Utils/Format';
 import { showToast } from '../Utils/Toasts';
 import useAutosave from './useAutosave';
 import useControllers from './useControllers';
 import useDialogs from './useDialogs';
+import useExclusiveAction from './useExclusiveAction';
 import useLatestCallback from './useLatestCallback';
 import useStoredData from './useStoredData';
 import useTask from './useTask';
@@ -33,7 +34,6 @@ const useUndo = (reportId, loadOptions) => {
   const { requireSavedEdits } = useAutosave();
   const { confirmAction } = useDialogs();
   const runTask = useTask();
-  const isBusyRef = useRef(false);
   const { data: canUndo = false } = useStoredData(
     useCallback(() => undo.canUndo(reportId), [undo, reportId]),
     loadOptions,
@@ -73,22 +73,14 @@ const useUndo = (reportId, loadOptions) => {
     return isDone ? action : null;
   };
 
-  const runUndo = async (loadAction, actionId) => {
-    if (isBusyRef.current) {
-      return null;
-    }
-    isBusyRef.current = true;
-    try {
-      const action = await findAction(loadAction);
-      const isConfirmed =
-        action !== null && (actionId !== null || (await confirmUndo(action)));
-      return isConfirmed
-        ? await revertAction(action, actionId ?? action.id)
-        : null;
-    } finally {
-      isBusyRef.current = false;
-    }
-  };
+  const [runUndo] = useExclusiveAction(async (loadAction, actionId) => {
+    const action = await findAction(loadAction);
+    const isConfirmed =
+      action !== null && (actionId !== null || (await confirmUndo(action)));
+    return isConfirmed
+      ? await revertAction(action, actionId ?? action.id)
+      : null;
+  });
 
   const loadNamedAction = async actionId => {
     const merge = await undo.loadLastMerge(reportId);

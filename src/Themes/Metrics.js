@@ -13,7 +13,6 @@ export const SIZES = {
   control: 52,
   topBar: 52,
   icon: 24,
-  addButton: 60,
   maxContentWidth: 720,
   maxSheetWidth: 560,
 };

@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { truncateText } from '../Core/Text';
 
 const BYTE_UNITS = ['B', 'KB', 'MB', 'GB'];
 const BYTES_PER_UNIT = 1024;
@@ -86,6 +87,12 @@ export const formatContents = ({ rowCount, valueCount, photoCount }) => {
   ].filter(Boolean);
   const lastPart = parts.pop();
   return parts.length === 0 ? lastPart : `${parts.join(', ')} and ${lastPart}`;
+};
+
+/** Keeps the first `maxLength` code points of `text`. */
+export const ellipsizeEnd = (text, maxLength) => {
+  const prefix = truncateText(text, maxLength);
+  return prefix === text ? text : `${prefix}…`;
 };
 
 /** Keeps the end of `text`. Android has no head ellipsis for several lines. */

@@ -1,17 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
-import {
-  isValidElement,
-  useImperativeHandle,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findColumnErrors } from '../../Core/ColumnValidation';
 import { MAX_COLUMNS_PER_TABLE } from '../../Core/Limits';
 import { foldForSearch } from '../../Core/Text';
 import { SIZES, SPACING } from '../../Themes/Metrics';
 import { formatCount } from '../../Utils/Format';
+import AppList from '../AppList';
 import AppText from '../AppText';
 import Button from '../Button';
 import FormScrollView from '../FormScrollView';
@@ -25,8 +19,6 @@ import useColumnActions from './useColumnActions';
 // A list this long gets a search field, and a second add button at its end.
 const LONG_LIST_LENGTH = 4;
 
-const renderSlot = Slot => (!Slot || isValidElement(Slot) ? Slot : <Slot />);
-
 const filterColumns = (columns, query) => {
   const foldedQuery = foldForSearch(query.trim());
   return columns.filter(({ name }) =>
@@ -38,7 +30,7 @@ const filterColumns = (columns, query) => {
  * A controlled list of draft `columns`. `getFillRatio(column)` returns 0 to 1,
  * or nothing when unknown. `loadDistinctValues(column)` resolves strings, from
  * which choices and date conversions are offered. Both are optional.
- * `ref` receives `{ scrollToTop }`.
+ * `header` scrolls with the list. `ref` receives `{ scrollToTop }`.
  */
 const ColumnEditor = ({
   ref,
@@ -46,8 +38,7 @@ const ColumnEditor = ({
   onChange,
   getFillRatio,
   loadDistinctValues,
-  ListHeaderComponent,
-  ListFooterComponent,
+  header,
 }) => {
   const listRef = useRef(null);
   const searchOffsetRef = useRef(0);
@@ -98,9 +89,9 @@ const ColumnEditor = ({
     );
   };
 
-  const header = (
+  const listHeader = (
     <View style={styles.header} onLayout={handleHeaderLayout}>
-      {renderSlot(ListHeaderComponent)}
+      {header}
       <View>
         <SectionTitle
           title={formatCount(columns.length, 'column')}
@@ -130,7 +121,7 @@ const ColumnEditor = ({
     </View>
   );
 
-  const footer = (
+  const listFooter = (
     <View style={styles.footer}>
       {isLongList && !isAtLimit ? (
         <Button
@@ -140,27 +131,25 @@ const ColumnEditor = ({
           onPress={handleAdd}
         />
       ) : null}
-      {renderSlot(ListFooterComponent)}
     </View>
   );
 
   return (
     <>
-      <FlashList
+      <AppList
         ref={listRef}
         data={filterColumns(columns, query)}
         keyExtractor={column => column.id}
         renderItem={renderColumn}
         renderScrollComponent={FormScrollView}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
-        ListHeaderComponent={header}
+        ListHeaderComponent={listHeader}
         ListEmptyComponent={
           query === '' ? null : (
             <AppText tone="neutral">No column has that name.</AppText>
           )
         }
-        ListFooterComponent={footer}
+        ListFooterComponent={listFooter}
       />
       <ColumnSheet
         column={openColumn}
@@ -175,7 +164,7 @@ const ColumnEditor = ({
 const styles = StyleSheet.create({
   content: { gap: 0 },
   header: { gap: SPACING.md, paddingBottom: SPACING.md },
-  footer: { gap: SPACING.md, paddingTop: SPACING.sm },
+  footer: { paddingTop: SPACING.sm },
 });
 
 export default ColumnEditor;

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { truncateText } from '../../Core/Text';
 import useDialogs from '../../Hooks/useDialogs';
 import { SPACING } from '../../Themes/Metrics';
 import { DELIMITER_OPTIONS } from '../../Utils/DelimiterOptions';
+import { ellipsizeEnd } from '../../Utils/Format';
 import SelectField from '../SelectField';
 
 const ENCODING_OPTIONS = [
@@ -15,17 +15,12 @@ const OTHER_LINE_OPTION = { value: 'other', label: 'Another line…' };
 // A space after each delimiter lets the label wrap between fields.
 const addBreakPoints = text => text.replace(/([,;]+) ?/g, '$1 ');
 
-const abbreviateText = text => {
-  const prefix = truncateText(text, MAX_LINE_TEXT_LENGTH);
-  return prefix === text ? text : `${prefix}…`;
-};
-
 const toLineOption = ({ line, text }) => ({
   value: line,
   label:
     text === ''
       ? `Line ${line}`
-      : `Line ${line}: ${abbreviateText(addBreakPoints(text))}`,
+      : `Line ${line}: ${ellipsizeEnd(addBreakPoints(text), MAX_LINE_TEXT_LENGTH)}`,
 });
 
 /**

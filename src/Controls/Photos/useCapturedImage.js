@@ -39,7 +39,7 @@ const useCapturedImage = (cellIds, onKept) => {
   const discardImage = () => setImage(null);
 
   const keepImage = async () => {
-    // The error of an earlier attempt must not outlast a successful one.
+    // Hides the error toast of an earlier attempt.
     hideToast();
     const { isDone } = await runTask(
       { title: 'Saving photo', isCancellable: false },

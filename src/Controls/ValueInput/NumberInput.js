@@ -1,12 +1,11 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { isNotApplicable } from '../../Core/Cells';
+import { hasLineBreak } from '../../Core/Text';
 import { isNumberPrefix, toggleSign } from '../../Core/ValueEntry';
 import useDoubleTapGuard from '../../Hooks/useDoubleTapGuard';
 import TextField from '../TextField';
 import InputButton from './InputButton';
 import InputRow from './InputRow';
-
-const LINE_BREAK = /[\r\n]/;
 
 /** Has a sign key, because the number pads of iOS and Samsung have no minus. */
 const NumberInput = ({
@@ -68,7 +67,7 @@ const NumberInput = ({
         value={value}
         suffix={isNotApplicable(column, value) ? '' : column.unit}
         inputMode="decimal"
-        multiline={LINE_BREAK.test(value)}
+        multiline={hasLineBreak(value)}
         isDisabled={isDisabled}
         onChangeText={onChange}
         onFocus={handleFocus}

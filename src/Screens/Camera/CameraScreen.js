@@ -1,28 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
-import ErrorState from '../../Controls/ErrorState';
-import LoadingState from '../../Controls/LoadingState';
+import LoadingScreen from '../../Controls/LoadingScreen';
 import PhotoCapture from '../../Controls/Photos/PhotoCapture';
-import Screen from '../../Controls/Screen';
 import { getRowLabel } from '../../Core/Hierarchy';
 import useCell from '../../Hooks/useCell';
+import { goBackIfFocused } from '../../Utils/Navigation';
 
 const CameraScreen = ({ navigation, route }) => {
   const { tableId, rowId, columnId } = route.params;
   const { cell, error, reload } = useCell(route.params);
   const isFocused = useIsFocused();
 
-  const handleClose = () => navigation.isFocused() && navigation.goBack();
+  const handleClose = () => goBackIfFocused(navigation);
 
   if (cell === undefined) {
-    return (
-      <Screen title="Camera">
-        {error ? (
-          <ErrorState error={error} onRetry={reload} />
-        ) : (
-          <LoadingState />
-        )}
-      </Screen>
-    );
+    return <LoadingScreen title="Camera" error={error} onRetry={reload} />;
   }
   return (
     <PhotoCapture

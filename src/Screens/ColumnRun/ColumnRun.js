@@ -1,8 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import EmptyState from '../../Controls/EmptyState';
-import ErrorState from '../../Controls/ErrorState';
-import LoadingState from '../../Controls/LoadingState';
+import LoadingScreen from '../../Controls/LoadingScreen';
 import Screen from '../../Controls/Screen';
 import { buildPath } from '../../Core/Hierarchy';
 import useSaveToasts from '../../Hooks/useSaveToasts';
@@ -76,13 +75,11 @@ const ColumnRun = ({ table, column, hierarchyValues, start }) => {
   }
   if (loadError || !isOpen) {
     return (
-      <Screen {...titleProps}>
-        {loadError ? (
-          <ErrorState error={loadError} onRetry={session.retryLoad} />
-        ) : (
-          <LoadingState />
-        )}
-      </Screen>
+      <LoadingScreen
+        {...titleProps}
+        error={loadError}
+        onRetry={session.retryLoad}
+      />
     );
   }
   if (isEmpty) {

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import Button from '../../Controls/Button';
 import ColumnEditor from '../../Controls/ColumnEditor/ColumnEditor';
-import ErrorState from '../../Controls/ErrorState';
-import LoadingState from '../../Controls/LoadingState';
+import LoadingScreen from '../../Controls/LoadingScreen';
 import Screen from '../../Controls/Screen';
 import { hasColumnChanges } from '../../Core/ColumnChanges';
 import useControllers from '../../Hooks/useControllers';
@@ -29,15 +28,7 @@ const ColumnsScreen = ({ navigation, route }) => {
   });
 
   if (table === undefined) {
-    return (
-      <Screen title="Columns">
-        {error ? (
-          <ErrorState error={error} onRetry={reload} />
-        ) : (
-          <LoadingState />
-        )}
-      </Screen>
-    );
+    return <LoadingScreen title="Columns" error={error} onRetry={reload} />;
   }
 
   return (

@@ -1,7 +1,5 @@
 import { useCallback, useState } from 'react';
-import ErrorState from '../../Controls/ErrorState';
-import LoadingState from '../../Controls/LoadingState';
-import Screen from '../../Controls/Screen';
+import LoadingScreen from '../../Controls/LoadingScreen';
 import useControllers from '../../Hooks/useControllers';
 import useStoredData from '../../Hooks/useStoredData';
 import ExportForm from './ExportForm';
@@ -23,15 +21,7 @@ const ExportScreen = ({ route }) => {
   });
 
   if (data === undefined) {
-    return (
-      <Screen title="Export">
-        {error ? (
-          <ErrorState error={error} onRetry={reload} />
-        ) : (
-          <LoadingState />
-        )}
-      </Screen>
-    );
+    return <LoadingScreen title="Export" error={error} onRetry={reload} />;
   }
   return (
     <ExportForm

@@ -1,5 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { REPORTS_DIRECTORY } from '../../Core/Paths';
+import useOpenRoute from '../../Hooks/useOpenRoute';
 
 const getDirectory = route => route.params?.directory ?? REPORTS_DIRECTORY;
 
@@ -7,14 +8,10 @@ const getDirectory = route => route.params?.directory ?? REPORTS_DIRECTORY;
 const useDirectoryNavigation = () => {
   const navigation = useNavigation();
   const route = useRoute();
+  const openRoute = useOpenRoute();
   const directory = getDirectory(route);
 
-  const openDirectory = path => {
-    // The focus check ignores the second tap of a double tap.
-    if (navigation.isFocused()) {
-      navigation.push(route.name, { directory: path });
-    }
-  };
+  const openDirectory = path => openRoute(route.name, { directory: path });
 
   /** Returns to the ancestor's route if the user came through it. */
   const openAncestor = depth => {

@@ -7,6 +7,7 @@ import {
 import { useCallback, useEffect, useState } from 'react';
 import { getHierarchyColumns } from '../../Core/Columns';
 import { buildPath } from '../../Core/Hierarchy';
+import useOpenRoute from '../../Hooks/useOpenRoute';
 
 const getNodeValues = route => route.params.hierarchyValues ?? [];
 
@@ -41,6 +42,7 @@ const createMissingRoutes = (previousRoute, route) => {
 const useLevelNavigation = table => {
   const navigation = useNavigation();
   const route = useRoute();
+  const openRoute = useOpenRoute();
   const depth = getNodeValues(route).length;
   const hierarchyKey = getHierarchyColumns(table)
     .map(column => column.id)
@@ -69,18 +71,15 @@ const useLevelNavigation = table => {
     }, [navigation, isNodeObsolete, depth]),
   );
 
-  // The focus checks ignore the second tap of a double tap.
   return {
-    openRoute: (name, params) => {
-      if (navigation.isFocused()) {
-        navigation.push(name, {
-          reportId: table.reportId,
-          tableId: table.id,
-          ...params,
-        });
-      }
-    },
+    openRoute: (name, params) =>
+      openRoute(name, {
+        reportId: table.reportId,
+        tableId: table.id,
+        ...params,
+      }),
     goUp: levelCount => {
+      // The focus check ignores the second tap of a double tap.
       if (navigation.isFocused()) {
         navigation.pop(levelCount);
       }

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
+import AppList from '../../Controls/AppList';
 import Button from '../../Controls/Button';
 import ButtonRow from '../../Controls/ButtonRow';
 import EmptyState from '../../Controls/EmptyState';
@@ -100,11 +100,10 @@ const HomeScreen = ({ navigation }) => {
       );
     }
     return (
-      <FlashList
+      <AppList
         data={data.reports}
         keyExtractor={report => report.id}
         renderItem={renderReport}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={styles.header}>

@@ -1,7 +1,7 @@
 import { MAX_PHOTOS_PER_CELL } from '../../Core/Limits';
 import { formatCount, formatNames } from '../../Utils/Format';
 
-// Words for the `summary` that `archives.importArchive` resolves.
+// User-facing strings for the `summary` that `archives.importArchive` resolves.
 
 export const describeAttachment = ({ attachedCount }) =>
   attachedCount === 0

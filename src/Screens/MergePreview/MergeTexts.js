@@ -1,6 +1,6 @@
 import { formatCount, formatNames } from '../../Utils/Format';
 
-/** The words that differ between the two kinds of preview. */
+/** The strings that differ between the two kinds of preview. */
 export const TEXTS_BY_KIND = {
   merge: {
     title: 'Merge preview',

@@ -1,6 +1,4 @@
-import ErrorState from '../../Controls/ErrorState';
-import LoadingState from '../../Controls/LoadingState';
-import Screen from '../../Controls/Screen';
+import LoadingScreen from '../../Controls/LoadingScreen';
 import useReport from '../../Hooks/useReport';
 import ReportForm from './ReportForm';
 
@@ -9,11 +7,7 @@ const AddTableForm = ({ reportId }) => {
   if (report !== undefined) {
     return <ReportForm report={report} />;
   }
-  return (
-    <Screen title="Add table">
-      {error ? <ErrorState error={error} onRetry={reload} /> : <LoadingState />}
-    </Screen>
-  );
+  return <LoadingScreen title="Add table" error={error} onRetry={reload} />;
 };
 
 const NewReportScreen = ({ route }) =>

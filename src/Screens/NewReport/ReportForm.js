@@ -80,7 +80,7 @@ const ReportForm = ({ report }) => {
           ref={editorRef}
           columns={selectedTable.columns}
           onChange={columns => drafts.updateSelectedTable({ columns })}
-          ListHeaderComponent={
+          header={
             <>
               {nameField}
               <TableSection drafts={drafts} />

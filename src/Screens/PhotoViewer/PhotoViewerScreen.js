@@ -11,6 +11,7 @@ import useControllers from '../../Hooks/useControllers';
 import useDialogs from '../../Hooks/useDialogs';
 import useExclusiveAction from '../../Hooks/useExclusiveAction';
 import useUndo from '../../Hooks/useUndo';
+import { goBackIfFocused } from '../../Utils/Navigation';
 import { showToast } from '../../Utils/Toasts';
 
 const PhotoViewerScreen = ({ navigation, route }) => {
@@ -21,7 +22,7 @@ const PhotoViewerScreen = ({ navigation, route }) => {
   const { cell, error, reload } = useCell(route.params);
   const photos = cell ? listCellPhotos(cell.row, cell.column) : [];
 
-  const handleClose = () => navigation.isFocused() && navigation.goBack();
+  const handleClose = () => goBackIfFocused(navigation);
 
   const [handleRemove] = useExclusiveAction(async ({ fileName }) => {
     const isConfirmed = await confirmAction({

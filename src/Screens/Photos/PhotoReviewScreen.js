@@ -11,6 +11,7 @@ import useStoredData from '../../Hooks/useStoredData';
 import useUndo from '../../Hooks/useUndo';
 import { formatRowLocation } from '../../Utils/ActionDescriptions';
 import { ellipsizeStart } from '../../Utils/Format';
+import { goBackIfFocused } from '../../Utils/Navigation';
 import PhotosPlaceholder from './Sections/PhotosPlaceholder';
 import usePhotoList from './usePhotoList';
 
@@ -88,7 +89,7 @@ const PhotoReviewScreen = ({ navigation, route }) => {
         )}
         renderSubtitle={photo => <RowLocation photo={photo} />}
         getActions={getActions}
-        onClose={() => navigation.isFocused() && navigation.goBack()}
+        onClose={() => goBackIfFocused(navigation)}
       />
       {redoProps ? (
         <RowReviewSheet

@@ -1,7 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import Button from '../../Controls/Button';
-import ErrorState from '../../Controls/ErrorState';
-import LoadingState from '../../Controls/LoadingState';
+import LoadingScreen from '../../Controls/LoadingScreen';
 import Screen from '../../Controls/Screen';
 import useNextMissing from '../../Hooks/useNextMissing';
 import useRenameReport from '../../Hooks/useRenameReport';
@@ -24,15 +23,7 @@ const ReportScreen = ({ route }) => {
   const renameReport = useRenameReport();
 
   if (error || report === undefined) {
-    return (
-      <Screen title={TITLE}>
-        {error ? (
-          <ErrorState error={error} onRetry={reload} />
-        ) : (
-          <LoadingState />
-        )}
-      </Screen>
-    );
+    return <LoadingScreen title={TITLE} error={error} onRetry={reload} />;
   }
 
   return (

@@ -1,8 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import EmptyState from '../../Controls/EmptyState';
-import ErrorState from '../../Controls/ErrorState';
-import LoadingState from '../../Controls/LoadingState';
+import LoadingScreen from '../../Controls/LoadingScreen';
 import RowReviewSheet from '../../Controls/RowReviewSheet';
 import Screen from '../../Controls/Screen';
 import { getRowLabel } from '../../Core/Hierarchy';
@@ -73,15 +72,7 @@ const RowEditorScreen = ({ navigation, route }) => {
   }, [route.params, flushEdits]);
 
   if (error || openRow === null) {
-    return (
-      <Screen title="Row">
-        {error ? (
-          <ErrorState error={error} onRetry={reload} />
-        ) : (
-          <LoadingState />
-        )}
-      </Screen>
-    );
+    return <LoadingScreen title="Row" error={error} onRetry={reload} />;
   }
   if (openRow.row.isDeleted) {
     return (

@@ -4,6 +4,7 @@ import useAutosave from '../../Hooks/useAutosave';
 import useControllers from '../../Hooks/useControllers';
 import useDialogs from '../../Hooks/useDialogs';
 import useExclusiveAction from '../../Hooks/useExclusiveAction';
+import { goBackIfFocused } from '../../Utils/Navigation';
 import { showToast } from '../../Utils/Toasts';
 
 /** Returns `deleteRow({ table, row })`, which asks first and leaves the editor. */
@@ -32,9 +33,7 @@ const useRowDeletion = undoAction => {
       title: 'Row deleted',
       action: { label: 'Undo', onPress: () => undoAction(actionId) },
     });
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    goBackIfFocused(navigation);
   });
 
   return deleteRow;

@@ -1,12 +1,11 @@
 import { memo, useState } from 'react';
 import TextField from '../../../Controls/TextField';
 import { getCellValue } from '../../../Core/Rows';
+import { hasLineBreak } from '../../../Core/Text';
 import { SIZES } from '../../../Themes/Metrics';
 import ActionKeys from './ActionKeys';
 import KeyRow from './KeyRow';
 import useRunState from '../useRunState';
-
-const LINE_BREAK = /[\r\n]/;
 
 /** One input for the whole run, so that the keyboard stays open between rows. */
 const TextPad = ({ column, session }) => {
@@ -39,7 +38,7 @@ const TextPad = ({ column, session }) => {
         placeholder={column.name}
         value={value}
         // A single-line input drops stored line breaks.
-        multiline={LINE_BREAK.test(value)}
+        multiline={hasLineBreak(value)}
         returnKeyType="next"
         submitBehavior="submit"
         blurOnSubmit={false}

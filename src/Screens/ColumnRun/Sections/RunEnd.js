@@ -6,6 +6,7 @@ import ButtonRow from '../../../Controls/ButtonRow';
 import Icon from '../../../Controls/Icon';
 import { SPACING } from '../../../Themes/Metrics';
 import { formatCount } from '../../../Utils/Format';
+import { goBackIfFocused } from '../../../Utils/Navigation';
 import RunCard from '../Items/RunCard';
 
 const RunEnd = ({ snapshot, session }) => {
@@ -41,10 +42,7 @@ const RunEnd = ({ snapshot, session }) => {
             onPress={session.moveToFirstMissingRow}
           />
         ) : null}
-        <Button
-          label="Done"
-          onPress={() => navigation.isFocused() && navigation.goBack()}
-        />
+        <Button label="Done" onPress={() => goBackIfFocused(navigation)} />
       </ButtonRow>
     </RunCard>
   );

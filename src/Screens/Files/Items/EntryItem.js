@@ -42,7 +42,6 @@ const EntryItem = ({ entry, isSelected, onPress, onToggle }) => {
       action={
         <Checkbox
           label={`Select ${entry.name}`}
-          isLabelHidden
           value={isSelected}
           style={styles.checkbox}
           onChange={handleToggle}

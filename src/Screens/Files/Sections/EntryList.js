@@ -1,11 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
+import AppList from '../../../Controls/AppList';
 import Divider from '../../../Controls/Divider';
 import EmptyState from '../../../Controls/EmptyState';
 import LoadingState from '../../../Controls/LoadingState';
 import EntryItem from '../Items/EntryItem';
-
-// Otherwise a new first entry would be inserted above the visible area.
-const CONTENT_POSITION_OPTIONS = { disabled: true };
 
 const getEntryKey = entry => entry.name;
 const getItemType = entry => (entry.isDirectory ? 'directory' : 'file');
@@ -24,13 +21,12 @@ const EntryList = ({ entries, selectedNames, onPress, onToggle }) => {
     );
   }
   return (
-    <FlashList
+    <AppList
       data={entries}
       extraData={selectedNames}
       keyExtractor={getEntryKey}
       getItemType={getItemType}
       ItemSeparatorComponent={Divider}
-      maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
       renderItem={({ item }) => (
         <EntryItem
           entry={item}

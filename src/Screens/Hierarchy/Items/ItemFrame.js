@@ -12,7 +12,7 @@ const MAX_INDENT_LEVEL = 5;
 const SLIDE_DISTANCE = 20;
 const TIMING = { duration: TRANSITION_DURATION_MS };
 
-/** Indents and animates one item. Without children it stands for a loading one. */
+/** Indents and animates one item. Without children it is a loading placeholder. */
 const ItemFrame = ({ indentLevel = 0, transitionType = null, children }) => {
   const styles = useStyles(createStyles);
   const visibility = useSharedValue(transitionType === 'expand' ? 0 : 1);

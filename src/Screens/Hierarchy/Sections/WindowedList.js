@@ -1,13 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
+import AppList from '../../../Controls/AppList';
 import KeyboardSpacer from '../../../Controls/KeyboardSpacer';
 
 // FlashList lays out every index that it is given, in one JS block.
 const INDEX_BATCH_SIZE = 2000;
 const END_THRESHOLD_SCREENS = 10;
 const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
-// Keys are indexes, so FlashList cannot follow an item that moves.
-const POSITION_TRACKING = { disabled: true };
 
 /** A FlashList of `itemCount` indexes, whose owner loads the visible items. */
 const WindowedList = ({
@@ -29,11 +27,10 @@ const WindowedList = ({
   };
 
   return (
-    <FlashList
+    <AppList
       data={indexes}
       keyExtractor={String}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={POSITION_TRACKING}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={handleViewableItemsChanged}
       onEndReachedThreshold={END_THRESHOLD_SCREENS}

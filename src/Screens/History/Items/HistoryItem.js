@@ -4,9 +4,13 @@ import StatusTag from '../../../Controls/StatusTag';
 import Touchable from '../../../Controls/Touchable';
 import { EXISTS_FIELD } from '../../../Core/Fields';
 import { splitPhotoNames } from '../../../Core/Photos';
-import { isBlank, truncateText } from '../../../Core/Text';
+import { isBlank } from '../../../Core/Text';
 import { SPACING } from '../../../Themes/Metrics';
-import { formatCount, formatDateTime } from '../../../Utils/Format';
+import {
+  ellipsizeEnd,
+  formatCount,
+  formatDateTime,
+} from '../../../Utils/Format';
 import { describeHistoryEntry } from '../../../Utils/HistoryTexts';
 
 const MAX_VALUE_LENGTH = 160;
@@ -20,8 +24,7 @@ const abbreviateValue = (column, text) => {
   if (isBlank(text)) {
     return '(empty)';
   }
-  const truncatedText = truncateText(text, MAX_VALUE_LENGTH);
-  return truncatedText === text ? text : `${truncatedText}…`;
+  return ellipsizeEnd(text, MAX_VALUE_LENGTH);
 };
 
 const HistoryItem = ({ entry, location, onPress }) => {

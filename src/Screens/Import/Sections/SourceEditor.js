@@ -101,7 +101,7 @@ const SourceEditor = ({
       getFillRatio={getFillRatio}
       loadDistinctValues={column => imports.loadDistinctValues(source, column)}
       onChange={handleColumnsChange}
-      ListHeaderComponent={
+      header={
         <>
           {nameFields}
           {previewSection}

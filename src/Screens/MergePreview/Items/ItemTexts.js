@@ -1,11 +1,15 @@
 import { describeColumn } from '../../../Controls/ColumnEditor/ColumnLabels';
 import { COLUMN_TYPE_OPTIONS } from '../../../Controls/ColumnTypes';
 import { parseReview } from '../../../Core/Fields';
-import { isBlank, truncateText } from '../../../Core/Text';
+import { isBlank } from '../../../Core/Text';
 import { formatNodePath } from '../../../Utils/ActionDescriptions';
-import { formatCount, formatDateTime } from '../../../Utils/Format';
+import {
+  ellipsizeEnd,
+  formatCount,
+  formatDateTime,
+} from '../../../Utils/Format';
 
-// Words for the items of `merges.loadItems`.
+// User-facing strings for the items of `merges.loadItems`.
 
 // A cell can hold a megabyte, which would stall the list's layout.
 const MAX_SHOWN_LENGTH = 2000;
@@ -14,8 +18,7 @@ const describeCell = value => {
   if (isBlank(value)) {
     return '(empty)';
   }
-  const prefix = truncateText(value, MAX_SHOWN_LENGTH);
-  return prefix === value ? value : `${prefix}…`;
+  return ellipsizeEnd(value, MAX_SHOWN_LENGTH);
 };
 
 const describeReview = value => {

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import AppList from '../../../Controls/AppList';
 import AppText from '../../../Controls/AppText';
 import ErrorState from '../../../Controls/ErrorState';
 import LoadingState from '../../../Controls/LoadingState';
@@ -24,7 +24,6 @@ const EMPTY_TEXTS_BY_LIST = {
   conflict: 'No conflicts.',
 };
 const CONFLICT_HINT = 'The value that you don’t choose stays in the history.';
-const CONTENT_POSITION_OPTIONS = { disabled: true };
 
 const getItemKey = item => String(item.id);
 
@@ -72,12 +71,11 @@ const ItemList = ({ preview, conflicts, children }) => {
   };
 
   return (
-    <FlashList
+    <AppList
       testID="merge-list"
       data={items ?? []}
       keyExtractor={getItemKey}
       renderItem={renderItem}
-      maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
       contentContainerStyle={styles.content}
       onEndReached={loadMore}
       ListEmptyComponent={renderEmptyList()}

@@ -2,7 +2,7 @@ import EmptyState from '../../../Controls/EmptyState';
 import ErrorState from '../../../Controls/ErrorState';
 import LoadingState from '../../../Controls/LoadingState';
 
-/** Stands in for a result of `usePhotoList` that has no photo to show. */
+/** The error, loading or empty state for a result of `usePhotoList`. */
 const PhotosPlaceholder = ({ photos, error, reload }) => {
   if (error) {
     return <ErrorState error={error} onRetry={reload} />;

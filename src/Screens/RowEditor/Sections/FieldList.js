@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import AppList from '../../../Controls/AppList';
 import FormScrollView from '../../../Controls/FormScrollView';
 import SectionTitle from '../../../Controls/SectionTitle';
 import { getHierarchyColumns } from '../../../Core/Columns';
@@ -88,7 +88,7 @@ const FieldList = ({ openRow, target, onVisit, onRedoDone }) => {
   );
 
   return (
-    <FlashList
+    <AppList
       ref={listRef}
       testID="row-fields"
       data={columns}
@@ -96,7 +96,6 @@ const FieldList = ({ openRow, target, onVisit, onRedoDone }) => {
       renderItem={renderField}
       renderScrollComponent={FormScrollView}
       drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <RowNotices row={row} style={styles.notice} onRedoDone={onRedoDone} />

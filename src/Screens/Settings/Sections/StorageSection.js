@@ -1,13 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../Controls/AppText';
-import Banner from '../../../Controls/Banner';
 import Card from '../../../Controls/Card';
 import Divider from '../../../Controls/Divider';
+import ErrorBanner from '../../../Controls/ErrorBanner';
 import SectionTitle from '../../../Controls/SectionTitle';
 import useControllers from '../../../Hooks/useControllers';
 import useStoredData from '../../../Hooks/useStoredData';
 import { SPACING } from '../../../Themes/Metrics';
-import { describeError } from '../../../Utils/ErrorMessages';
 import { formatBytes } from '../../../Utils/Format';
 
 /** `byteCount` is undefined while it is being measured. */
@@ -30,11 +29,7 @@ const StorageSection = () => {
     <>
       <SectionTitle title="Storage used" />
       {error ? (
-        <Banner
-          {...describeError(error)}
-          tone="danger"
-          action={{ label: 'Try again', onPress: reload }}
-        />
+        <ErrorBanner error={error} onRetry={reload} />
       ) : (
         <Card>
           <UsageRow label="Rows and history" byteCount={data?.databaseBytes} />

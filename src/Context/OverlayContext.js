@@ -1,0 +1,6 @@
+import { createContext } from 'react';
+
+/** Holds `{ setOverlay, removeOverlay }`. */
+const OverlayContext = createContext(null);
+
+export default OverlayContext;
