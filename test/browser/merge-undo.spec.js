@@ -7,7 +7,7 @@ test('the last merge is taken out after a later edit, which stays', async ({
 }) => {
   const office = new Phone(await openPhone());
   const crew = new Phone(await openPhone());
-  await office.importJob('Area,Label,Loss\nNorth,J1,\nNorth,J2,');
+  await office.importJob('Area,Joint,Loss\nNorth,J1,\nNorth,J2,');
   await crew.receiveHandOver(
     await office.exportHandOver('Start'),
     'Open report',
