@@ -10,7 +10,7 @@ import { buildPath } from '../Core/Hierarchy';
 import { createIdSequence } from '../Core/Ids';
 import { allocateRowOrders } from '../Core/Rows';
 import { getPageSize } from '../Storage/Stores/RowStore';
-import { createProgressTracker } from './Output/ProgressTracker';
+import { createProgressTracker } from './Shared/ProgressTracker';
 import { createActionRecorder } from './Shared/ActionRecorder';
 
 export const createFiberController = ({ storage, settings }) => ({

@@ -11,7 +11,7 @@ import { ROOT_PATH } from '../Core/Hierarchy';
 import { getParentPath, REPORTS_DIRECTORY } from '../Core/Paths';
 import { sumBy } from '../Core/Sums';
 import { toComparisonKey } from '../Core/Text';
-import { expandEntries, listEntries, toZipEntry } from './Output/Directories';
+import { expandEntries, listEntries, toZipEntry } from './Shared/Directories';
 import { saveOutputFiles } from './Output/OutputFiles';
 import { getRecordedChecksum } from './Output/PhotoEntries';
 import { writeZip } from './Output/ZipWriter';

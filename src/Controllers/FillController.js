@@ -4,7 +4,7 @@ import { findFillError } from '../Core/Fill';
 import { ROOT_PATH } from '../Core/Hierarchy';
 import { getCellValue } from '../Core/Rows';
 import { isBlank } from '../Core/Text';
-import { createProgressTracker } from './Output/ProgressTracker';
+import { createProgressTracker } from './Shared/ProgressTracker';
 import { createActionRecorder } from './Shared/ActionRecorder';
 
 export const createFillController = ({ storage, settings }) => ({

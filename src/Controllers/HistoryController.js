@@ -12,7 +12,7 @@ import { forEachPage } from '../Core/Paging';
 import { getPageSize } from '../Storage/Stores/RowStore';
 import { createHistoryFile } from './Output/HistoryCsv';
 import { saveOutputFiles } from './Output/OutputFiles';
-import { createProgressTracker } from './Output/ProgressTracker';
+import { createProgressTracker } from './Shared/ProgressTracker';
 import { createActionRecorder } from './Shared/ActionRecorder';
 import { loadTableAndRow } from './Shared/Scopes';
 

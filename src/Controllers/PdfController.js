@@ -1,7 +1,7 @@
 import moment from 'moment';
 import { saveOutputFiles } from './Output/OutputFiles';
 import { loadProgressFigures } from './Output/ProgressFigures';
-import { scaleProgress } from './Output/ProgressTracker';
+import { scaleProgress } from './Shared/ProgressTracker';
 
 // The fraction of the progress that loading the figures takes.
 const FIGURES_FRACTION = 0.4;

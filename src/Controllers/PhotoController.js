@@ -11,7 +11,7 @@ import {
 import { getCellValue } from '../Core/Rows';
 import { createTimestamp } from '../Core/Timestamps';
 import { ignoreCleanupError } from '../Storage/FileJournal';
-import { createProgressTracker } from './Output/ProgressTracker';
+import { createProgressTracker } from './Shared/ProgressTracker';
 import { createActionRecorder } from './Shared/ActionRecorder';
 import { describePhotoFile, loadTakenPhotoNames } from './Shared/PhotoFiles';
 

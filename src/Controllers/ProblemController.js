@@ -2,7 +2,7 @@ import { getPhotosDirectory } from '../Core/Paths';
 import { findRowProblems, PROBLEM_KINDS } from '../Core/Problems';
 import { sumBy } from '../Core/Sums';
 import { toComparisonKey } from '../Core/Text';
-import { listEntries } from './Output/Directories';
+import { listEntries } from './Shared/Directories';
 import { loadScope } from './Shared/Scopes';
 
 /** A `target` is `{ reportId, tableId, hierarchyValues }`: see `loadScope`. */

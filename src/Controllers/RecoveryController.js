@@ -5,7 +5,7 @@ import {
   REPORTS_DIRECTORY,
   TEMP_DIRECTORY,
 } from '../Core/Paths';
-import { expandEntries, listEntries, toZipEntry } from './Output/Directories';
+import { expandEntries, listEntries, toZipEntry } from './Shared/Directories';
 import { writeZip } from './Output/ZipWriter';
 
 const ARCHIVE_PATH = `${REPORTS_DIRECTORY}/${RECOVERY_ARCHIVE_NAME}`;

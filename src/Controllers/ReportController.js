@@ -3,7 +3,7 @@ import { MAX_REPORT_NAME_LENGTH } from '../Core/Limits';
 import { getPhotosDirectory, getTrashDirectory } from '../Core/Paths';
 import { createTable, requireName } from '../Core/Reports';
 import { createTimestamp } from '../Core/Timestamps';
-import { listEntries } from './Output/Directories';
+import { listEntries } from './Shared/Directories';
 import { duplicateReport } from './Reports/Duplication';
 import { prepareReport, saveReportWithTables } from './Shared/ReportCreation';
 import { deleteQuickKeys } from './Shared/StoredQuickKeys';

@@ -2,7 +2,7 @@ import { AppError } from '../Core/AppError';
 import { REVIEW_FIELD, serializeReview } from '../Core/Fields';
 import { ROOT_PATH } from '../Core/Hierarchy';
 import { findReviewError } from '../Core/Reviews';
-import { createProgressTracker } from './Output/ProgressTracker';
+import { createProgressTracker } from './Shared/ProgressTracker';
 import { createActionRecorder } from './Shared/ActionRecorder';
 
 /**

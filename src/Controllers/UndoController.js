@@ -10,7 +10,7 @@ import { sumBy } from '../Core/Sums';
 import { countUnrestorablePhotos, createInverseEdits } from '../Core/Undo';
 import { revertLastMerge } from './Merge/MergeReverter';
 import { revertUpdate } from './Merge/UpdateReverter';
-import { createProgressTracker } from './Output/ProgressTracker';
+import { createProgressTracker } from './Shared/ProgressTracker';
 import { createActionRecorder } from './Shared/ActionRecorder';
 
 const sumRowCounts = scopes => sumBy(scopes, scope => scope.rowCount);

@@ -6,7 +6,7 @@ import { canBeKeyColumn, selectKeyColumns } from '../Core/Merge/RowKeys';
 import { openHandOver } from './HandOver/HandOverReader';
 import { stageDesign } from './Merge/DesignStaging';
 import { forEachUpdatePage, writeUpdate } from './Merge/DesignUpdates';
-import { splitProgress } from './Output/ProgressTracker';
+import { splitProgress } from './Shared/ProgressTracker';
 import { readCsvFile, SCAN_CHUNK_BYTES } from './Shared/CsvReading';
 
 /**

@@ -5,7 +5,7 @@ import {
   TRASH_DIRECTORY,
 } from '../Core/Paths';
 import { sumBy } from '../Core/Sums';
-import { expandEntries, listEntries } from './Output/Directories';
+import { expandEntries, listEntries } from './Shared/Directories';
 
 const sumSizes = entries => sumBy(entries, entry => entry.size);
 

@@ -2,7 +2,7 @@ import { removeExtension, toSafeFileName } from '../../Core/FileNames';
 import { getBaseName } from '../../Core/Paths';
 import { toComparisonKey } from '../../Core/Text';
 import { isPhotoFile } from '../../Core/Zip/ArchivePhotos';
-import { scaleProgress } from '../Output/ProgressTracker';
+import { scaleProgress } from '../Shared/ProgressTracker';
 import { importSources } from '../Shared/CsvImport';
 import { attachArchivePhotos } from './PhotoAttachment';
 

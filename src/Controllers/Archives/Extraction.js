@@ -9,7 +9,7 @@ import {
   toHandOverName,
 } from '../../Core/Zip/ArchiveEntries';
 import { ignoreCleanupError } from '../../Storage/FileJournal';
-import { expandEntries, listEntries } from '../Output/Directories';
+import { expandEntries, listEntries } from '../Shared/Directories';
 
 /** Never rejects: the next launch deletes whatever is left. */
 export const releaseArchive = (storage, { tempDirectory }) =>

@@ -14,7 +14,7 @@ import {
   isImageName,
   splitPhotoReferences,
 } from '../../Core/Zip/ArchivePhotos';
-import { createProgressTracker } from '../Output/ProgressTracker';
+import { createProgressTracker } from '../Shared/ProgressTracker';
 import { describePhotoFile } from '../Shared/PhotoFiles';
 
 /**

@@ -2,8 +2,8 @@ import { getPhotosDirectory } from '../../Core/Paths';
 import { sumBy } from '../../Core/Sums';
 import { toComparisonKey } from '../../Core/Text';
 import { isContentEntry, isCsvName } from '../../Core/Zip/ArchiveEntries';
-import { listEntries } from '../Output/Directories';
-import { splitProgress } from '../Output/ProgressTracker';
+import { listEntries } from '../Shared/Directories';
+import { splitProgress } from '../Shared/ProgressTracker';
 import { computeFileChecksum } from '../Shared/Checksums';
 
 const listContentFiles = async (storage, directory) =>

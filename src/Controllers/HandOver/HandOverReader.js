@@ -14,7 +14,7 @@ import {
 import { getPhotosDirectory } from '../../Core/Paths';
 import { toComparisonKey } from '../../Core/Text';
 import { getHistoryPageSize } from '../../Storage/Stores/RowHistoryStore';
-import { listEntries } from '../Output/Directories';
+import { listEntries } from '../Shared/Directories';
 
 const MAX_PAGE_BYTES = 64 * 1024;
 

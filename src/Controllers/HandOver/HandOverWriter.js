@@ -18,7 +18,7 @@ import {
   createProgressTracker,
   scaleProgress,
   splitProgress,
-} from '../Output/ProgressTracker';
+} from '../Shared/ProgressTracker';
 import {
   createFileEntry,
   createPhotosEntry,

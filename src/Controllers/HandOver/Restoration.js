@@ -8,7 +8,7 @@ import { MAX_REPORT_NAME_LENGTH } from '../../Core/Limits';
 import { getCopyName } from '../../Core/Reports';
 import { findUniqueName, toComparisonKey } from '../../Core/Text';
 import { createTimestamp } from '../../Core/Timestamps';
-import { splitProgress } from '../Output/ProgressTracker';
+import { splitProgress } from '../Shared/ProgressTracker';
 import { prepareReport, saveReportWithTables } from '../Shared/ReportCreation';
 import { openHandOver, requireFreeTableIds } from './HandOverReader';
 

@@ -11,7 +11,7 @@ import {
 } from '../../Core/Merge/Spellings';
 import { getCellValue } from '../../Core/Rows';
 import { isBlank } from '../../Core/Text';
-import { splitProgress } from '../Output/ProgressTracker';
+import { splitProgress } from '../Shared/ProgressTracker';
 import { readCsvFile, SCAN_CHUNK_BYTES } from '../Shared/CsvReading';
 import { runSilentTransaction } from '../Shared/SilentTransaction';
 import { stageTable } from './TableStaging';

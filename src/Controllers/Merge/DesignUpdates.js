@@ -11,7 +11,7 @@ import { forEachPage } from '../../Core/Paging';
 import { getRowOrderStep } from '../../Core/Rows';
 import { createTimestamp } from '../../Core/Timestamps';
 import { getHistoryPageSize } from '../../Storage/Stores/RowHistoryStore';
-import { createProgressTracker } from '../Output/ProgressTracker';
+import { createProgressTracker } from '../Shared/ProgressTracker';
 import { createActionRecorder } from '../Shared/ActionRecorder';
 
 // `design` is as in DesignStaging, staged, and with the file's new columns.

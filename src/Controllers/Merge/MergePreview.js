@@ -8,7 +8,7 @@ import {
   mergeRow,
 } from '../../Core/Merge/RowMerge';
 import { sumBy } from '../../Core/Sums';
-import { scaleProgress, splitProgress } from '../Output/ProgressTracker';
+import { scaleProgress, splitProgress } from '../Shared/ProgressTracker';
 import { findLostPhotoMoves } from './LostPhotos';
 import { forEachPairPage, loadPhotoRegistry, planTables } from './MergePlan';
 import { matchAddedRows } from './RowMatching';

@@ -12,7 +12,7 @@ import { getHistoryPageSize } from '../../Storage/Stores/RowHistoryStore';
 import {
   createProgressTracker,
   splitProgress,
-} from '../Output/ProgressTracker';
+} from '../Shared/ProgressTracker';
 
 const forEachMergedRowPage = async ({ storage, merge }, table, onPage) => {
   const query = { actionId: merge.actionId, limit: getHistoryPageSize(table) };

@@ -8,7 +8,7 @@ import {
 } from '../../Core/Merge/RowAlignment';
 import { mergeRow } from '../../Core/Merge/RowMerge';
 import { createTimestamp } from '../../Core/Timestamps';
-import { splitProgress } from '../Output/ProgressTracker';
+import { splitProgress } from '../Shared/ProgressTracker';
 import { forEachPairPage, loadPhotoRegistry, planTables } from './MergePlan';
 
 const listRevisionCounts = table =>

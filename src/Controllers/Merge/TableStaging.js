@@ -6,7 +6,7 @@ import {
 } from '../../Core/Merge/RowKeys';
 import { addNodeSpelling } from '../../Core/Merge/Spellings';
 import { getCellValue } from '../../Core/Rows';
-import { createProgressTracker } from '../Output/ProgressTracker';
+import { createProgressTracker } from '../Shared/ProgressTracker';
 import { runSilentTransaction } from '../Shared/SilentTransaction';
 
 /** Stages the table's keys. Resolves the `nodeSpellings` of each hierarchy column. */

@@ -2,7 +2,7 @@ import { encodeUtf8 } from '../../Core/Bytes';
 import { createCsvFormatter } from '../../Core/Csv/CsvFormatter';
 import { getDefaultDelimiter } from '../../Core/ExportOptions';
 import { sumBy } from '../../Core/Sums';
-import { createProgressTracker } from './ProgressTracker';
+import { createProgressTracker } from '../Shared/ProgressTracker';
 
 /**
  * Creates the CSV file at `path` with its header, and resolves its writer.

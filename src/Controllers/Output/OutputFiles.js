@@ -2,7 +2,7 @@ import { throwIfCancelled } from '../../Core/AppError';
 import { createId } from '../../Core/Ids';
 import { resolveOutputNames } from '../../Core/OutputNames';
 import { createTimestamp } from '../../Core/Timestamps';
-import { listEntries } from './Directories';
+import { listEntries } from '../Shared/Directories';
 
 /**
  * Names, writes and records the files of one export or archive, whole or not

@@ -2,7 +2,7 @@ import { throwIfCancelled } from '../../Core/AppError';
 import { getPhotosDirectory, PHOTOS_DIRECTORY_NAME } from '../../Core/Paths';
 import { splitPhotoNames } from '../../Core/Photos';
 import { toComparisonKey } from '../../Core/Text';
-import { listEntries } from './Directories';
+import { listEntries } from '../Shared/Directories';
 
 /** The recorded checksum of `photo`, unless its file's size has changed. */
 export const getRecordedChecksum = (photo, fileSize) =>

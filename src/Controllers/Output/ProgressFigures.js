@@ -8,7 +8,7 @@ import { createTimestamp } from '../../Core/Timestamps';
 import { createProblemController } from '../ProblemController';
 import { createProgressController } from '../ProgressController';
 import { createSummaryController } from '../SummaryController';
-import { createProgressTracker } from './ProgressTracker';
+import { createProgressTracker } from '../Shared/ProgressTracker';
 
 const MAX_NODES_PER_TABLE = 1000;
 const MAX_PROBLEMS_PER_KIND = 50;

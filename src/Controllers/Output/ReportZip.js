@@ -4,7 +4,7 @@ import { PHOTOS_DIRECTORY_NAME } from '../../Core/Paths';
 import { measureArchive } from '../../Core/Zip/ZipLimits';
 import { planTableFiles } from './CsvWriter';
 import { collectPhotoEntries } from './PhotoEntries';
-import { scaleProgress } from './ProgressTracker';
+import { scaleProgress } from '../Shared/ProgressTracker';
 import { writeZip } from './ZipWriter';
 
 const MAX_REPORTED_MISSING_NAMES = 100;

@@ -2,7 +2,7 @@ import { sumBy } from '../../Core/Sums';
 import { measureArchive } from '../../Core/Zip/ZipLimits';
 import { createEndRecord, createEntryRecords } from '../../Core/Zip/ZipRecords';
 import { computeFileChecksum } from '../Shared/Checksums';
-import { createProgressTracker } from './ProgressTracker';
+import { createProgressTracker } from '../Shared/ProgressTracker';
 
 const COPY_CHUNK_BYTES = 1024 * 1024;
 const DIRECTORY_RECORDS_PER_WRITE = 1000;

@@ -12,7 +12,7 @@ import { setColumns } from '../../Core/Columns';
 import {
   createProgressTracker,
   scaleProgress,
-} from '../Output/ProgressTracker';
+} from '../Shared/ProgressTracker';
 import { createActionRecorder } from '../Shared/ActionRecorder';
 import { rememberTableColumns } from '../Shared/RememberedColumns';
 

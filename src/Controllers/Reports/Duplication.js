@@ -1,7 +1,7 @@
 import { createId } from '../../Core/Ids';
 import { getPhotosDirectory } from '../../Core/Paths';
 import { getCopyName } from '../../Core/Reports';
-import { createProgressTracker } from '../Output/ProgressTracker';
+import { createProgressTracker } from '../Shared/ProgressTracker';
 import { prepareReport, saveReportWithTables } from '../Shared/ReportCreation';
 
 /** A photo that has lost its file is "File missing" in the copy too. */

@@ -5,7 +5,7 @@ import {
   MAX_TABLE_NAME_LENGTH,
 } from '../../Core/Limits';
 import { requireName, requireTableCapacity } from '../../Core/Reports';
-import { splitProgress } from '../Output/ProgressTracker';
+import { splitProgress } from './ProgressTracker';
 import { discardUnfinishedTables, loadUnfinishedTable } from './CsvLoading';
 import { rememberSourceColumns } from './RememberedColumns';
 import { prepareReport, saveReportWithTables } from './ReportCreation';
