@@ -6,6 +6,12 @@ import { FORMAT_VERSION } from '../src/Core/HandOver/Format';
 import { MIGRATIONS } from '../src/Storage/Migrations';
 import { readStoredFile, seedTable } from '../test/support/Exports';
 import {
+  exportHandOver,
+  mergeFrom,
+  startJob,
+  updateFromCsv,
+} from '../test/support/HandOvers';
+import {
   addColumn,
   addPhoto,
   addRow,
@@ -13,13 +19,9 @@ import {
   deleteColumn,
   deleteRow,
   dumpReport,
-  exportHandOver,
-  mergeFrom,
   reviewRow,
-  startJob,
   typeValue,
-  updateFromCsv,
-} from '../test/support/HandOvers';
+} from '../test/support/JobActions';
 import { loadSqlite } from '../test/support/loadSqlite';
 
 const OUTPUT_DIRECTORY = path.join(

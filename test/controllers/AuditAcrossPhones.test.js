@@ -1,11 +1,6 @@
 import { describeHistoryEntry } from '../../src/Utils/HistoryTexts';
-import {
-  mergeFrom,
-  readColumn,
-  reviewRow,
-  startJob,
-  typeValue,
-} from '../support/HandOvers';
+import { mergeFrom, startJob } from '../support/HandOvers';
+import { readColumn, reviewRow, typeValue } from '../support/JobActions';
 
 const loadPunchList = ({ controllers, reportId }) =>
   controllers.problems.loadProblems({ reportId }, { kind: 'redo', limit: 60 });

@@ -1,18 +1,20 @@
 import { seedTable } from '../support/Exports';
 import { testEveryWriteFailure } from '../support/FailEveryWrite';
 import {
-  addColumn,
-  addPhoto,
-  addRow,
-  deleteRow,
   exportHandOver,
   mergeZip,
   restoreZip,
   startJob,
-  typeValue,
-  undoLastAction,
   updateFromCsv,
 } from '../support/HandOvers';
+import {
+  addColumn,
+  addPhoto,
+  addRow,
+  deleteRow,
+  typeValue,
+  undoLastAction,
+} from '../support/JobActions';
 
 let officeZip;
 let crewZip;

@@ -1,15 +1,13 @@
 import {
-  addFibers,
   exportHandOver,
   launchPhone,
   mergeFrom,
   mergeMatchingRows,
-  readColumn,
   restoreZip,
   startJob,
-  typeValue,
   updateFromCsv,
 } from '../support/HandOvers';
+import { addFibers, readColumn, typeValue } from '../support/JobActions';
 
 describe('Add fibers on two phones', () => {
   const addCables = async (firstCable, secondCable) => {

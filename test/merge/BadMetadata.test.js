@@ -1,5 +1,4 @@
 import {
-  addPhoto,
   exportHandOver,
   mergeZip,
   restoreZip,
@@ -7,6 +6,7 @@ import {
   rewriteZip,
   startJob,
 } from '../support/HandOvers';
+import { addPhoto } from '../support/JobActions';
 import { takeSnapshot } from '../support/Snapshot';
 
 const MANIFEST = 'splicebook/manifest.json';

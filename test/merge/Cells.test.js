@@ -1,17 +1,19 @@
 import {
-  changeColumn,
   exportHandOver,
   JOB_COLUMNS,
   launchPhone,
-  loadRow,
   mergeFrom,
   mergeZip,
-  readColumn,
   restoreZip,
   startJob,
+} from '../support/HandOvers';
+import {
+  changeColumn,
+  loadRow,
+  readColumn,
   typeValue,
   undoLastAction,
-} from '../support/HandOvers';
+} from '../support/JobActions';
 
 const LOCKED_FIBER_COLUMNS = JOB_COLUMNS.map(column => ({
   ...column,

@@ -1,20 +1,22 @@
 import { seedTable } from '../support/Exports';
 import {
+  exportHandOver,
+  mergeFrom,
+  mergeZip,
+  startJob,
+} from '../support/HandOvers';
+import {
   addColumn,
   addFibers,
   addPhoto,
   changeColumn,
   deleteColumn,
-  exportHandOver,
   loadColumn,
   loadRow,
-  mergeFrom,
-  mergeZip,
   readColumn,
   readPhotoContents,
-  startJob,
   typeValue,
-} from '../support/HandOvers';
+} from '../support/JobActions';
 import {
   expectNoLeftovers,
   expectTotalsToMatchCells,

@@ -1,11 +1,7 @@
 import fs from 'fs';
 import path from 'path';
-import {
-  dumpReport,
-  launchPhone,
-  restoreZip,
-  undoLastAction,
-} from '../support/HandOvers';
+import { launchPhone, restoreZip } from '../support/HandOvers';
+import { dumpReport, undoLastAction } from '../support/JobActions';
 import { createMemorySql } from '../support/MemorySql';
 import { createTestDevice } from '../support/TestDevice';
 

@@ -1,29 +1,31 @@
 import { readZipTexts, seedTable } from '../support/Exports';
 import {
+  exportHandOver,
+  inspectZip,
+  launchPhone,
+  mergeFrom,
+  mergeZip,
+  restoreZip,
+  seedJob,
+  startJob,
+} from '../support/HandOvers';
+import {
   addColumn,
   addPhoto,
   changeColumn,
   deleteColumn,
   deleteRow,
   dumpReport,
-  exportHandOver,
-  inspectZip,
-  launchPhone,
   loadColumn,
   loadRow,
   loadRows,
-  mergeFrom,
-  mergeZip,
   readColumn,
   readPhotoContents,
   removePhoto,
-  restoreZip,
   reviewRow,
-  seedJob,
-  startJob,
   typeValue,
   undoLastAction,
-} from '../support/HandOvers';
+} from '../support/JobActions';
 import { expectNoLeftovers } from '../support/Snapshot';
 
 const listPhotoEntries = async zipBytes =>

@@ -1,19 +1,21 @@
 import {
-  addPhoto,
   inspectZip,
   rewriteZip,
-  addRow,
   exportHandOver,
   launchPhone,
-  loadRow,
   mergeFrom,
+  restoreZip,
+  startJob,
+} from '../support/HandOvers';
+import {
+  addPhoto,
+  addRow,
+  loadRow,
   readPhotoContents,
   readPhotos,
   removePhoto,
-  restoreZip,
-  startJob,
   typeValue,
-} from '../support/HandOvers';
+} from '../support/JobActions';
 import { expectNoLeftovers } from '../support/Snapshot';
 
 const photographOnBothPhones = async () => {

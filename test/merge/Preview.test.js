@@ -1,13 +1,15 @@
 import {
-  addPhoto,
-  dumpReport,
   exportHandOver,
-  readColumn,
-  readPhotoContents,
   startJob,
-  typeValue,
   withExtractedZip,
 } from '../support/HandOvers';
+import {
+  addPhoto,
+  dumpReport,
+  readColumn,
+  readPhotoContents,
+  typeValue,
+} from '../support/JobActions';
 
 /** Runs `work` on a preview with two conflicts and three changed cells. */
 const withPreview = async work => {

@@ -1,24 +1,26 @@
 import fc from 'fast-check';
 import {
+  exportHandOver,
+  launchPhone,
+  mergeFrom,
+  mergeZip,
+  restoreZip,
+  startJob,
+} from '../support/HandOvers';
+import {
   addPhoto,
   addRow,
   deleteRow,
   dumpReport,
-  exportHandOver,
-  launchPhone,
   loadRows,
-  mergeFrom,
-  mergeZip,
   readColumn,
   readPhotoContents,
   removePhoto,
-  restoreZip,
   reviewRow,
-  startJob,
   typeValue,
   undoAction,
   undoLastAction,
-} from '../support/HandOvers';
+} from '../support/JobActions';
 import {
   expectNoLeftovers,
   expectTotalsToMatchCells,

@@ -1,18 +1,20 @@
 import {
+  exportHandOver,
+  mergeFrom,
+  mergeZip,
+  startJob,
+} from '../support/HandOvers';
+import {
   addPhoto,
   addRow,
   deleteRow,
-  exportHandOver,
   loadColumns,
   loadRow,
-  mergeFrom,
-  mergeZip,
   readColumn,
   readPhotoContents,
   reviewRow,
-  startJob,
   typeValue,
-} from '../support/HandOvers';
+} from '../support/JobActions';
 
 describe('a deletion', () => {
   const deleteAgainstEdit = async () => {

@@ -1,4 +1,5 @@
-import { readColumn, startJob, updateFromCsv } from '../support/HandOvers';
+import { startJob, updateFromCsv } from '../support/HandOvers';
+import { readColumn } from '../support/JobActions';
 
 /** Resolves the column's values after an update from `storedValues` to `fileValues`. */
 const updateValues = async (type, storedValues, fileValues) => {

@@ -1,25 +1,27 @@
 import { seedTable } from '../support/Exports';
 import {
+  exportHandOver,
+  launchPhone,
+  mergeFrom,
+  mergeZip,
+  startJob,
+} from '../support/HandOvers';
+import {
   addColumn,
   addPhoto,
   addRow,
   deleteColumn,
   deleteRow,
   dumpReport,
-  exportHandOver,
-  launchPhone,
   loadRow,
   loadRows,
-  mergeFrom,
-  mergeZip,
   readColumn,
   readPhotoContents,
   reviewRow,
-  startJob,
   typeValue,
   undoAction,
   undoLastAction,
-} from '../support/HandOvers';
+} from '../support/JobActions';
 import {
   expectNoLeftovers,
   expectTotalsToMatchCells,

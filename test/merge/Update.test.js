@@ -1,27 +1,29 @@
 import { previewCsv } from '../support/CsvImport';
 import {
-  addColumn,
-  addPhoto,
-  changeColumn,
-  deleteRow,
   exportHandOver,
   inspectZip,
-  loadColumns,
-  loadRow,
-  loadRows,
   mergeFrom,
   mergeZip,
-  readColumn,
-  readPhotoContents,
   rewriteEntry,
   rewriteZip,
   startJob,
-  typeValue,
-  undoLastAction,
   updateFromCsv,
   updateFromSource,
   withExtractedZip,
 } from '../support/HandOvers';
+import {
+  addColumn,
+  addPhoto,
+  changeColumn,
+  deleteRow,
+  loadColumns,
+  loadRow,
+  loadRows,
+  readColumn,
+  readPhotoContents,
+  typeValue,
+  undoLastAction,
+} from '../support/JobActions';
 import { expectTotalsToMatchCells } from '../support/Snapshot';
 
 const REVISED_DESIGN = [
