@@ -92,11 +92,13 @@ export const createBufferedAccessHandle = handle => {
     },
 
     truncate: newSize => {
-      if (newSize !== size) {
-        storePendingWrites();
-        handle.truncate(newSize);
-        blocksByIndex.clear();
-        size = newSize;
+      storePendingWrites();
+      handle.truncate(newSize);
+      size = newSize;
+      for (const index of blocksByIndex.keys()) {
+        if ((index + 1) * BLOCK_SIZE > size) {
+          blocksByIndex.delete(index);
+        }
       }
     },
 

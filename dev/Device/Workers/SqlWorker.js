@@ -139,6 +139,8 @@ serveMethods({
     // Without exclusive locking, the pool ignores the app's request for WAL.
     // It never replays a rollback journal, so a reload could keep half a batch.
     runStatement('PRAGMA locking_mode = EXCLUSIVE');
+    // A batch that outgrows the cache (in KiB) rewrites its whole log at commit.
+    runStatement('PRAGMA cache_size = -200000');
   },
   query: runStatement,
   batch: runBatch,
