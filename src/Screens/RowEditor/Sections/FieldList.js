@@ -68,23 +68,35 @@ const FieldList = ({ openRow, target, onVisit, onRedoDone }) => {
     }
   }, [isLoaded, target, targetColumnId, revealField]);
 
-  const renderField = ({ item: column }) => (
-    <View style={styles.item}>
-      {column === firstLocationColumn ? (
-        <SectionTitle title="Location" hint="Changing these moves the row." />
-      ) : null}
-      <RowField
-        // A recycled input would carry its focus over to another column.
-        key={column.id}
-        table={table}
-        row={row}
-        previousRow={previousRow}
-        column={column}
-        isHighlighted={column.id === targetColumnId}
-        onInputRef={handleInputRef}
-        onVisit={onVisit}
-      />
-    </View>
+  // A new `renderItem` would render every mounted item.
+  const renderField = useCallback(
+    ({ item: column }) => (
+      <View style={styles.item}>
+        {column === firstLocationColumn ? (
+          <SectionTitle title="Location" hint="Changing these moves the row." />
+        ) : null}
+        <RowField
+          // A recycled input would carry its focus over to another column.
+          key={column.id}
+          table={table}
+          row={row}
+          previousRow={previousRow}
+          column={column}
+          isHighlighted={column.id === targetColumnId}
+          onInputRef={handleInputRef}
+          onVisit={onVisit}
+        />
+      </View>
+    ),
+    [
+      table,
+      row,
+      previousRow,
+      firstLocationColumn,
+      targetColumnId,
+      handleInputRef,
+      onVisit,
+    ],
   );
 
   return (

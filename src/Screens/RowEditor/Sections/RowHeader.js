@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import AppText from '../../../Controls/AppText';
 import CompletionBadge from '../../../Controls/CompletionBadge';
@@ -46,4 +47,4 @@ const createStyles = ({ colors, spacing }) => ({
   path: { flex: 1 },
 });
 
-export default RowHeader;
+export default memo(RowHeader);
