@@ -1,6 +1,6 @@
 import { getHierarchyColumns } from './Columns';
+import { getNodeColorColumns } from './NodeColors';
 import { getCellValue } from './Rows';
-import { getNodeColorColumns } from './RowTitles';
 import { isBlank, normalizeName, toComparisonKey } from './Text';
 
 // A node's path is its ancestors' and its own comparison keys, each followed

@@ -91,7 +91,7 @@ describe('a conflict', () => {
     expect(items.conflict).toMatchObject([
       {
         type: 'cell',
-        hierarchyValues: ['North'],
+        nodeLabels: ['North'],
         columnName: 'Loss',
         local: { value: '0.1', crew: 'Office', createdAt },
         incoming: { value: '0.2', crew: 'A', createdAt },

@@ -1,5 +1,5 @@
 import { AppError, throwIfCancelled } from '../../Core/AppError';
-import { getHierarchyValues, getRowLabel } from '../../Core/Hierarchy';
+import { getRowLocation } from '../../Core/Hierarchy';
 import { createId } from '../../Core/Ids';
 import {
   COLUMNS_ROW_ID,
@@ -29,11 +29,9 @@ const createItemRecorder = (storage, previewId) => {
   const itemCounts = { added: 0, changed: 0, conflict: 0 };
 
   const toRecords = (table, { row, items }) => {
-    const location = {
-      tableName: table.name,
-      hierarchyValues: row ? getHierarchyValues(table, row) : [],
-      rowLabel: row ? getRowLabel(table, row) : '',
-    };
+    const location = row
+      ? getRowLocation(table, row)
+      : { tableName: table.name, nodeLabels: [], rowLabel: '' };
     countRowItems(counts, items);
     return groupItems(items).map(group => {
       const { list } = group[0];

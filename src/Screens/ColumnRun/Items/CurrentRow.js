@@ -4,7 +4,7 @@ import AppText from '../../../Controls/AppText';
 import Icon from '../../../Controls/Icon';
 import { hasRange, isNotApplicable } from '../../../Core/Cells';
 import { getLabelValue } from '../../../Core/Hierarchy';
-import { getNodeColorColumns } from '../../../Core/RowTitles';
+import { getNodeColorColumns } from '../../../Core/NodeColors';
 import { isNumberPrefix } from '../../../Core/ValueEntry';
 import useStyles from '../../../Hooks/useStyles';
 import { TONE_ICONS } from '../../../Themes';

@@ -1,5 +1,5 @@
 import SelectField from '../../../Controls/SelectField';
-import { getNodeLabel } from '../../../Core/Hierarchy';
+import { formatScope } from '../../../Utils/ActionDescriptions';
 import { formatCount } from '../../../Utils/Format';
 
 const getOptionValue = ({ tableId, hierarchyValues }, tableCount) => {
@@ -26,8 +26,9 @@ const buildOptions = ({ id: reportId, tables }, initialTarget) => {
     );
   }
   if (initialTarget.hierarchyValues.length > 0) {
-    const labels = initialTarget.hierarchyValues.map(getNodeLabel);
-    options.push(createOption(`Only ${labels.join(' › ')}`, initialTarget));
+    const table = tables.find(({ id }) => id === initialTarget.tableId);
+    const scope = formatScope(table, initialTarget.hierarchyValues);
+    options.push(createOption(`Only ${scope}`, initialTarget));
   }
   return options;
 };

@@ -68,12 +68,8 @@ export const describeValue = (item, side) =>
 export const describeSubject = ({ type, columnName }) =>
   SUBJECTS_BY_TYPE[type] ?? columnName;
 
-export const describeLocation = ({ tableName, hierarchyValues, rowLabel }) =>
-  formatNodePath([
-    tableName,
-    ...hierarchyValues,
-    ...(rowLabel ? [rowLabel] : []),
-  ]);
+export const describeLocation = ({ tableName, nodeLabels, rowLabel }) =>
+  formatNodePath([tableName, ...nodeLabels, ...(rowLabel ? [rowLabel] : [])]);
 
 /** "Crew A · 8 Jan 2027, 09:12", or '' for a value that came from a file. */
 export const describeAuthor = ({ crew, createdAt }) =>
