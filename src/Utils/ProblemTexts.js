@@ -1,4 +1,4 @@
-import { formatRowLocation, quoteValue } from './ActionDescriptions';
+import { quoteValue } from './ActionDescriptions';
 import { formatCount, formatRange } from './Format';
 
 export const PROBLEM_LABELS = {
@@ -28,12 +28,9 @@ const DESCRIBERS_BY_KIND = {
   missingPhoto: ({ value }) => `${value} is not on this phone`,
 };
 
-/** Words for a problem: `{ title, detail, location }`. */
-export const describeProblem = (problem, { includesTable = true } = {}) => ({
-  title: problem.column?.name ?? 'Redo',
-  detail: DESCRIBERS_BY_KIND[problem.kind](problem),
-  location: formatRowLocation(problem, { includesTable }),
-});
+/** What is wrong with the problem's cell, or its Redo note. */
+export const describeProblem = problem =>
+  DESCRIBERS_BY_KIND[problem.kind](problem);
 
 /** "Still open: 3 fields to fill, 1 value out of range.", or '' for none. */
 export const describeOpenProblems = ({

@@ -15,11 +15,11 @@ test('Problems lists the planted problems and nothing else, opens a field, and n
   await audit.expectProblemCounts(PLANTED_COUNTS);
   await expectAccessible(page);
   for (const [kind, expectedTexts] of [
-    ['Rows sent back', [/Clean and splice again.*South › F8/]],
-    ['Invalid values', [/Loss.*“high” is not a number.*North › F3/]],
-    ['Out of range', [/Loss.*0.45 dB, should be at most 0.3 dB.*South › F5/]],
-    ['Missing photo files', [/Photo.*lost.jpg.*South › F6/]],
-    ['Missing fields', [/Loss.*North › F2/, /Loss.*South › F7/]],
+    ['Rows sent back', [/F8.*Clean and splice again.*South/]],
+    ['Invalid values', [/F3.*Loss: “high” is not a number.*North/]],
+    ['Out of range', [/F5.*Loss: 0.45 dB, should be at most 0.3 dB.*South/]],
+    ['Missing photo files', [/F6.*Photo: lost.jpg.*South/]],
+    ['Missing fields', [/F2.*Loss.*North/, /F7.*Loss.*South/]],
   ]) {
     await audit.selectRadio(kind);
     await expect(audit.problems).toHaveText(expectedTexts);
@@ -29,7 +29,7 @@ test('Problems lists the planted problems and nothing else, opens a field, and n
   await expect(editor.getInput('Loss')).toBeFocused();
   await editor.fillField('Loss', '0.12');
   await editor.goBack();
-  await expect(audit.problems).toHaveText([/South › F7/]);
+  await expect(audit.problems).toHaveText([/F7.*South/]);
 
   await audit.goBackTo('Report overview');
   await report.exportCsvButton.click();

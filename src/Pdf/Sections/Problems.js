@@ -29,17 +29,19 @@ const createDetailColumn = (title, getText) => ({
   getCell: problem => ({ text: getText(problem), maxLines: MAX_DETAIL_LINES }),
 });
 
-const getDetail = problem => describeProblem(problem).detail;
-
 // In the order of the lists. Missing fields come last, as they outnumber the faults.
 const COLUMNS_BY_KIND = {
-  redo: [ROW_COLUMN, createDetailColumn('Note', getDetail)],
-  invalid: [ROW_COLUMN, FIELD_COLUMN, createDetailColumn('Problem', getDetail)],
+  redo: [ROW_COLUMN, createDetailColumn('Note', describeProblem)],
+  invalid: [
+    ROW_COLUMN,
+    FIELD_COLUMN,
+    createDetailColumn('Problem', describeProblem),
+  ],
   outOfRange: [
     ROW_COLUMN,
     FIELD_COLUMN,
     createDetailColumn('Reading', problem =>
-      replaceHyphensWithMinus(getDetail(problem)),
+      replaceHyphensWithMinus(describeProblem(problem)),
     ),
   ],
   missingPhoto: [

@@ -4,12 +4,14 @@ import Icon from '../../../Controls/Icon';
 import { PROBLEM_APPEARANCES } from '../../../Controls/ProblemKinds';
 import Touchable from '../../../Controls/Touchable';
 import { SPACING } from '../../../Themes/Metrics';
+import { formatNodePath } from '../../../Utils/ActionDescriptions';
 import { describeProblem } from '../../../Utils/ProblemTexts';
 
 const ProblemItem = ({ problem, showsTable, onOpen }) => {
-  const { title, detail, location } = describeProblem(problem, {
-    includesTable: showsTable,
-  });
+  const { column, nodeLabels, rowLabel, tableName } = problem;
+  const path = formatNodePath(
+    showsTable ? [tableName, ...nodeLabels] : nodeLabels,
+  );
 
   return (
     <Touchable
@@ -18,16 +20,19 @@ const ProblemItem = ({ problem, showsTable, onOpen }) => {
       onPress={() => onOpen(problem)}
     >
       <View style={styles.texts}>
-        <AppText variant="title">{title}</AppText>
+        <AppText variant="title">{rowLabel}</AppText>
         <AppText
           tone={PROBLEM_APPEARANCES[problem.kind].tone}
           numberOfLines={6}
         >
-          {detail}
+          {column ? `${column.name}: ` : ''}
+          {describeProblem(problem)}
         </AppText>
-        <AppText variant="caption" numberOfLines={4}>
-          {location}
-        </AppText>
+        {path ? (
+          <AppText variant="caption" numberOfLines={4}>
+            {path}
+          </AppText>
+        ) : null}
       </View>
       <Icon name="chevron-right" tone="neutral" />
     </Touchable>
