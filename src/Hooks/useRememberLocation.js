@@ -1,5 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 import useControllers from './useControllers';
 
 // A failed write only leaves Home offering the previous location.
@@ -12,6 +12,8 @@ const ignoreWriteError = () => {};
  */
 const useRememberLocation = (routeName, params, label) => {
   const { locations } = useControllers();
+  const navigation = useNavigation();
+  const wasCoveredRef = useRef(!navigation.isFocused());
   // Callers pass a new `params` object at each render.
   const paramsJson = JSON.stringify(params);
 
@@ -19,10 +21,16 @@ const useRememberLocation = (routeName, params, label) => {
     useCallback(() => {
       if (label) {
         locations
-          .saveLocation({ routeName, params: JSON.parse(paramsJson), label })
+          .saveLocation(
+            { routeName, params: JSON.parse(paramsJson), label },
+            { isReturn: wasCoveredRef.current },
+          )
           .catch(ignoreWriteError);
       }
-    }, [locations, routeName, paramsJson, label]),
+      return () => {
+        wasCoveredRef.current = !navigation.isFocused();
+      };
+    }, [locations, navigation, routeName, paramsJson, label]),
   );
 };
 

@@ -163,6 +163,22 @@ test.describe('Column run', () => {
     await expect(run.value).not.toHaveText('2');
   });
 
+  test('going back to Home keeps the run as the target of Continue', async ({
+    page,
+  }) => {
+    const { run, tree } = await openRun(page, 'Loss', 14);
+    await run.enterNumber('0.03');
+    await run.leave();
+    await tree.goBack();
+    await new ReportPage(page).goBack();
+
+    await new HomePage(page).continueButton.click();
+
+    await expect(run.position).toHaveText('2 of 14');
+    await run.leave();
+    await tree.expectLevel('All');
+  });
+
   test('every key and both neighbors fit a 320 by 640 screen', async ({
     page,
   }) => {

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppList from '../../Controls/AppList';
@@ -14,6 +15,7 @@ import useStoredData from '../../Hooks/useStoredData';
 import useZipOpening from '../../Hooks/useZipOpening';
 import { SPACING } from '../../Themes/Metrics';
 import { formatCount } from '../../Utils/Format';
+import { hideActionToast } from '../../Utils/Toasts';
 import ReportItem from './Items/ReportItem';
 import ContinueCard from './Sections/ContinueCard';
 import useReportMenu from './useReportMenu';
@@ -24,15 +26,18 @@ const HomeScreen = ({ navigation }) => {
   const { pickZip } = useZipOpening();
   const openReportMenu = useReportMenu();
   const { data, error, reload } = useStoredData(
-    useCallback(
-      async () => ({
+    useCallback(async () => {
+      await locations.discardReturns();
+      return {
         reports: await summaries.listReportSummaries(),
         location: await locations.loadLocation(),
-      }),
-      [locations, summaries],
-    ),
+      };
+    }, [locations, summaries]),
   );
   const hasReports = data?.reports.length > 0;
+
+  // A report's Undo toast would lie over the Continue card.
+  useFocusEffect(hideActionToast);
 
   const importButton = (
     <Button
