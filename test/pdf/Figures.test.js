@@ -117,6 +117,17 @@ test('problems past the first 50 of a kind are counted', async () => {
   expect(lines).toContain('7 more not listed');
 });
 
+test('the limit never lists only some of a row’s missing fields', async () => {
+  const { lines } = await exportSeededPdf({
+    columns: ['Fiber', 'Loss', 'Status', 'Date'].map(name => ({ name })),
+    rows: Array.from({ length: 20 }, (_, index) => [`F${index + 1}`]),
+  });
+  expect(lines.filter(line => /^F\d/.test(line)).pop()).toBe(
+    'F16 Loss, Status, Date',
+  );
+  expect(lines).toContain('12 more not listed');
+});
+
 test('nodes past the first 1,000 are summed', async () => {
   const { lines } = await exportSeededPdf({ rows: createNodeRows(1003, '0') });
   expect(lines).toContain('3 more, together 3 3 of 3 100%');

@@ -26,15 +26,25 @@ const loadRangeStatistics = async (storage, table, addProgress) => {
   return accumulators.map(({ getResult }) => getResult());
 };
 
+/** Cuts between two rows, unless the first row alone exceeds the limit. */
+const truncateProblems = problems => {
+  const firstOmitted = problems[MAX_PROBLEMS_PER_KIND];
+  const rowStartIndex = MAX_PROBLEMS_PER_KIND - (firstOmitted?.indexInRow ?? 0);
+  return problems.slice(
+    0,
+    rowStartIndex > 0 ? rowStartIndex : MAX_PROBLEMS_PER_KIND,
+  );
+};
+
 const loadProblemFigures = async (context, reportId, { signal }) => {
   const { countProblems, loadProblems } = createProblemController(context);
   const { countsByKind, totalCount } = await countProblems({ reportId });
   const problemGroups = [];
   for (const kind of PROBLEM_KINDS) {
     const count = countsByKind[kind];
-    const limit = Math.min(count, MAX_PROBLEMS_PER_KIND);
+    const limit = Math.min(count, MAX_PROBLEMS_PER_KIND + 1);
     const problems = await loadProblems({ reportId }, { kind, limit });
-    problemGroups.push({ kind, count, problems });
+    problemGroups.push({ kind, count, problems: truncateProblems(problems) });
     throwIfCancelled(signal);
   }
   return { problemCount: totalCount, problemGroups };
