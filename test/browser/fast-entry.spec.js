@@ -347,6 +347,19 @@ test('Undo takes back a fill from its toast, then a deletion and an edit after a
   ]);
 });
 
+test('an Undo toast does not follow to Home', async ({ page }) => {
+  const tree = await openSpliceSheet(page, 12);
+  const toast = page.getByText('Added 12 fibers');
+  await expect(toast).toBeVisible();
+
+  await tree.goBack();
+  await new ReportPage(page).goBack();
+  await new HomePage(page).continueButton.hover();
+
+  // A retrying assertion would also pass once the toast has timed out.
+  expect(await toast.count()).toBe(0);
+});
+
 test('column settings flag a range on every level, lock a column and allow N/A', async ({
   page,
 }) => {
