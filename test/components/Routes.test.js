@@ -112,7 +112,7 @@ const ROUTE_CASES = [
     'Go to row',
     ({ reportId, fileName }) => ({ reportId, fileName }),
   ],
-  ['Problems', 'Loss', getReportParams],
+  ['Problems', /Loss/, getReportParams],
   ['History', 'Export history', getReportParams],
   [
     'Export',
