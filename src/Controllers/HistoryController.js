@@ -1,7 +1,8 @@
 import { AppError } from '../Core/AppError';
 import { toStoredValue } from '../Core/Cells';
 import { findColumn } from '../Core/Columns';
-import { getHierarchyValues, getRowLabel } from '../Core/Hierarchy';
+import { getHierarchyValues } from '../Core/Hierarchy';
+import { getRowLabel } from '../Core/Labels';
 import {
   createHistoryEntry,
   findRestoreError,

@@ -1,10 +1,7 @@
 import { ignoreStorageFull } from '../Core/AppError';
 import { findColumn } from '../Core/Columns';
-import {
-  buildPath,
-  getHierarchyValues,
-  getNodeLabels,
-} from '../Core/Hierarchy';
+import { buildPath, getHierarchyValues } from '../Core/Hierarchy';
+import { getNodeLabels } from '../Core/Labels';
 
 const STORAGE_KEY = 'lastLocation';
 

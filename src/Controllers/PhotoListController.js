@@ -1,5 +1,6 @@
 import { getHierarchyColumns } from '../Core/Columns';
-import { getLevelLabel, getPathDepth } from '../Core/Hierarchy';
+import { getPathDepth } from '../Core/Hierarchy';
+import { getLevelLabel } from '../Core/Labels';
 import { toComparisonKey } from '../Core/Text';
 import { loadScope, loadTableAndRow } from './Shared/Scopes';
 

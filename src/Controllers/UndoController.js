@@ -1,10 +1,7 @@
 import { AppError } from '../Core/AppError';
 import { findColumn } from '../Core/Columns';
-import {
-  getCommonDepth,
-  getHierarchyValues,
-  getRowLocation,
-} from '../Core/Hierarchy';
+import { getCommonDepth, getHierarchyValues } from '../Core/Hierarchy';
+import { getRowLocation } from '../Core/Labels';
 import { forEachPage } from '../Core/Paging';
 import { sumBy } from '../Core/Sums';
 import { countUnrestorablePhotos, createInverseEdits } from '../Core/Undo';

@@ -1,4 +1,4 @@
-import { getRowLabel } from '../Core/Hierarchy';
+import { getRowLabel } from '../Core/Labels';
 import { getRowTotals } from '../Core/RowIndex';
 import useSaveReview from '../Hooks/useSaveReview';
 import ReviewSheet from './ReviewSheet';

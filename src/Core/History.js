@@ -1,7 +1,7 @@
 import { AppError } from './AppError';
 import { findColumn } from './Columns';
 import { EXISTS_FIELD, FLAG_SET, getFieldValue, isCellField } from './Fields';
-import { getRowLocation } from './Hierarchy';
+import { getRowLocation } from './Labels';
 import { splitPhotoNames } from './Photos';
 import { getCellValue } from './Rows';
 

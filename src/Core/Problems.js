@@ -1,6 +1,6 @@
 import { getAttachedPhotos, getCellStatus } from './Cells';
 import { getCountedColumns } from './Columns';
-import { getRowLocation } from './Hierarchy';
+import { getRowLocation } from './Labels';
 import { listCellPhotos, splitPhotoNames } from './Photos';
 import { getCellValue } from './Rows';
 

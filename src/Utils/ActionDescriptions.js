@@ -1,4 +1,4 @@
-import { getNodeLabel, getNodeLabels } from '../Core/Hierarchy';
+import { getNodeLabel, getNodeLabels } from '../Core/Labels';
 import { splitPhotoNames } from '../Core/Photos';
 import { isBlank, normalizeName } from '../Core/Text';
 import { formatCount } from './Format';

@@ -1,5 +1,5 @@
 import { createColumn } from '../../src/Core/Columns';
-import { getNodeLabels, getRowLabel } from '../../src/Core/Hierarchy';
+import { getNodeLabels, getRowLabel } from '../../src/Core/Labels';
 
 const createTable = columns => ({
   columns: columns.map((fields, slot) => ({ ...createColumn(fields), slot })),

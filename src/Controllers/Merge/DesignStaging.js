@@ -2,7 +2,7 @@ import { AppError } from '../../Core/AppError';
 import { findColumn } from '../../Core/Columns';
 import { createColumnNames } from '../../Core/Csv/ColumnNames';
 import { createRowConverter } from '../../Core/Csv/RowConverter';
-import { getNodeLabel } from '../../Core/Hierarchy';
+import { getNodeLabel } from '../../Core/Labels';
 import { buildKey } from '../../Core/Merge/RowKeys';
 import {
   findDateOrders,

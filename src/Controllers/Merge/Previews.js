@@ -1,5 +1,5 @@
 import { AppError, throwIfCancelled } from '../../Core/AppError';
-import { getRowLocation } from '../../Core/Hierarchy';
+import { getRowLocation } from '../../Core/Labels';
 import { createId } from '../../Core/Ids';
 import {
   COLUMNS_ROW_ID,

@@ -1,5 +1,5 @@
 import { getPercentage } from '../../Core/Completion';
-import { getNodeLabel } from '../../Core/Hierarchy';
+import { getNodeLabel } from '../../Core/Labels';
 import { formatInteger } from '../../Utils/Format';
 import { layOutHeading } from '../Layout/Blocks';
 import { layOutTable } from '../Layout/Table';

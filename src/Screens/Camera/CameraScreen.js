@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import LoadingScreen from '../../Controls/LoadingScreen';
 import PhotoCapture from '../../Controls/Photos/PhotoCapture';
-import { getRowLabel } from '../../Core/Hierarchy';
+import { getRowLabel } from '../../Core/Labels';
 import useCell from '../../Hooks/useCell';
 import { goBackIfFocused } from '../../Utils/Navigation';
 

@@ -8,7 +8,7 @@ import {
   getLabelColumns,
   getLabelValue,
   getLevelLabel,
-} from '../../Core/Hierarchy';
+} from '../../Core/Labels';
 import { getCellValue } from '../../Core/Rows';
 import { formatNodePath } from '../../Utils/ActionDescriptions';
 import { formatCount, formatInteger } from '../../Utils/Format';

@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import Screen from '../../Controls/Screen';
-import { buildPath, getNodeLabels } from '../../Core/Hierarchy';
+import { buildPath } from '../../Core/Hierarchy';
+import { getNodeLabels } from '../../Core/Labels';
 import useControllers from '../../Hooks/useControllers';
 import useLatestCallback from '../../Hooks/useLatestCallback';
 import useNextMissing from '../../Hooks/useNextMissing';

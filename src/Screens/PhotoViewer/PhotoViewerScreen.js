@@ -3,7 +3,7 @@ import ErrorState from '../../Controls/ErrorState';
 import LoadingState from '../../Controls/LoadingState';
 import PhotoPager from '../../Controls/Photos/PhotoPager';
 import Screen from '../../Controls/Screen';
-import { getRowLabel } from '../../Core/Hierarchy';
+import { getRowLabel } from '../../Core/Labels';
 import { REMOVED_PHOTO_RETENTION_DAYS } from '../../Core/Limits';
 import { listCellPhotos } from '../../Core/Photos';
 import useCell from '../../Hooks/useCell';

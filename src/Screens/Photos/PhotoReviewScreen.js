@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import PhotoPager from '../../Controls/Photos/PhotoPager';
 import RowReviewSheet from '../../Controls/RowReviewSheet';
 import Screen from '../../Controls/Screen';
-import { getRowLocation } from '../../Core/Hierarchy';
+import { getRowLocation } from '../../Core/Labels';
 import { appendRedoNote } from '../../Core/Reviews';
 import useControllers from '../../Hooks/useControllers';
 import useExclusiveAction from '../../Hooks/useExclusiveAction';

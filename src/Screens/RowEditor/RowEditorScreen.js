@@ -4,7 +4,7 @@ import EmptyState from '../../Controls/EmptyState';
 import LoadingScreen from '../../Controls/LoadingScreen';
 import RowReviewSheet from '../../Controls/RowReviewSheet';
 import Screen from '../../Controls/Screen';
-import { getRowLabel } from '../../Core/Hierarchy';
+import { getRowLabel } from '../../Core/Labels';
 import useAutosave from '../../Hooks/useAutosave';
 import useNextMissing from '../../Hooks/useNextMissing';
 import useRememberLocation from '../../Hooks/useRememberLocation';

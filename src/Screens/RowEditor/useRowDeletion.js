@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { getRowLabel } from '../../Core/Hierarchy';
+import { getRowLabel } from '../../Core/Labels';
 import useAutosave from '../../Hooks/useAutosave';
 import useControllers from '../../Hooks/useControllers';
 import useDialogs from '../../Hooks/useDialogs';

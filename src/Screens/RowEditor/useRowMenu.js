@@ -1,4 +1,4 @@
-import { getRowLabel } from '../../Core/Hierarchy';
+import { getRowLabel } from '../../Core/Labels';
 import useDialogs from '../../Hooks/useDialogs';
 import useExclusiveAction from '../../Hooks/useExclusiveAction';
 import useOpenRoute from '../../Hooks/useOpenRoute';

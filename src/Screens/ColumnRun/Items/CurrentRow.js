@@ -3,7 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 import AppText from '../../../Controls/AppText';
 import Icon from '../../../Controls/Icon';
 import { hasRange, isNotApplicable } from '../../../Core/Cells';
-import { getLabelValue } from '../../../Core/Hierarchy';
+import { getLabelValue } from '../../../Core/Labels';
 import { getNodeColorColumns } from '../../../Core/NodeColors';
 import { isNumberPrefix } from '../../../Core/ValueEntry';
 import useStyles from '../../../Hooks/useStyles';

@@ -1,5 +1,5 @@
 import ColorSwatch from '../../../Controls/ColorSwatch';
-import { getLabelValue } from '../../../Core/Hierarchy';
+import { getLabelValue } from '../../../Core/Labels';
 
 /** A swatch for each of `columns` in which `row` has a fiber color. */
 const RowSwatches = ({ columns, row, size }) =>

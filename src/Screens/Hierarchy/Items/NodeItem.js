@@ -12,7 +12,7 @@ import RowFlags from '../../../Controls/RowFlags';
 import Touchable from '../../../Controls/Touchable';
 import { getHierarchyColumns } from '../../../Core/Columns';
 import { getCellColorHex } from '../../../Core/FiberColors';
-import { getNodeLabel } from '../../../Core/Hierarchy';
+import { getNodeLabel } from '../../../Core/Labels';
 import { SIZES } from '../../../Themes/Metrics';
 import { formatCount, formatInteger } from '../../../Utils/Format';
 import { TRANSITION_DURATION_MS } from '../useExpansion';

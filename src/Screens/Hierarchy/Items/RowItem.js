@@ -11,7 +11,7 @@ import {
   getLabelValue,
   getRowLabel,
   getRowLocation,
-} from '../../../Core/Hierarchy';
+} from '../../../Core/Labels';
 import { getRowTotals } from '../../../Core/RowIndex';
 import { SIZES, SPACING } from '../../../Themes/Metrics';
 import { formatNodePath } from '../../../Utils/ActionDescriptions';

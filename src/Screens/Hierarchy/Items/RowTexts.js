@@ -1,5 +1,5 @@
 import { isNumber } from '../../../Core/Cells';
-import { getLabelColumns, getLabelValue } from '../../../Core/Hierarchy';
+import { getLabelColumns, getLabelValue } from '../../../Core/Labels';
 import {
   getEditableCountedColumns,
   isCellMissing,

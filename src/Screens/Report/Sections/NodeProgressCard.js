@@ -5,7 +5,7 @@ import ErrorBanner from '../../../Controls/ErrorBanner';
 import LoadingState from '../../../Controls/LoadingState';
 import SelectField from '../../../Controls/SelectField';
 import { getHierarchyColumns } from '../../../Core/Columns';
-import { getNodeLabel } from '../../../Core/Hierarchy';
+import { getNodeLabel } from '../../../Core/Labels';
 import useControllers from '../../../Hooks/useControllers';
 import useOpenRoute from '../../../Hooks/useOpenRoute';
 import useStoredData from '../../../Hooks/useStoredData';
