@@ -11,7 +11,7 @@ beforeEach(async () => {
     columns: [
       { name: 'Area', hierarchyLevel: 0 },
       { name: 'Cabinet', hierarchyLevel: 1 },
-      { name: 'Loss', required: true },
+      { name: 'Loss', type: 'number', required: true },
       { name: 'Notes' },
     ],
     rows: [
@@ -114,6 +114,13 @@ describe('fields filled per day', () => {
     }));
     await fillLoss();
     expect(await loadCounts()).toEqual([2001, 0]);
+  });
+
+  test('an invalid value counts only once it is corrected', async () => {
+    await saveLoss('abc');
+    expect(await loadCounts()).toEqual([0, 0]);
+    await saveLoss('0.1');
+    expect(await loadCounts()).toEqual([1, 0]);
   });
 
   test('a correction is not a fill', async () => {

@@ -1,4 +1,5 @@
-import { getCountedColumns } from '../../Core/Columns';
+import { getCellStatus } from '../../Core/Cells';
+import { findColumn, getCountedColumns } from '../../Core/Columns';
 import { PATH_SEPARATOR } from '../../Core/Hierarchy';
 import { buildBlankTest } from './RowConditions';
 import { TABLE_KEY, TABLE_KEYS_OF_REPORT } from './SqlFragments';
@@ -34,6 +35,7 @@ const COUNT_FILLS = `
       ON col.table_key = +c.table_key AND col.id = c.field
     WHERE c.kind IN ('typed', 'filled', 'restored')
       AND +col.id IN (SELECT value FROM json_each(?))
+      AND c.row_id || '/' || c.field NOT IN (SELECT value FROM json_each(?))
       AND ${buildBlankTest('c.old_value')} AND NOT ${buildBlankTest('c.new_value')}
       AND (c.row_id NOT IN emptied_rows OR (${IS_FILL_IN_EFFECT}))
     GROUP BY c.table_key, col.slot, c.row_id
@@ -45,6 +47,24 @@ const COUNT_FILLS = `
     WHERE filled_at >= period.value ->> 'startsAt'
       AND filled_at < period.value ->> 'endsAt') AS filledCount
   FROM json_each(?) period ORDER BY period.key`;
+
+/** The `rowId/columnId` of each changed cell in the range that is invalid now. */
+const loadInvalidCellKeys = async (database, table, rangeParams) => {
+  const cells = await database.query(
+    `SELECT c.row_id || '/' || c.field AS cellKey, c.field AS columnId,
+       coalesce(r.cells ->> col.slot, '') AS value
+     FROM changes c
+     CROSS JOIN live_rows r ON r.table_key = c.table_key AND r.id = c.row_id
+     CROSS JOIN table_columns col
+       ON col.table_key = c.table_key AND col.id = c.field
+     WHERE c.table_key = ${TABLE_KEY} AND c.row_id > ? AND c.row_id <= ?
+       AND r.invalid_count > 0 AND NOT col.is_deleted`,
+    rangeParams,
+  );
+  const isInvalid = ({ columnId, value }) =>
+    getCellStatus(findColumn(table, columnId), value, []) === 'invalid';
+  return cells.filter(isInvalid).map(cell => cell.cellKey);
+};
 
 const findRangeEnd = async (database, tableId, afterRowId) => {
   const [{ lastRowId }] = await database.query(
@@ -80,16 +100,23 @@ export const createReader = database => ({
   /**
    * For each of the ascending `periods`, `{ startsAt, endsAt }`, the number of
    * counted cells whose latest fill is in it. A fill gives a blank cell a value.
+   * A cell that is invalid now does not count.
    */
   countFills: async (report, periods) => {
     const filledCounts = periods.map(() => 0);
     for (const table of report.tables) {
       const columnIds = getCountedColumns(table).map(({ id }) => id);
       await forEachRowRange(database, table.id, async rangeParams => {
+        const invalidCellKeys = await loadInvalidCellKeys(
+          database,
+          table,
+          rangeParams,
+        );
         const records = await database.query(COUNT_FILLS, [
           ...rangeParams,
           periods[0].startsAt,
           JSON.stringify(columnIds),
+          JSON.stringify(invalidCellKeys),
           JSON.stringify(periods),
         ]);
         records.forEach(({ filledCount }, index) => {
