@@ -17,6 +17,7 @@ import {
   listSupersededIds,
 } from '../Core/HandOver/Parts';
 import { createId } from '../Core/Ids';
+import { getNodeLabels } from '../Core/Labels';
 import { sumBy } from '../Core/Sums';
 import { createTimestamp } from '../Core/Timestamps';
 import { inspectFiles } from './HandOver/FileInspection';
@@ -159,7 +160,10 @@ export const createHandOverController = context => {
         isTemplate: isTemplateContent(content),
         part: manifest.isWholeReport
           ? null
-          : { tableName: tables[0].name, hierarchyValues },
+          : {
+              tableName: tables[0].name,
+              nodeLabels: getNodeLabels(tables[0], hierarchyValues),
+            },
         tables: tables.map(({ name, rowCount }) => ({ name, rowCount })),
         rowCount: sumBy(tables, table => table.rowCount),
         photoCount: sumBy(tables, table => table.photoCount),

@@ -353,3 +353,15 @@ describe('changes only', () => {
     );
   });
 });
+
+test('a part for a numbered node is labelled with its column', async () => {
+  const [office, crew] = await startJob(['A'], { rows: [['2', '1']] });
+  const zipBytes = await exportHandOver(office, {
+    tableId: office.tableId,
+    hierarchyValues: ['2'],
+  });
+  expect((await inspectZip(crew, zipBytes)).part).toEqual({
+    tableName: 'Splices',
+    nodeLabels: ['Area 2'],
+  });
+});

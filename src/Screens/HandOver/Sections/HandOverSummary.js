@@ -14,7 +14,7 @@ const describeOrigin = ({ content, crew, createdAt, part }) =>
     `${LABELS_BY_CONTENT[content]}${crew ? ` from ${crew}` : ''}`,
     formatDateTime(createdAt),
     ...(part
-      ? [`Only ${formatNodePath([part.tableName, ...part.hierarchyValues])}`]
+      ? [`Only ${formatNodePath([part.tableName, ...part.nodeLabels])}`]
       : []),
   ].join('\n');
 
