@@ -1,5 +1,4 @@
 import { forEachPage } from '../../Core/Paging';
-import { createPathBuilder, createRowCounter } from '../../Core/RowIndex';
 import {
   MAX_DISTINCT_VALUE_LENGTH,
   MAX_DISTINCT_VALUES,
@@ -7,6 +6,7 @@ import {
 import { buildBlankTest } from './RowConditions';
 import { parseCell } from './RowRecords';
 import { buildRowFilter } from './RowStore';
+import { createIndexBuilder } from './RowWriter';
 import { TABLE_KEY } from './SqlFragments';
 
 const VALUES_PER_PAGE = 500;
@@ -74,20 +74,8 @@ export const createReader = database => ({
 export const createWriter = batch => ({
   /** Rebuilds the path and counts of stored `rows` whose cells are unchanged. */
   saveRowIndexes: (table, rows) => {
-    const buildRowPath = createPathBuilder(table);
-    const countRow = createRowCounter(table);
-    const items = rows.map(row => {
-      const totals = countRow(row);
-      return [
-        row.id,
-        buildRowPath(row),
-        totals.filledCount,
-        totals.invalidCount,
-        totals.outOfRangeCount,
-        totals.rejectedCount,
-        totals.unattachedNameCount,
-      ];
-    });
+    const buildIndex = createIndexBuilder(table);
+    const items = rows.map(row => [row.id, ...buildIndex(row)]);
     // Without MATERIALIZED, SQLite scans the whole table for each page.
     return batch.addBulkStatement(
       `WITH items AS MATERIALIZED (

@@ -31,29 +31,37 @@ const UPSERT_SEARCH_TEXTS = `
   INSERT OR REPLACE INTO row_search (table_key, position, row_id, folded_text)
   SELECT ${TABLE_KEY}, value ->> 0, value ->> 1, value ->> 2 FROM ${BULK_ITEMS}`;
 
-const toRowItems = (table, rows) => {
+/** Returns a function from a row to its path and counts, in schema order. */
+export const createIndexBuilder = table => {
   const buildRowPath = createPathBuilder(table);
   const countRow = createRowCounter(table);
-  return rows.map(row => {
+  return row => {
     const totals = countRow(row);
     return [
-      row.id,
-      row.order,
-      row.isDeleted,
-      row.isGoneFromDesign,
-      row.review?.status ?? null,
-      row.review?.note ?? null,
       buildRowPath(row),
       totals.filledCount,
       totals.invalidCount,
       totals.outOfRangeCount,
       totals.rejectedCount,
       totals.unattachedNameCount,
-      row.createdAt,
-      row.updatedAt,
-      row.values,
     ];
-  });
+  };
+};
+
+const toRowItems = (table, rows) => {
+  const buildIndex = createIndexBuilder(table);
+  return rows.map(row => [
+    row.id,
+    row.order,
+    row.isDeleted,
+    row.isGoneFromDesign,
+    row.review?.status ?? null,
+    row.review?.note ?? null,
+    ...buildIndex(row),
+    row.createdAt,
+    row.updatedAt,
+    row.values,
+  ]);
 };
 
 export const createWriter = batch => {
