@@ -1,6 +1,7 @@
 import { getHierarchyColumns } from '../Core/Columns';
 import { getPathDepth } from '../Core/Hierarchy';
 import { getLevelLabel } from '../Core/Labels';
+import { forEachPage } from '../Core/Paging';
 import { toComparisonKey } from '../Core/Text';
 import { loadScope, loadTableAndRow } from './Shared/Scopes';
 
@@ -26,16 +27,16 @@ export const createPhotoListController = ({ storage }) => {
       groupsByKey.get(key).photos.push(photo);
     };
 
-    let page = [];
-    do {
-      page = await storage.loadPhotoPage(table, {
-        path,
-        groupColumn,
-        after: page[page.length - 1],
-        limit: PHOTOS_PER_PAGE,
-      });
-      page.forEach(addPhoto);
-    } while (page.length === PHOTOS_PER_PAGE);
+    await forEachPage(
+      after =>
+        storage.loadPhotoPage(table, {
+          path,
+          groupColumn,
+          after,
+          limit: PHOTOS_PER_PAGE,
+        }),
+      photos => photos.forEach(addPhoto),
+    );
     return [...groupsByKey.values()];
   };
 

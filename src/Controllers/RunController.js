@@ -1,5 +1,6 @@
 import { getCellStatus, hasRange } from '../Core/Cells';
 import { getPathDepth, getRowPath, truncatePath } from '../Core/Hierarchy';
+import { forEachPage } from '../Core/Paging';
 import { EMPTY_QUICK_KEYS } from '../Core/QuickKeys';
 import { getQuickKeysSettingKey } from './Shared/StoredQuickKeys';
 
@@ -40,20 +41,22 @@ export const createRunController = ({ device, storage }) => ({
       return [];
     }
     const rowIds = [];
-    let cells = [];
-    do {
-      cells = await storage.loadOutOfRangeRowCells(table, {
-        path,
-        column,
-        after: cells[cells.length - 1],
-        limit: CELLS_PER_PAGE,
-      });
-      for (const { id, value } of cells) {
-        if (getCellStatus(column, value, []) === 'outOfRange') {
-          rowIds.push(id);
+    await forEachPage(
+      after =>
+        storage.loadOutOfRangeRowCells(table, {
+          path,
+          column,
+          after,
+          limit: CELLS_PER_PAGE,
+        }),
+      cells => {
+        for (const { id, value } of cells) {
+          if (getCellStatus(column, value, []) === 'outOfRange') {
+            rowIds.push(id);
+          }
         }
-      }
-    } while (cells.length === CELLS_PER_PAGE);
+      },
+    );
     return rowIds;
   },
 

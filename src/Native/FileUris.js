@@ -7,5 +7,3 @@ export const convertPathToUri = path => FILE_SCHEME + encodePath(path);
 
 export const convertUriToPath = uri =>
   decodeURIComponent(uri.slice(FILE_SCHEME.length));
-
-export const getParentPath = path => path.slice(0, path.lastIndexOf('/'));

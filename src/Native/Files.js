@@ -1,7 +1,8 @@
 import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
+import { getParentPath } from '../Core/Paths';
 import { assertAbsent, assertExists, runRead, runWrite } from './FileErrors';
-import { encodePath, getParentPath } from './FileUris';
+import { encodePath } from './FileUris';
 
 // On Android, the calls that open a stream parse the path as a URI, so an
 // unescaped `#`, `?`, `%` or `:` selects the wrong file.

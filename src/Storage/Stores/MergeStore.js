@@ -1,3 +1,4 @@
+import { forEachPage } from '../../Core/Paging';
 import { LAST_CHANGE_KEY, REPORT_KEY, TABLE_KEY } from './SqlFragments';
 
 const PHOTOS_PER_PAGE = 500;
@@ -53,17 +54,16 @@ export const createReader = database => ({
   },
 
   /** Calls `onPhoto({ id, fileName })` for each photo, removed ones included. */
-  forEachPhotoName: async (table, onPhoto) => {
-    let photos = [];
-    do {
-      photos = await database.query(
-        `SELECT id, file_name AS fileName FROM photos
-         WHERE table_key = ${TABLE_KEY} AND id > ? ORDER BY id LIMIT ?`,
-        [table.id, photos[photos.length - 1]?.id ?? '', PHOTOS_PER_PAGE],
-      );
-      photos.forEach(photo => onPhoto(photo));
-    } while (photos.length === PHOTOS_PER_PAGE);
-  },
+  forEachPhotoName: (table, onPhoto) =>
+    forEachPage(
+      after =>
+        database.query(
+          `SELECT id, file_name AS fileName FROM photos
+           WHERE table_key = ${TABLE_KEY} AND id > ? ORDER BY id LIMIT ?`,
+          [table.id, after?.id ?? '', PHOTOS_PER_PAGE],
+        ),
+      photos => photos.forEach(photo => onPhoto(photo)),
+    ),
 });
 
 export const createWriter = batch => ({
