@@ -168,6 +168,22 @@ describe('a name', () => {
     expect(await takePhoto(app, getCellIds(3))).toBe('Day-1_C8_Photo_02.jpg');
   });
 
+  test('skips a name in a column that has become a photo column', async () => {
+    ({ table, rows } = await seedReport(app, {
+      name: 'Second job',
+      tableName: 'Day 1',
+      columns: [...COLUMNS, { name: 'Earlier' }],
+      rows: [['C7'], ['C8', '', 'Day-1_C7_Photo_01.jpg']],
+    }));
+    await app.controllers.tables.changeColumns({
+      tableId: table.id,
+      columns: table.columns.map(column =>
+        column.name === 'Earlier' ? { ...column, type: 'photo' } : column,
+      ),
+    });
+    expect(await takePhoto(app, getCellIds())).toBe('Day-1_C7_Photo_02.jpg');
+  });
+
   test('skips the name of a removed photo', async () => {
     await photos.removePhoto(getCellIds(), await takePhoto(app, getCellIds()));
     expect(await takePhoto(app, getCellIds())).toBe('Day-1_C7_Photo_02.jpg');

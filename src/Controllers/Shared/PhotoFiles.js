@@ -1,5 +1,4 @@
 import CRC32 from 'crc-32';
-import { getPhotoColumns } from '../../Core/Columns';
 
 const JPEG_START_MARKER = '\xff\xd8';
 const JPEG_END_MARKER = '\xff\xd9';
@@ -32,9 +31,7 @@ export const loadTakenPhotoNames = async (storage, reportId, stem) => {
   const nameLists = [await storage.loadStoredPhotoNames(reportId, prefix)];
   const { tables } = await storage.loadReport(reportId);
   for (const table of tables) {
-    for (const column of getPhotoColumns(table)) {
-      nameLists.push(await storage.loadListedPhotoNames(table, column, prefix));
-    }
+    nameLists.push(await storage.loadListedPhotoNames(table, prefix));
   }
   return nameLists.flat();
 };

@@ -1,11 +1,15 @@
+import { getPhotoColumns } from '../../Core/Columns';
 import { getPathRange } from '../../Core/Hierarchy';
 import { splitPhotoNames } from '../../Core/Photos';
+import { getCellValue } from '../../Core/Rows';
 import { foldForSearch, toComparisonKey } from '../../Core/Text';
 import {
   ATTACHED_PHOTOS_UNDER_NODE,
   TABLE_KEY,
   TABLE_KEYS_OF_REPORT,
 } from './SqlFragments';
+
+const MAX_CODE_POINT = '\u{10ffff}';
 
 export const savePhotoRecords = (batch, table, photos) =>
   batch.addBulkStatement(
@@ -75,23 +79,39 @@ export const createReader = database => ({
 
   /** The names of the report's photos, removed or not, that start with `prefix`. */
   loadStoredPhotoNames: async (reportId, prefix) => {
-    const records = await database.query(
-      `SELECT file_name AS fileName FROM photos
-       WHERE table_key IN ${TABLE_KEYS_OF_REPORT} AND instr(name_key, ?) = 1`,
-      [reportId, toComparisonKey(prefix)],
+    const prefixKey = toComparisonKey(prefix);
+    const [{ names }] = await database.query(
+      `SELECT json_group_array(file_name) AS names FROM photos
+       WHERE table_key IN ${TABLE_KEYS_OF_REPORT} AND name_key BETWEEN ? AND ?`,
+      [reportId, prefixKey, prefixKey + MAX_CODE_POINT],
     );
-    return records.map(record => record.fileName);
+    return JSON.parse(names);
   },
 
-  /** The names that `column` lists in rows, deleted or not, that contain `text`. */
-  loadListedPhotoNames: async (table, column, text) => {
+  /**
+   * The names in the photo cells of the rows, deleted or not, that contain
+   * `text` and list a name without an attached photo.
+   */
+  loadListedPhotoNames: async (table, text) => {
+    const columns = getPhotoColumns(table);
+    if (columns.length === 0) {
+      return [];
+    }
     const records = await database.query(
-      `SELECT coalesce(r.cells ->> ?, '') AS value FROM row_search s
+      `SELECT r.cells FROM row_search s
        CROSS JOIN table_rows r ON r.table_key = s.table_key AND r.id = s.row_id
-       WHERE s.table_key = ${TABLE_KEY} AND instr(s.folded_text, ?) > 0`,
-      [`$[${column.slot}]`, table.id, foldForSearch(text)],
+       WHERE s.table_key = ${TABLE_KEY} AND instr(s.folded_text, ?) > 0
+         AND s.position IN (
+           SELECT position FROM table_rows INDEXED BY rows_by_path
+           WHERE table_key = ${TABLE_KEY} AND unattached_name_count > 0)`,
+      [table.id, foldForSearch(text), table.id],
     );
-    return records.flatMap(record => splitPhotoNames(column, record.value));
+    return records.flatMap(record => {
+      const row = { values: JSON.parse(record.cells) };
+      return columns.flatMap(column =>
+        splitPhotoNames(column, getCellValue(row, column)),
+      );
+    });
   },
 
   loadPhotoUrisRemovedBefore: async timestamp => {
