@@ -1,22 +1,21 @@
+import { memo } from 'react';
 import { Text } from 'react-native';
-import useTheme from '../Hooks/useTheme';
+import useStyles from '../Hooks/useStyles';
 import { MAX_FONT_SCALE } from '../Themes/Metrics';
 
 const MUTED_VARIANTS = ['caption', 'small'];
 
 /** `variant` is a key of the type scale. `color` overrides `tone`. */
 const AppText = ({ variant = 'body', tone, color, style, ...textProps }) => {
-  const { colors, tones, typography } = useTheme();
-  const defaultColor = MUTED_VARIANTS.includes(variant)
-    ? colors.mutedText
-    : colors.text;
+  const variantStyles = useStyles(createVariantStyles);
+  const toneStyles = useStyles(createToneStyles);
 
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
-        typography[variant],
-        { color: color ?? tones[tone]?.text ?? defaultColor },
+        variantStyles[variant],
+        color ? { color } : toneStyles[tone],
         style,
       ]}
       {...textProps}
@@ -24,4 +23,22 @@ const AppText = ({ variant = 'body', tone, color, style, ...textProps }) => {
   );
 };
 
-export default AppText;
+const createVariantStyles = ({ colors, typography }) =>
+  Object.fromEntries(
+    Object.entries(typography).map(([variant, font]) => [
+      variant,
+      {
+        ...font,
+        color: MUTED_VARIANTS.includes(variant)
+          ? colors.mutedText
+          : colors.text,
+      },
+    ]),
+  );
+
+const createToneStyles = ({ tones }) =>
+  Object.fromEntries(
+    Object.entries(tones).map(([tone, { text }]) => [tone, { color: text }]),
+  );
+
+export default memo(AppText);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { getCellColorHex } from '../Core/FiberColors';
 import ColorDot from './ColorDot';
 
@@ -7,4 +8,4 @@ const ColorSwatch = ({ column, value, ...dotProps }) => {
   return hex ? <ColorDot hex={hex} {...dotProps} /> : null;
 };
 
-export default ColorSwatch;
+export default memo(ColorSwatch);

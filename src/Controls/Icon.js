@@ -1,4 +1,5 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import { memo } from 'react';
 import useTheme from '../Hooks/useTheme';
 
 /** A decorative Material Design icon, hidden from screen readers. */
@@ -16,4 +17,4 @@ const Icon = ({ name, size, tone, color, style }) => {
   );
 };
 
-export default Icon;
+export default memo(Icon);

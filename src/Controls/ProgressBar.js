@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -53,4 +53,4 @@ const createStyles = ({ colors }) => ({
   fill: { height: '100%', borderRadius: 4 },
 });
 
-export default ProgressBar;
+export default memo(ProgressBar);

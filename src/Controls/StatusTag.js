@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useTheme from '../Hooks/useTheme';
 import { RADIUS, SPACING } from '../Themes/Metrics';
@@ -39,4 +40,4 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 });
 
-export default StatusTag;
+export default memo(StatusTag);

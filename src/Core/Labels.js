@@ -24,21 +24,27 @@ export const getNodeLabels = (table, hierarchyValues) => {
   );
 };
 
+const hasLabelValue = (row, column) =>
+  column.hierarchyLevel === null &&
+  column.type !== 'photo' &&
+  !isBlank(getCellValue(row, column));
+
 /**
  * The columns of a row's first non-blank values outside the hierarchy, without
  * the tube's color, which the row's node shows.
  */
-export const getLabelColumns = (table, row) => {
+export const getLabelColumns = (table, row, excludedColumnId) => {
+  const columns = [];
+  for (const column of table.columns) {
+    if (column.id !== excludedColumnId && hasLabelValue(row, column)) {
+      columns.push(column);
+    }
+    if (columns.length === LABEL_VALUE_COUNT) {
+      break;
+    }
+  }
   const nodeColorColumns = getNodeColorColumns(table);
-  return table.columns
-    .filter(
-      column =>
-        column.hierarchyLevel === null &&
-        column.type !== 'photo' &&
-        !isBlank(getCellValue(row, column)),
-    )
-    .slice(0, LABEL_VALUE_COUNT)
-    .filter(column => !nodeColorColumns.includes(column));
+  return columns.filter(column => !nodeColorColumns.includes(column));
 };
 
 export const getLabelValue = (row, column) =>

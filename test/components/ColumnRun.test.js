@@ -1,6 +1,7 @@
 import '../support/ComponentSetup';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import * as touchableModule from '../../src/Controls/Touchable';
 import ColumnRunScreen from '../../src/Screens/ColumnRun/ColumnRunScreen';
 import { renderScreen } from '../support/RenderScreen';
 import { launchTestApp, readTableValues, seedReport } from '../support/TestApp';
@@ -8,11 +9,11 @@ import { launchTestApp, readTableValues, seedReport } from '../support/TestApp';
 beforeEach(() => jest.useFakeTimers());
 
 /** Resolves a function that reads the column's stored values. */
-const openRun = async type => {
+const openRun = async (type, rowCount = 3) => {
   const app = await launchTestApp();
   const { table } = await seedReport(app, {
     columns: [{ name: 'Reading', type }],
-    rows: [[], [], []],
+    rows: Array.from({ length: rowCount }, () => []),
   });
   await renderScreen(app.device, ColumnRunScreen, {
     reportId: table.reportId,
@@ -32,6 +33,31 @@ const pressKeys = (...labels) => {
     keys.forEach(key => fireEvent.press(key, { timeStamp: 0 })),
   );
 };
+
+/** Presses the key `label`, and resolves the labels of the controls that rendered. */
+const listRenderedControls = async label => {
+  const renderTouchable = jest.spyOn(touchableModule, 'default');
+  await openRun('number', 5);
+  await pressKeys('1', 'Next');
+  renderTouchable.mockClear();
+  await pressKeys(label);
+  const labels = renderTouchable.mock.calls.map(
+    ([props]) => props['aria-label'].split(':')[0],
+  );
+  renderTouchable.mockRestore();
+  return [...new Set(labels)];
+};
+
+test('a digit renders neither a key nor a neighboring row', async () => {
+  expect(await listRenderedControls('2')).toEqual([]);
+});
+
+test('a repeated quick key renders the neighboring rows and no key', async () => {
+  expect(await listRenderedControls('Enter 1')).toEqual([
+    'Previous row',
+    'Next row',
+  ]);
+});
 
 test('a repeated key counts each time, even within one render', async () => {
   const readValues = await openRun('number');

@@ -1,5 +1,9 @@
 import { createColumn } from '../../src/Core/Columns';
-import { getNodeLabels, getRowLabel } from '../../src/Core/Labels';
+import {
+  getLabelColumns,
+  getNodeLabels,
+  getRowLabel,
+} from '../../src/Core/Labels';
 
 const createTable = columns => ({
   columns: columns.map((fields, slot) => ({ ...createColumn(fields), slot })),
@@ -35,6 +39,12 @@ describe('a splice sheet', () => {
   test('a row label omits the tube color', () => {
     const values = ['Feeder', '2', '13', 'Blue', 'Orange', '0.02'];
     expect(getRowLabel(table, { values })).toBe('13 · Blue');
+  });
+
+  test('the label columns omit the excluded column', () => {
+    const values = ['Feeder', '2', '13', 'Blue', 'Orange', '0.02'];
+    const columns = getLabelColumns(table, { values }, table.columns[3].id);
+    expect(columns.map(column => column.name)).toEqual(['Fiber', 'Loss']);
   });
 
   test('an empty row is labeled with its tube', () => {

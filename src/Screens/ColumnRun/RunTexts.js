@@ -20,10 +20,7 @@ export const getPathLabels = (table, row) =>
 
 /** Excludes the run's `column`, so that a row's title is stable while typing. */
 export const getRunTitleColumns = (table, column, row) =>
-  getLabelColumns(
-    { ...table, columns: table.columns.filter(({ id }) => id !== column.id) },
-    row,
-  );
+  getLabelColumns(table, row, column.id);
 
 /** A row without other values takes the name of its node. */
 export const formatRowTitle = (table, column, row) =>

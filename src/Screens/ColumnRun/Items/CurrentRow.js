@@ -79,10 +79,11 @@ const CurrentRow = ({ table, column, row, isTyping, isLoading, children }) => {
             testID="run-title"
             variant="title"
             numberOfLines={2}
-            style={[
-              styles.shrinking,
-              title.length <= MAX_LARGE_TITLE_LENGTH && styles.largeTitle,
-            ]}
+            style={
+              title.length <= MAX_LARGE_TITLE_LENGTH
+                ? styles.largeTitle
+                : styles.shrinking
+            }
           >
             {title}
           </AppText>
@@ -93,12 +94,11 @@ const CurrentRow = ({ table, column, row, isTyping, isLoading, children }) => {
             variant="heading"
             tone={cell.text === '' ? 'neutral' : problem?.tone}
             numberOfLines={2}
-            style={[
-              styles.shrinking,
-              isNumberColumn &&
-                cell.text.length <= MAX_LARGE_VALUE_LENGTH &&
-                styles.largeValue,
-            ]}
+            style={
+              isNumberColumn && cell.text.length <= MAX_LARGE_VALUE_LENGTH
+                ? styles.largeValue
+                : styles.shrinking
+            }
           >
             {cell.text || (isNumberColumn ? '_' : 'Empty')}
           </AppText>
@@ -114,7 +114,7 @@ const CurrentRow = ({ table, column, row, isTyping, isLoading, children }) => {
         </View>
       ) : null}
       {!problem && hasRange(column) ? (
-        <AppText variant="caption">Pass range: {formatRange(column)}</AppText>
+        <AppText variant="caption">{`Pass range: ${formatRange(column)}`}</AppText>
       ) : null}
       {children}
     </RunCard>
@@ -133,7 +133,7 @@ const createStyles = ({ spacing, typography }) => ({
   },
   paddedCard: { paddingTop: spacing.md, paddingBottom: spacing.sm },
   stacked: { gap: spacing.sm, paddingVertical: spacing.sm },
-  largeTitle: { fontSize: 23, lineHeight: 26 },
+  largeTitle: { flexShrink: 1, fontSize: 23, lineHeight: 26 },
   reading: {
     maxWidth: '60%',
     flexShrink: 0,
@@ -141,7 +141,12 @@ const createStyles = ({ spacing, typography }) => ({
     alignItems: 'baseline',
     gap: spacing.xs,
   },
-  largeValue: { ...typography.figure, fontSize: 36, lineHeight: 44 },
+  largeValue: {
+    ...typography.figure,
+    flexShrink: 1,
+    fontSize: 36,
+    lineHeight: 44,
+  },
 });
 
 export default memo(CurrentRow);

@@ -1,52 +1,54 @@
 import { NOT_APPLICABLE } from '../../../Core/Cells';
 import { isCellMissing } from '../../../Core/MissingCells';
 import { describeCell } from '../RunTexts';
+import useRunState from '../useRunState';
 import PadKey from './PadKey';
 
-/** Same as previous, N/A where the column allows it, and Next. */
-const ActionKeys = ({
-  column,
-  previousRow,
-  session,
-  height,
-  nextHeight = height,
-}) => {
-  const canCopy =
-    previousRow !== undefined && !isCellMissing(previousRow, column);
-  const previousText = canCopy ? describeCell(column, previousRow).text : '';
+const SameAsPreviousKey = ({ column, session, height }) => {
+  const previousText = useRunState(session, ({ previousRow }) =>
+    previousRow === undefined || isCellMissing(previousRow, column)
+      ? null
+      : describeCell(column, previousRow).text,
+  );
+  const canCopy = previousText !== null;
 
   return (
-    <>
-      <PadKey
-        aria-label={
-          canCopy ? `Same as previous: ${previousText}` : 'Same as previous'
-        }
-        label="Same as"
-        caption={previousText || 'previous'}
-        variant="value"
-        textVariant="label"
-        height={height}
-        isDisabled={!canCopy}
-        onPress={session.copyPreviousValue}
-      />
-      {column.allowsNotApplicable ? (
-        <PadKey
-          label={NOT_APPLICABLE}
-          value={NOT_APPLICABLE}
-          variant="value"
-          height={height}
-          onPress={session.enterValue}
-        />
-      ) : null}
-      <PadKey
-        label="Next"
-        variant="filled"
-        textVariant="heading"
-        height={nextHeight}
-        onPress={session.advanceRow}
-      />
-    </>
+    <PadKey
+      aria-label={
+        canCopy ? `Same as previous: ${previousText}` : 'Same as previous'
+      }
+      label="Same as"
+      caption={previousText || 'previous'}
+      variant="value"
+      textVariant="label"
+      height={height}
+      isDisabled={!canCopy}
+      onPress={session.copyPreviousValue}
+    />
   );
 };
+
+/** Same as previous, N/A where the column allows it, and Next. */
+const ActionKeys = ({ column, session, height, nextHeight = height }) => (
+  <>
+    <SameAsPreviousKey column={column} session={session} height={height} />
+    {column.allowsNotApplicable ? (
+      <PadKey
+        label={NOT_APPLICABLE}
+        value={NOT_APPLICABLE}
+        variant="value"
+        height={height}
+        onPress={session.enterValue}
+      />
+    ) : null}
+    <PadKey
+      label="Next"
+      variant="filled"
+      textVariant="heading"
+      height={nextHeight}
+      onPress={session.advanceRow}
+    />
+  </>
+);
 
 export default ActionKeys;

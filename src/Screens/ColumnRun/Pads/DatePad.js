@@ -1,11 +1,15 @@
 import { useState } from 'react';
 import DateSheet from '../../../Controls/ValueInput/DateSheet';
+import { getCellValue } from '../../../Core/Rows';
 import { getTodayValue, toLocalDate } from '../../../Core/ValueEntry';
+import useRunState from '../useRunState';
 import KeyRow from './KeyRow';
 import PadKey from './PadKey';
 
-const DatePad = ({ column, value, keyHeight, onEnter }) => {
+const DatePad = ({ column, keyHeight, session }) => {
+  const row = useRunState(session, state => state.row);
   const [draftDate, setDraftDate] = useState(null);
+  const value = row ? getCellValue(row, column) : '';
 
   return (
     <>
@@ -22,14 +26,14 @@ const DatePad = ({ column, value, keyHeight, onEnter }) => {
           variant="value"
           textVariant="heading"
           height={keyHeight}
-          onPress={() => onEnter(getTodayValue())}
+          onPress={() => session.enterValue(getTodayValue())}
         />
       </KeyRow>
       <DateSheet
         title={column.name}
         draftDate={draftDate}
         setDraftDate={setDraftDate}
-        onConfirm={onEnter}
+        onConfirm={session.enterValue}
       />
     </>
   );

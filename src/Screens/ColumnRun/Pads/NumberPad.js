@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BACKSPACE_KEY } from '../../../Core/Keypad';
 import { KEY_GAP } from '../usePadLayout';
@@ -8,17 +7,12 @@ import KeyRow from './KeyRow';
 import PadKey from './PadKey';
 import QuickKeyGrid from './QuickKeyGrid';
 
-const NumberPad = ({ column, previousRow, quickKeys, layout, session }) => {
+const NumberPad = ({ column, layout, session }) => {
   const { keyHeight } = layout;
 
   return (
     <>
-      <QuickKeyGrid
-        column={column}
-        values={quickKeys.keys.map(key => key.value)}
-        layout={layout}
-        onEnter={session.enterValue}
-      />
+      <QuickKeyGrid column={column} layout={layout} session={session} />
       <KeyRow>
         <DigitGrid keyHeight={keyHeight} onPress={session.pressKey} />
         <View style={styles.actions}>
@@ -31,7 +25,6 @@ const NumberPad = ({ column, previousRow, quickKeys, layout, session }) => {
           />
           <ActionKeys
             column={column}
-            previousRow={previousRow}
             session={session}
             height={keyHeight}
             nextHeight={
@@ -48,4 +41,4 @@ const styles = StyleSheet.create({
   actions: { flex: 1, gap: KEY_GAP },
 });
 
-export default memo(NumberPad);
+export default NumberPad;

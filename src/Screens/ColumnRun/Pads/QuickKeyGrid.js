@@ -1,11 +1,10 @@
-import { memo } from 'react';
 import { View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 import AppText from '../../../Controls/AppText';
 import { getCellStatus } from '../../../Core/Cells';
 import { QUICK_KEY_COUNT } from '../../../Core/QuickKeys';
 import useStyles from '../../../Hooks/useStyles';
 import { KEY_GAP } from '../usePadLayout';
+import useRunState from '../useRunState';
 import KeyRow, { splitIntoRows } from './KeyRow';
 import PadKey from './PadKey';
 
@@ -20,8 +19,9 @@ const TEXT_VARIANTS = [
   { name: 'small', maxRowLength: Infinity },
 ];
 
-const QuickKeyGrid = ({ column, values, layout, onEnter }) => {
+const QuickKeyGrid = ({ column, layout, session }) => {
   const styles = useStyles(createStyles);
+  const values = useRunState(session, state => state.quickKeyValues);
   const { keyHeight, quickKeysPerRow } = layout;
 
   const renderKey = keyIndex => {
@@ -45,7 +45,7 @@ const QuickKeyGrid = ({ column, values, layout, onEnter }) => {
         variant={isOutOfRange ? 'warning' : 'value'}
         textVariant={textVariant.name}
         height={keyHeight}
-        onPress={onEnter}
+        onPress={session.enterValue}
       />
     );
   };
@@ -90,10 +90,4 @@ const createStyles = ({ colors, radius, spacing }) => ({
   },
 });
 
-// Each entry makes a new `values` array, but few entries change its items.
-const arePropsEqual = (
-  { values: previousValues, ...previousProps },
-  { values, ...props },
-) => shallowEqual(previousValues, values) && shallowEqual(previousProps, props);
-
-export default memo(QuickKeyGrid, arePropsEqual);
+export default QuickKeyGrid;

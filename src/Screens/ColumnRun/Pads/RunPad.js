@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { getCellValue } from '../../../Core/Rows';
 import useStyles from '../../../Hooks/useStyles';
 import usePadLayout, { KEY_GAP } from '../usePadLayout';
 import ActionKeys from './ActionKeys';
@@ -21,26 +20,17 @@ const LARGE_KEY_SCALE = 1.4;
 const RunPad = ({ column, session, onOpenCamera }) => {
   const styles = useStyles(createStyles);
   const layout = usePadLayout();
-  const { row, previousRow, quickKeys } = useRunState(session);
+  const isAtEnd = useRunState(session, state => state.row === undefined);
   const keyHeight = Math.round(layout.keyHeight * LARGE_KEY_SCALE);
 
   const renderKeys = () => {
     if (column.type === 'number') {
-      return (
-        <NumberPad
-          column={column}
-          previousRow={previousRow}
-          quickKeys={quickKeys}
-          layout={layout}
-          session={session}
-        />
-      );
+      return <NumberPad column={column} layout={layout} session={session} />;
     }
     if (column.type === 'photo') {
       return (
         <PhotoPad
           column={column}
-          row={row}
           keyHeight={keyHeight}
           session={session}
           onOpenCamera={onOpenCamera}
@@ -56,17 +46,11 @@ const RunPad = ({ column, session, onOpenCamera }) => {
             onEnter={session.enterValue}
           />
         ) : (
-          <DatePad
-            column={column}
-            value={row ? getCellValue(row, column) : ''}
-            keyHeight={keyHeight}
-            onEnter={session.enterValue}
-          />
+          <DatePad column={column} keyHeight={keyHeight} session={session} />
         )}
         <KeyRow>
           <ActionKeys
             column={column}
-            previousRow={previousRow}
             session={session}
             height={layout.keyHeight}
           />
@@ -81,9 +65,7 @@ const RunPad = ({ column, session, onOpenCamera }) => {
       isScrollable={hasScrollingChoices(column)}
       style={styles.pad}
     >
-      <PadDisabledContext value={row === undefined}>
-        {renderKeys()}
-      </PadDisabledContext>
+      <PadDisabledContext value={isAtEnd}>{renderKeys()}</PadDisabledContext>
     </MultiTouchPad>
   );
 };

@@ -9,7 +9,7 @@ import useRunState from '../useRunState';
 
 /** One input for the whole run, so that the keyboard stays open between rows. */
 const TextPad = ({ column, session }) => {
-  const { row, previousRow, isLoading, isAdvancing } = useRunState(session);
+  const { row, isLoading, isAdvancing } = useRunState(session);
   // Text whose command is still queued behind a load.
   const [queuedText, setQueuedText] = useState(null);
   const value = queuedText ?? (isAdvancing ? '' : getCellValue(row, column));
@@ -48,7 +48,6 @@ const TextPad = ({ column, session }) => {
       <KeyRow>
         <ActionKeys
           column={column}
-          previousRow={previousRow}
           session={session}
           height={SIZES.touchTarget}
         />

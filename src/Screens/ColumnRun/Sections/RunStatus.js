@@ -13,34 +13,42 @@ import useRunState from '../useRunState';
 
 const MAX_FONT_SCALE = 1.2;
 
-const RunStatus = ({ session }) => {
+const RunProgress = ({ session }) => {
   const styles = useStyles(createStyles);
   const rowIndex = useRunState(session, state => state.rowIndex);
   const rowCount = useRunState(session, state => state.rowCount);
   const blankCount = useRunState(session, state => state.blankCount);
-  const outOfRangeCount = useRunState(session, state => state.outOfRangeCount);
-  const skipsFilled = useRunState(session, state => state.skipsFilled);
   const percentage = getPercentage({
     filledCount: rowCount - blankCount,
     countedCount: rowCount,
   });
 
   return (
+    <View style={styles.progress}>
+      <AppText
+        testID="run-position"
+        variant="label"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {formatPosition({ rowIndex, rowCount })}
+      </AppText>
+      <ProgressBar
+        label="Rows with a value"
+        percentage={percentage}
+        tone={blankCount === 0 ? 'success' : 'primary'}
+      />
+    </View>
+  );
+};
+
+const RunStatus = ({ session }) => {
+  const styles = useStyles(createStyles);
+  const outOfRangeCount = useRunState(session, state => state.outOfRangeCount);
+  const skipsFilled = useRunState(session, state => state.skipsFilled);
+
+  return (
     <View style={styles.bar}>
-      <View style={styles.progress}>
-        <AppText
-          testID="run-position"
-          variant="label"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {formatPosition({ rowIndex, rowCount })}
-        </AppText>
-        <ProgressBar
-          label="Rows with a value"
-          percentage={percentage}
-          tone={blankCount === 0 ? 'success' : 'primary'}
-        />
-      </View>
+      <RunProgress session={session} />
       {outOfRangeCount > 0 ? (
         <Touchable
           aria-label={`Check ${formatCount(outOfRangeCount, 'entry', 'entries')} out of range`}

@@ -1,3 +1,4 @@
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { isNumber } from '../../../Core/Cells';
 import { applyKeypadKey } from '../../../Core/Keypad';
 import { isCellMissing } from '../../../Core/MissingCells';
@@ -35,7 +36,11 @@ export const createRunSession = (
       isOpen,
       isAdvancing,
       skipsFilled,
-      quickKeys,
+      // Few entries change the values, so the array mostly keeps its identity.
+      quickKeyValues: copyWithStructuralSharing(
+        snapshot.quickKeyValues,
+        quickKeys.keys.map(key => key.value),
+      ),
       isTyping: log.hasOpenEntry(),
       hasEntries: log.getLastEntry() !== undefined,
       outOfRangeCount: log.getOutOfRangeRowIds().length,
