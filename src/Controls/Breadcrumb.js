@@ -1,4 +1,4 @@
-import { Fragment, useId, useRef, useState } from 'react';
+import { Fragment, memo, useId, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import useDialogs from '../Hooks/useDialogs';
@@ -151,4 +151,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default Breadcrumb;
+export default memo(Breadcrumb);

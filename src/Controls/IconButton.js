@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import useStyles from '../Hooks/useStyles';
 import useTheme from '../Hooks/useTheme';
 import Icon from './Icon';
@@ -50,4 +51,4 @@ const createStyles = ({ colors, sizes }) => ({
   media: { backgroundColor: colors.scrim },
 });
 
-export default IconButton;
+export default memo(IconButton);

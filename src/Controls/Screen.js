@@ -6,11 +6,7 @@ import FooterHeightContext from '../Context/FooterHeightContext';
 import useStyles from '../Hooks/useStyles';
 import TopBar from './TopBar';
 
-/**
- * A page inside the safe area. With `title`, it draws a TopBar and forwards the
- * remaining props to it. `footer` is an action bar that follows the keyboard.
- */
-const Screen = ({ children, footer, ...topBarProps }) => {
+const ScreenBody = ({ children, footer }) => {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -24,22 +20,32 @@ const Screen = ({ children, footer, ...topBarProps }) => {
     setFooterHeight(event.nativeEvent.layout.height);
 
   return (
+    <View style={[styles.body, insetStyle]}>
+      <FooterHeightContext value={footer ? footerHeight : 0}>
+        <View style={[styles.body, styles.column]}>{children}</View>
+      </FooterHeightContext>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View style={styles.footer} onLayout={handleFooterLayout}>
+            <View style={[styles.column, styles.footerContent]}>{footer}</View>
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+};
+
+/**
+ * A page inside the safe area. With `title`, it draws a TopBar and forwards the
+ * remaining props to it. `footer` is an action bar that follows the keyboard.
+ */
+const Screen = ({ children, footer, ...topBarProps }) => {
+  const styles = useStyles(createStyles);
+
+  return (
     <View style={styles.page}>
       {'title' in topBarProps ? <TopBar {...topBarProps} /> : null}
-      <View style={[styles.body, insetStyle]}>
-        <FooterHeightContext value={footer ? footerHeight : 0}>
-          <View style={[styles.body, styles.column]}>{children}</View>
-        </FooterHeightContext>
-        {footer ? (
-          <KeyboardStickyView offset={{ opened: insets.bottom }}>
-            <View style={styles.footer} onLayout={handleFooterLayout}>
-              <View style={[styles.column, styles.footerContent]}>
-                {footer}
-              </View>
-            </View>
-          </KeyboardStickyView>
-        ) : null}
-      </View>
+      <ScreenBody footer={footer}>{children}</ScreenBody>
     </View>
   );
 };

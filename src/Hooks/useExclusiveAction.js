@@ -1,16 +1,18 @@
 import { useRef, useState } from 'react';
 import { showErrorToast } from '../Utils/Toasts';
+import useLatestCallback from './useLatestCallback';
 
 /**
- * Returns `[runAction, isRunning]`. `runAction` does nothing while the async
- * `action` is running, and reports its error. Unlike a task, it blocks no input.
- * It resolves the result of `action`, or null after an ignored call or an error.
+ * Returns `[runAction, isRunning]`. The stable `runAction` does nothing while the
+ * async `action` is running, and reports its error. Unlike a task, it blocks no
+ * input. It resolves the result of `action`, or null after an ignored call or an
+ * error.
  */
 const useExclusiveAction = action => {
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
 
-  const runAction = async (...args) => {
+  const runAction = useLatestCallback(async (...args) => {
     if (isRunningRef.current) {
       return null;
     }
@@ -27,7 +29,7 @@ const useExclusiveAction = action => {
       isRunningRef.current = false;
       setIsRunning(false);
     }
-  };
+  });
 
   return [runAction, isRunning];
 };

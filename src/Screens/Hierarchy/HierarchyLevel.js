@@ -1,7 +1,7 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useCallback, useMemo, useState } from 'react';
 import Screen from '../../Controls/Screen';
 import { buildPath } from '../../Core/Hierarchy';
-import { getNodeLabels } from '../../Core/Labels';
 import useControllers from '../../Hooks/useControllers';
 import useLatestCallback from '../../Hooks/useLatestCallback';
 import useNextMissing from '../../Hooks/useNextMissing';
@@ -29,6 +29,7 @@ const HierarchyLevel = ({
 }) => {
   const { id: tableId, reportId } = table;
   const path = buildPath(hierarchyValues);
+  const navigation = useNavigation();
   const { edits, tree } = useControllers();
   const runTask = useTask();
   const { canUndo, undoLastAction, undoAction } = useUndo(reportId);
@@ -86,7 +87,24 @@ const HierarchyLevel = ({
     openRoute('RowEditor', { rowId: row.id }),
   );
 
-  const handleAddRow = async () => {
+  const handleSearchWholeTable = useCallback(
+    () => setSearchesWholeTable(true),
+    [],
+  );
+
+  const handleSelectDepth = useLatestCallback(depth =>
+    goUp(hierarchyValues.length - depth),
+  );
+
+  const handleNextMissing = useLatestCallback(() =>
+    openNextMissing({ reportId, tableId, path }),
+  );
+
+  const handleAddRow = useLatestCallback(async () => {
+    // A second tap, while the editor slides in, must not add a second row.
+    if (!navigation.isFocused()) {
+      return;
+    }
     const { isDone, result: row } = await runTask(
       { title: 'Adding a row', isCancellable: false },
       () => edits.addRow({ tableId, hierarchyValues }),
@@ -94,7 +112,7 @@ const HierarchyLevel = ({
     if (isDone) {
       handleOpenRow(row);
     }
-  };
+  });
 
   return (
     <Screen
@@ -117,7 +135,7 @@ const HierarchyLevel = ({
         query === '' && (
           <LevelFooter
             hasRows={!isEmpty}
-            onNextMissing={() => openNextMissing({ reportId, tableId, path })}
+            onNextMissing={handleNextMissing}
             onColumnRun={openColumnRun}
             onAddRow={handleAddRow}
           />
@@ -125,11 +143,12 @@ const HierarchyLevel = ({
       }
     >
       <LevelHeader
-        nodeLabels={getNodeLabels(table, hierarchyValues)}
+        table={table}
+        hierarchyValues={hierarchyValues}
         totals={totals}
         searchText={searchText}
         onSearchChange={handleSearchChange}
-        onSelectDepth={depth => goUp(hierarchyValues.length - depth)}
+        onSelectDepth={handleSelectDepth}
       />
       <BackSwipeArea onSwipe={() => goUp(1)}>
         {isEmpty && query === '' ? (
@@ -142,7 +161,7 @@ const HierarchyLevel = ({
             filter={filter}
             totals={totals}
             onIncompleteOnlyChange={setIncompleteOnly}
-            onSearchWholeTable={() => setSearchesWholeTable(true)}
+            onSearchWholeTable={handleSearchWholeTable}
             onEnterNode={handleEnterNode}
             onOpenNodeMenu={openNodeMenu}
             onOpenRow={handleOpenRow}
@@ -169,4 +188,4 @@ const HierarchyLevel = ({
   );
 };
 
-export default HierarchyLevel;
+export default memo(HierarchyLevel);

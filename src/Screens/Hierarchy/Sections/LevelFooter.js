@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Button from '../../../Controls/Button';
 import IconButton from '../../../Controls/IconButton';
@@ -7,8 +7,6 @@ import { SIZES, SPACING } from '../../../Themes/Metrics';
 const MIN_WIDTH_FOR_ICONS = 410;
 
 const LevelFooter = ({ hasRows, onNextMissing, onColumnRun, onAddRow }) => {
-  // A second tap, while the editor slides in, must not add a second row.
-  const isFocused = useIsFocused();
   const showsIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
 
   return (
@@ -33,7 +31,7 @@ const LevelFooter = ({ hasRows, onNextMissing, onColumnRun, onAddRow }) => {
         label="Add row"
         variant="filled"
         style={styles.addRow}
-        onPress={() => isFocused && onAddRow()}
+        onPress={onAddRow}
       />
     </View>
   );
@@ -49,4 +47,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default LevelFooter;
+export default memo(LevelFooter);

@@ -1,31 +1,41 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Breadcrumb from '../../../Controls/Breadcrumb';
 import CompletionBadge from '../../../Controls/CompletionBadge';
 import SearchField from '../../../Controls/SearchField';
+import { getNodeLabels } from '../../../Core/Labels';
 import { SPACING } from '../../../Themes/Metrics';
 
 const LevelHeader = ({
-  nodeLabels,
+  table,
+  hierarchyValues,
   totals,
   searchText,
   onSearchChange,
   onSelectDepth,
-}) => (
-  <View>
-    <View testID="level-header" style={styles.pathRow}>
-      <View style={styles.breadcrumb}>
-        <Breadcrumb labels={['All', ...nodeLabels]} onSelect={onSelectDepth} />
+}) => {
+  const labels = useMemo(
+    () => ['All', ...getNodeLabels(table, hierarchyValues)],
+    [table, hierarchyValues],
+  );
+
+  return (
+    <View>
+      <View testID="level-header" style={styles.pathRow}>
+        <View style={styles.breadcrumb}>
+          <Breadcrumb labels={labels} onSelect={onSelectDepth} />
+        </View>
+        {totals ? <CompletionBadge totals={totals} /> : null}
       </View>
-      {totals ? <CompletionBadge totals={totals} /> : null}
+      <SearchField
+        label="Search rows"
+        value={searchText}
+        style={styles.search}
+        onChangeText={onSearchChange}
+      />
     </View>
-    <SearchField
-      label="Search rows"
-      value={searchText}
-      style={styles.search}
-      onChangeText={onSearchChange}
-    />
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   pathRow: {

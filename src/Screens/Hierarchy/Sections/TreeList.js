@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import ErrorState from '../../../Controls/ErrorState';
 import LoadingState from '../../../Controls/LoadingState';
 import ItemFrame from '../Items/ItemFrame';
@@ -104,4 +105,4 @@ const TreeList = ({
   );
 };
 
-export default TreeList;
+export default memo(TreeList);

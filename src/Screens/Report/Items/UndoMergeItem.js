@@ -2,9 +2,22 @@ import { useCallback } from 'react';
 import Divider from '../../../Controls/Divider';
 import ListItem from '../../../Controls/ListItem';
 import useControllers from '../../../Hooks/useControllers';
+import useRelativeTime from '../../../Hooks/useRelativeTime';
 import useStoredData from '../../../Hooks/useStoredData';
 import useUndo from '../../../Hooks/useUndo';
-import { formatRelativeTime } from '../../../Utils/Format';
+
+const MergeItem = ({ merge, onPress }) => {
+  const mergeTime = useRelativeTime(merge.createdAt);
+
+  return (
+    <ListItem
+      title="Take out last merge"
+      subtitle={`From ${merge.crew || merge.handOverName}, ${mergeTime}`}
+      icon="call-split"
+      onPress={onPress}
+    />
+  );
+};
 
 /** Reaches the last merge when later actions precede it in the undo order. */
 const UndoMergeItem = ({ reportId }) => {
@@ -17,12 +30,7 @@ const UndoMergeItem = ({ reportId }) => {
   return merge ? (
     <>
       <Divider />
-      <ListItem
-        title="Take out last merge"
-        subtitle={`From ${merge.crew || merge.handOverName}, ${formatRelativeTime(merge.createdAt)}`}
-        icon="call-split"
-        onPress={undoLastMerge}
-      />
+      <MergeItem merge={merge} onPress={undoLastMerge} />
     </>
   ) : null;
 };

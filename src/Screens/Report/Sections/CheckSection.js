@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Card from '../../../Controls/Card';
 import Divider from '../../../Controls/Divider';
 import ListItem from '../../../Controls/ListItem';
@@ -60,4 +61,4 @@ const CheckSection = ({ reportId }) => {
   );
 };
 
-export default CheckSection;
+export default memo(CheckSection);

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import Button from '../../../Controls/Button';
 import ButtonRow from '../../../Controls/ButtonRow';
 import SectionTitle from '../../../Controls/SectionTitle';
@@ -39,4 +40,4 @@ const ExportSection = ({ reportId }) => {
   );
 };
 
-export default ExportSection;
+export default memo(ExportSection);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import SectionTitle from '../../../Controls/SectionTitle';
 import { getHierarchyColumns } from '../../../Core/Columns';
 import DailyFillsCard from './DailyFillsCard';
@@ -20,4 +21,4 @@ const ProgressSection = ({ report }) => {
   );
 };
 
-export default ProgressSection;
+export default memo(ProgressSection);

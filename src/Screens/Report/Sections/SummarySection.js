@@ -1,20 +1,25 @@
+import { memo } from 'react';
 import SummaryCard, { createCountTile } from '../../../Controls/SummaryCard';
 import { getPercentage } from '../../../Core/Completion';
-import { formatRelativeTime } from '../../../Utils/Format';
+import useRelativeTime from '../../../Hooks/useRelativeTime';
 
-const SummarySection = ({ report: { name, tables, totals, updatedAt } }) => (
-  <SummaryCard
-    title={name}
-    subtitle={`Edited ${formatRelativeTime(updatedAt)}`}
-    tiles={[
-      {
-        value: totals.rowCount === 0 ? '–' : `${getPercentage(totals)}%`,
-        label: 'complete',
-      },
-      createCountTile(tables.length, 'table'),
-      createCountTile(totals.rowCount, 'row'),
-    ]}
-  />
-);
+const SummarySection = ({ report: { name, tables, totals, updatedAt } }) => {
+  const editTime = useRelativeTime(updatedAt);
 
-export default SummarySection;
+  return (
+    <SummaryCard
+      title={name}
+      subtitle={`Edited ${editTime}`}
+      tiles={[
+        {
+          value: totals.rowCount === 0 ? '–' : `${getPercentage(totals)}%`,
+          label: 'complete',
+        },
+        createCountTile(tables.length, 'table'),
+        createCountTile(totals.rowCount, 'row'),
+      ]}
+    />
+  );
+};
+
+export default memo(SummarySection);

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Banner from '../../../Controls/Banner';
 import Button from '../../../Controls/Button';
@@ -65,4 +66,4 @@ const styles = StyleSheet.create({
   title: { marginTop: 0, marginBottom: -SPACING.sm },
 });
 
-export default TablesSection;
+export default memo(TablesSection);

@@ -9,8 +9,8 @@ import { SPACING } from '../../../Themes/Metrics';
 import RowField from '../Items/RowField';
 import RowNotices from './RowNotices';
 
-// About one screen of fields is mounted on each side of the visible ones.
-const DRAW_DISTANCE = 700;
+// About half a screen of fields is mounted on each side of the visible ones.
+const DRAW_DISTANCE = 400;
 
 /** Filled hierarchy columns come last, because the header shows their values. */
 const arrangeColumns = (table, hierarchyValues) => {
