@@ -8,6 +8,7 @@ import { listenForDroppedFiles } from './FileDrop';
 import ResponderRoot from './ResponderRoot';
 import { createSampleFile } from './Sample';
 import { cloneTemplate } from './Templates';
+import { pressButtonsOnTouchRelease } from './TouchPresses';
 
 // After a reload, the previous page can hold the lock for a moment.
 const SECOND_TAB_MESSAGE_DELAY_MS = 1000;
@@ -67,6 +68,7 @@ export const launchApp = async rootElement => {
     loadIconFont(),
   ]);
 
+  pressButtonsOnTouchRelease();
   AppRegistry.setWrapperComponentProvider(() => ResponderRoot);
   AppRegistry.registerComponent(appName, () => App);
   AppRegistry.runApplication(appName, {

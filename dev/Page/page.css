@@ -46,6 +46,11 @@ body {
   visibility: hidden;
 }
 
+/* A phone neither lays out nor paints a screen while it is covered. */
+#root [aria-hidden='true'][style*='visibility: hidden'] {
+  content-visibility: hidden;
+}
+
 .launch-message {
   margin: auto;
   max-width: 420px;

@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import { openSpliceSheet } from './pages/ColumnRunPage';
 import {
   SAMPLE_CSV_PATH,
   captureSharedFile,
@@ -54,6 +55,18 @@ test('the app starts after consecutive reloads', async ({ page }) => {
   await page.reload();
 
   await expect(getAppRoot(page)).not.toBeEmpty();
+});
+
+test('a tapped button leaves the focus in the input, as on a phone', async ({
+  page,
+}) => {
+  const tree = await openSpliceSheet(page, 12);
+  await tree.searchRows('Blue');
+
+  await tree.getButton('Clear search').tap();
+
+  await expect(page.getByRole('searchbox')).toHaveValue('');
+  await expect(page.getByRole('searchbox')).toBeFocused();
 });
 
 test('the guide downloads the sample CSV', async ({ page }) => {
