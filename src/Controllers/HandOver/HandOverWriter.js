@@ -25,12 +25,11 @@ import {
   requirePhotoFiles,
 } from '../Output/ReportZip';
 import { writeZip } from '../Output/ZipWriter';
-import { computeFileChecksum } from '../Shared/Checksums';
+import { createChecksumWriter } from '../Shared/Checksums';
 import { createPhotoCollector } from './PhotoCollector';
 
-// Shares of the progress: the tables in the whole, and the rows in a table.
-const TABLES_FRACTION = 0.5;
-const ROWS_FRACTION = 0.9;
+// The share of the progress that writing the tables' files takes.
+const TABLES_FRACTION = 0.7;
 
 /** Writes the CSV and the rows of `table`, and collects its photos. */
 const writeTableFiles = async ({ storage, settings }, output, table, task) => {
@@ -49,10 +48,12 @@ const writeTableFiles = async ({ storage, settings }, output, table, task) => {
     changeCount: 0,
   };
   const addProgress = createProgressTracker(
-    scaleProgress(task, 0, ROWS_FRACTION),
+    task,
     await storage.countRowHistories(table, selection),
   );
-  const csvFile = await createCsvFile(storage, csvPath, table.columns, {
+  const csvWriter = createChecksumWriter(storage);
+  const rowsWriter = createChecksumWriter(storage);
+  const csvFile = await createCsvFile(csvWriter, csvPath, table.columns, {
     delimiter:
       format.delimiter ??
       getDefaultDelimiter(table, settings.getSettings().lastDelimiter),
@@ -66,7 +67,7 @@ const writeTableFiles = async ({ storage, settings }, output, table, task) => {
     const lines = rows.map(
       row => `${JSON.stringify(toRowRecord(table, row))}\n`,
     );
-    await storage.appendFile(rowsPath, encodeUtf8(lines.join('')));
+    await rowsWriter.appendFile(rowsPath, encodeUtf8(lines.join('')));
     rows.forEach(photos.addRow);
     counts.recordCount += rows.length;
     counts.rowCount += liveRows.length;
@@ -74,18 +75,14 @@ const writeTableFiles = async ({ storage, settings }, output, table, task) => {
     counts.changeCount += sumBy(rows, row => row.changes.length);
     addProgress(rows.length);
   };
-  await storage.writeFile(rowsPath, '');
+  await rowsWriter.writeFile(rowsPath, '');
   if (content !== 'emptyTemplate') {
     await storage.forEachRowHistoryPage(table, selection, appendPage);
   }
 
   const csvEntry = {
     ...(await createFileEntry(storage, table.exportFileName, csvPath)),
-    crc32: await computeFileChecksum(
-      storage,
-      csvPath,
-      scaleProgress(task, ROWS_FRACTION, 1),
-    ),
+    crc32: csvWriter.getChecksum(),
   };
   const record = {
     ...toTableRecord(table, content),
@@ -97,7 +94,8 @@ const writeTableFiles = async ({ storage, settings }, output, table, task) => {
     csvCrc32: csvEntry.crc32,
   };
   const guardedCellCount = csvFile.getGuardedCellCount();
-  return { record, csvEntry, rowsPath, photos, guardedCellCount };
+  const rowsCrc32 = rowsWriter.getChecksum();
+  return { record, csvEntry, rowsPath, rowsCrc32, photos, guardedCellCount };
 };
 
 /**
@@ -117,9 +115,10 @@ export const writeHandOverZip = async (context, output, options) => {
   for (const [index, table] of scope.tables.entries()) {
     const result = await writeTableFiles(context, output, table, tasks[index]);
     results.push(result);
-    rowEntries.push(
-      await createFileEntry(storage, getRowsPath(index), result.rowsPath),
-    );
+    rowEntries.push({
+      ...(await createFileEntry(storage, getRowsPath(index), result.rowsPath)),
+      crc32: result.rowsCrc32,
+    });
   }
   const missingNames = results.flatMap(result => result.photos.missingNames);
   requirePhotoFiles(missingNames, options);
