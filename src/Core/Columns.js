@@ -90,8 +90,17 @@ export const setColumns = (table, drafts) => {
   };
 };
 
-export const findColumn = (table, columnId) =>
-  table.columns.find(column => column.id === columnId);
+// Bulk edits look up a column for each changed cell.
+const columnMapsByColumns = new WeakMap();
+
+export const findColumn = ({ columns }, columnId) => {
+  let columnsById = columnMapsByColumns.get(columns);
+  if (columnsById === undefined) {
+    columnsById = new Map(columns.map(column => [column.id, column]));
+    columnMapsByColumns.set(columns, columnsById);
+  }
+  return columnsById.get(columnId);
+};
 
 export const requireEditableColumn = (table, columnId) => {
   const column = findColumn(table, columnId);

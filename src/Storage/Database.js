@@ -11,6 +11,8 @@ const CONNECTION_PRAGMAS = [
   // WAL lowers this default, which could lose a commit on power loss.
   'PRAGMA synchronous = FULL',
   'PRAGMA foreign_keys = ON',
+  // In KiB. A write to every row of a large table updates indexes at random.
+  'PRAGMA cache_size = -8192',
   // Android 12 and older give SQLite no writable temporary directory.
   'PRAGMA temp_store = MEMORY',
 ];

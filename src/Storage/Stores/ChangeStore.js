@@ -1,20 +1,29 @@
 import { BULK_ITEMS, REPORT_KEY, TABLE_KEY } from './SqlFragments';
 
-/** The select list of a change, from `changes` aliased `c`. */
-export const CHANGE_COLUMNS = `
-  c.id, c.row_id AS rowId, c.field, json_quote(c.old_value) AS oldValue,
-  json_quote(c.new_value) AS newValue, c.kind, c.crew,
-  c.created_at AS createdAt, c.is_merged AS isMerged, c.action_id AS actionId`;
+/** The `json_object` arguments of a change, from `changes` aliased `c`. */
+export const CHANGE_MEMBERS = `
+  'id', c.id, 'rowId', c.row_id, 'field', c.field, 'oldValue', c.old_value,
+  'newValue', c.new_value, 'kind', c.kind, 'crew', c.crew,
+  'createdAt', c.created_at, 'isMerged', c.is_merged, 'actionId', c.action_id`;
 
-/** Runs `sql`, whose select list includes `CHANGE_COLUMNS`. */
+/** Runs `sql`, which selects an object with `CHANGE_MEMBERS` as `changeJson`. */
 export const selectChanges = async (database, sql, params) => {
   const records = await database.query(sql, params);
-  return records.map(record => ({
-    ...record,
-    oldValue: JSON.parse(record.oldValue),
-    newValue: JSON.parse(record.newValue),
-  }));
+  return records.map(record => JSON.parse(record.changeJson));
 };
+
+const toChangeItem = change => [
+  change.id,
+  change.rowId,
+  change.field,
+  change.oldValue,
+  change.newValue,
+  change.kind,
+  change.crew,
+  change.createdAt,
+  change.isMerged ? 1 : 0,
+  change.actionId,
+];
 
 export const createReader = database => ({
   /**
@@ -24,7 +33,7 @@ export const createReader = database => ({
   loadReplaceableChanges: (table, rowId, visitId) =>
     selectChanges(
       database,
-      `SELECT ${CHANGE_COLUMNS} FROM actions a
+      `SELECT json_object(${CHANGE_MEMBERS}) AS changeJson FROM actions a
        JOIN reports USING (report_key)
        JOIN changes c ON c.action_id = a.id
        WHERE a.visit_id = ? AND c.change_key > sealed_change_key AND a.id = (
@@ -54,12 +63,11 @@ export const createWriter = batch => ({
     batch.addBulkStatement(
       `INSERT INTO changes (table_key, id, row_id, field, old_value, new_value,
          kind, crew, created_at, is_merged, action_id)
-       SELECT ${TABLE_KEY}, value ->> 'id', value ->> 'rowId', value ->> 'field',
-         value ->> 'oldValue', value ->> 'newValue', value ->> 'kind',
-         value ->> 'crew', value ->> 'createdAt',
-         coalesce(value ->> 'isMerged', 0), value ->> 'actionId'
+       SELECT ${TABLE_KEY}, value ->> 0, value ->> 1, value ->> 2, value ->> 3,
+         value ->> 4, value ->> 5, value ->> 6, value ->> 7, value ->> 8,
+         value ->> 9
        FROM ${BULK_ITEMS}`,
       [table.id],
-      changes,
+      changes.map(toChangeItem),
     ),
 });

@@ -55,8 +55,8 @@ export const createReader = database => ({
     const [counts] = await database.query(
       `SELECT
          (SELECT count(*) FROM live_rows, json_each(cells) cell
-          WHERE table_key = ${TABLE_KEY} AND NOT ${buildBlankTest('cell.value')}
-            AND cell.key IN (SELECT value FROM json_each(?))) AS valueCount,
+          WHERE table_key = ${TABLE_KEY} AND cell.key IN (SELECT value FROM json_each(?))
+            AND NOT ${buildBlankTest('cell.value')}) AS valueCount,
          (SELECT count(*) FROM photos
           WHERE table_key = ${TABLE_KEY} AND removed_at IS NULL
             AND column_id IN (SELECT value FROM json_each(?))) AS photoCount`,

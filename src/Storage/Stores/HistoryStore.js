@@ -1,4 +1,4 @@
-import { CHANGE_COLUMNS, selectChanges } from './ChangeStore';
+import { CHANGE_MEMBERS, selectChanges } from './ChangeStore';
 import { TABLE_KEY, TABLE_KEYS_OF_REPORT } from './SqlFragments';
 
 const CONDITIONS_BY_ORIGIN = {
@@ -26,8 +26,9 @@ export const createReader = database => {
     const filter = buildTargetFilter(target);
     return selectChanges(
       database,
-      `SELECT ${CHANGE_COLUMNS}, c.change_key AS changeKey,
-         (SELECT id FROM report_tables WHERE table_key = c.table_key) AS tableId
+      `SELECT json_object(${CHANGE_MEMBERS}, 'changeKey', c.change_key,
+         'tableId', (SELECT id FROM report_tables WHERE table_key = c.table_key)
+       ) AS changeJson
        FROM ${filter.sql} AND ${CONDITIONS_BY_ORIGIN[origin]} AND ${cursorSql}
        ORDER BY c.created_at DESC, c.change_key DESC LIMIT ?`,
       [...filter.params, ...cursorParams, limit],

@@ -8,11 +8,8 @@ import { ROWS_BY_ID, TABLE_KEY } from './SqlFragments';
 
 const SELECT_ROWS = `
   SELECT ${ROW_COLUMNS},
-    (SELECT json_group_array(json_object(
-       'id', c.id, 'sequence', c.change_key, 'field', c.field,
-       'oldValue', c.old_value, 'newValue', c.new_value, 'kind', c.kind,
-       'crew', c.crew, 'createdAt', c.created_at, 'isMerged', c.is_merged,
-       'actionId', c.action_id))
+    (SELECT json_group_array(json_array(c.id, c.change_key, c.field, c.old_value,
+       c.new_value, c.kind, c.crew, c.created_at, c.is_merged, c.action_id))
      FROM changes c WHERE c.table_key = r.table_key AND c.row_id = r.id) AS changes`;
 
 // A unary plus keeps SQLite from choosing the index on that column.
@@ -25,12 +22,26 @@ const IS_CHANGED_SINCE = `(
 /** A row's history can be several times the size of its cells. */
 export const getHistoryPageSize = table => Math.ceil(getPageSize(table) / 3);
 
-const toRowWithHistory = record => ({
-  ...toRow(record),
-  changes: JSON.parse(record.changes).sort(
-    (first, second) => first.sequence - second.sequence,
-  ),
+const toChange = fields => ({
+  id: fields[0],
+  sequence: fields[1],
+  field: fields[2],
+  oldValue: fields[3],
+  newValue: fields[4],
+  kind: fields[5],
+  crew: fields[6],
+  createdAt: fields[7],
+  isMerged: fields[8],
+  actionId: fields[9],
 });
+
+const compareSequences = (first, second) => first.sequence - second.sequence;
+
+const toRowWithHistory = record => {
+  const row = toRow(record);
+  row.changes = JSON.parse(record.changes).map(toChange).sort(compareSequences);
+  return row;
+};
 
 const buildFilter = (table, { lastKeys, ...options }) => {
   const { sql, params } = buildRowFilter(table, options);
@@ -61,9 +72,7 @@ export const createReader = database => {
         `${SELECT_ROWS} FROM ${ROWS_BY_ID}`,
         [JSON.stringify(rowIds), table.id],
       );
-      return new Map(
-        records.map(record => [record.id, toRowWithHistory(record)]),
-      );
+      return new Map(records.map(toRowWithHistory).map(row => [row.id, row]));
     },
 
     /** Those of `rowIds` that have a change in any of `fields`. */

@@ -1,5 +1,5 @@
 import { EXISTS_FIELD, REVIEW_FIELD } from '../../Core/Fields';
-import { CHANGE_COLUMNS, selectChanges } from './ChangeStore';
+import { CHANGE_MEMBERS, selectChanges } from './ChangeStore';
 import { getPageSize } from './RowStore';
 import { REPORT_KEY, TABLE_KEY } from './SqlFragments';
 
@@ -71,12 +71,13 @@ export const createReader = database => ({
   /** `{ tableId, rowCount, minPath, maxPath }` for each table the action changed. */
   loadActionScopes: actionId =>
     database.query(
-      `SELECT t.id AS tableId, count(DISTINCT r.row_key) AS rowCount,
+      `SELECT t.id AS tableId, count(*) AS rowCount,
          min(r.path) AS minPath, max(r.path) AS maxPath
-       FROM changes c
+       FROM (SELECT DISTINCT table_key, row_id FROM changes INDEXED BY changes_by_action
+         WHERE action_id = ?) c
        CROSS JOIN table_rows r ON r.table_key = c.table_key AND r.id = c.row_id
        CROSS JOIN report_tables t ON t.table_key = c.table_key
-       WHERE c.action_id = ? GROUP BY t.position, t.id`,
+       GROUP BY t.position, t.id`,
       [actionId],
     ),
 
@@ -90,8 +91,9 @@ export const createReader = database => ({
   ) =>
     selectChanges(
       database,
-      `SELECT ${CHANGE_COLUMNS}, c.change_key AS changeKey,
-         iif(c.field = '${EXISTS_FIELD}', ${HAS_LATER_CHANGE}, 0) AS isRowChangedSince
+      `SELECT json_object(${CHANGE_MEMBERS}, 'changeKey', c.change_key,
+         'isRowChangedSince', iif(c.field = '${EXISTS_FIELD}', ${HAS_LATER_CHANGE}, 0)
+       ) AS changeJson
        FROM changes c
        WHERE c.table_key = ${TABLE_KEY} AND +c.action_id = ? AND c.row_id IN (
          SELECT row_id FROM changes INDEXED BY changes_by_action
