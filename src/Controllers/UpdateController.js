@@ -110,10 +110,15 @@ export const createUpdateController = ({ storage, settings, previews }) => {
             table: updatedTable,
             fileColumns: [...fileColumns, ...addedColumns].map(addSpellings),
             addedColumnIds: addedColumns.map(column => column.id),
+            positions: await storage.listFilePositions(staging),
+            hasConflicts: false,
           };
-          await forEachUpdatePage(design, comparisonTask, updates =>
-            recorder.saveItems(updatedTable, updates),
+          const positions = await forEachUpdatePage(
+            design,
+            comparisonTask,
+            updates => recorder.saveItems(updatedTable, updates),
           );
+          const hasConflicts = recorder.counts.conflicts > 0;
           return {
             summary: {
               tableIds: [table.id],
@@ -124,7 +129,7 @@ export const createUpdateController = ({ storage, settings, previews }) => {
             },
             applyChanges: (transaction, applyTask) =>
               writeUpdate(
-                design,
+                { ...design, positions, hasConflicts },
                 { transaction, crew: settings.getSettings().crewName },
                 applyTask,
               ),

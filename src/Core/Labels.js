@@ -2,7 +2,6 @@ import { getHierarchyColumns } from './Columns';
 import { getNodeColorColumns } from './NodeColors';
 import { getCellValue } from './Rows';
 import { isBlank, normalizeName } from './Text';
-import { getHierarchyValues } from './Hierarchy';
 
 const BLANK_LABEL = '(blank)';
 const INTEGER = /^\d+$/;
@@ -65,9 +64,17 @@ export const getRowLabel = (table, row) =>
     .map(column => getLabelValue(row, column))
     .join(' · ') || getFallbackLabel(table, row);
 
+/** A `getRowLocation` for many rows of `table`. */
+export const createRowLocator = table => {
+  const hierarchyColumns = getHierarchyColumns(table);
+  return row => ({
+    tableName: table.name,
+    nodeLabels: hierarchyColumns.map(column =>
+      getLevelLabel(column, getCellValue(row, column).trim()),
+    ),
+    rowLabel: getRowLabel(table, row),
+  });
+};
+
 /** What identifies `row` in a list that spans nodes and tables. */
-export const getRowLocation = (table, row) => ({
-  tableName: table.name,
-  nodeLabels: getNodeLabels(table, getHierarchyValues(table, row)),
-  rowLabel: getRowLabel(table, row),
-});
+export const getRowLocation = (table, row) => createRowLocator(table)(row);

@@ -16,6 +16,9 @@ export const createStatementBatch = (database, { canStage = true } = {}) => {
   let unstagedLength = 0;
   let hasStagedPayloads = false;
 
+  const exceedsMemoryLimit = () =>
+    unstagedLength > MAX_PAYLOAD_LENGTH_IN_MEMORY;
+
   const stagePayloads = async () => {
     const inserts = unstagedIndexes.map(index => {
       const { sql, params } = statements[index];
@@ -35,6 +38,8 @@ export const createStatementBatch = (database, { canStage = true } = {}) => {
   };
 
   return {
+    exceedsMemoryLimit,
+
     addStatement: (sql, params = []) => {
       statements.push({ sql, params });
     },
@@ -44,7 +49,7 @@ export const createStatementBatch = (database, { canStage = true } = {}) => {
       if (items.length === 0) {
         return;
       }
-      if (canStage && unstagedLength > MAX_PAYLOAD_LENGTH_IN_MEMORY) {
+      if (canStage && exceedsMemoryLimit()) {
         await stagePayloads();
       }
       const payload = JSON.stringify(items);

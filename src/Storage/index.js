@@ -4,6 +4,7 @@ import { createFileJournal, ignoreCleanupError } from './FileJournal';
 import { createFileStore } from './FileStore';
 import { recoverAtLaunch } from './Launch';
 import { MIGRATIONS } from './Migrations';
+import { createPreviewWriter } from './PreviewWriter';
 import { createSpaceReserve } from './SpaceReserve';
 import * as changeStore from './Stores/ChangeStore';
 import * as columnStore from './Stores/ColumnStore';
@@ -88,6 +89,8 @@ export const createStorage = device => {
     withTempDirectory: journal.withTempDirectory,
 
     runBulkInsert: work => runBulkInsert(database, work),
+
+    createPreviewWriter: () => createPreviewWriter(database),
 
     commitUnfinishedPage: work =>
       commitUnfinishedPage(database, batch => work(createWriters(batch))),

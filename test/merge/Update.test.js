@@ -81,6 +81,19 @@ test('a run of new rows that spans pages keeps its order', async () => {
   expect(await readColumn(phone, 'Fiber')).toEqual([...fibers, '3']);
 });
 
+test('new rows among unchanged ones keep the file’s order across pages', async () => {
+  const fibers = Array.from({ length: 500 }, (_, index) => `f${index}`);
+  const rows = fibers
+    .filter((_, index) => index % 5 !== 0)
+    .map(fiber => ['North', fiber]);
+  const [phone] = await startJob([], { rows });
+  await updateFromCsv(
+    phone,
+    ['Area,Fiber', ...fibers.map(fiber => `North,${fiber}`)].join('\n'),
+  );
+  expect(await readColumn(phone, 'Fiber')).toEqual(fibers);
+});
+
 test('a row is flagged while it is gone from the file', async () => {
   const [phone] = await startJob([]);
   await updateFromCsv(phone, REVISED_DESIGN);

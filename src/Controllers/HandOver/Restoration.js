@@ -1,6 +1,10 @@
 import { AppError } from '../../Core/AppError';
 import { getExportScope } from '../../Core/ExportOptions';
-import { isTemplateContent, toReportRecord } from '../../Core/HandOver/Format';
+import {
+  fromChangeRecord,
+  isTemplateContent,
+  toReportRecord,
+} from '../../Core/HandOver/Format';
 import { getCoverage, listParts } from '../../Core/HandOver/Parts';
 import { requireValid } from '../../Core/HandOver/Schema';
 import { createId } from '../../Core/Ids';
@@ -48,11 +52,13 @@ const createPageSaver = transaction => {
     await transaction.saveChanges(
       table,
       rows.flatMap(row =>
-        row.changes.map(change => ({
-          ...change,
-          rowId: row.id,
-          actionId: null,
-        })),
+        row.changes.map(change =>
+          fromChangeRecord(change, {
+            rowId: row.id,
+            isMerged: change.isMerged,
+            actionId: null,
+          }),
+        ),
       ),
     );
   };

@@ -13,17 +13,15 @@ import { getCellValue } from '../../Core/Rows';
 import { isBlank } from '../../Core/Text';
 import { splitProgress } from '../Shared/ProgressTracker';
 import { readCsvFile, SCAN_CHUNK_BYTES } from '../Shared/CsvReading';
-import { runSilentTransaction } from '../Shared/SilentTransaction';
 import { stageTable } from './TableStaging';
 
 // A `design` is `{ storage, staging, table, source, fileColumns, newFields,
 // keyColumns, origin }`. `origin` is `{ handOver, tableIndex }` when the file
-// is a hand-over's edited CSV, and otherwise null.
+// is a hand-over's edited CSV, and otherwise null. `stageDesign` adds a preview
+// `writer`.
 
-const stageRecords = ({ storage, staging }, side, records) =>
-  runSilentTransaction(storage, transaction =>
-    transaction.stageRowKeys(staging, side, records),
-  );
+const stageRecords = ({ writer, staging }, side, records) =>
+  writer.stageRowKeys(staging, side, records);
 
 /** Resolves the source with the column names and types that suit the whole file. */
 const stageFile = async (design, spellingsById, task) => {
@@ -140,8 +138,10 @@ export const stageDesign = async (baseDesign, task) => {
   const { storage, staging, origin } = baseDesign;
   const [tableTask, fileTask, originTask] = splitProgress(task, origin ? 3 : 2);
   const dateOrders = await detectDateOrders(baseDesign, task);
+  const writer = storage.createPreviewWriter();
   const design = {
     ...baseDesign,
+    writer,
     keyColumns: baseDesign.keyColumns.map(column => ({
       ...column,
       dateOrders,
@@ -149,14 +149,14 @@ export const stageDesign = async (baseDesign, task) => {
   };
   const spellingsById = await stageTable(design, tableTask);
   const source = await stageFile(design, spellingsById, fileTask);
+  await writer.flushWrites();
   await requireUniqueKeys(design, 'file');
   await requireUniqueKeys(design, 'local');
   if (origin) {
     await stageExportedRows(design, originTask);
   }
-  await runSilentTransaction(storage, transaction =>
-    transaction.matchFileRecords(staging, { hasExportedRows: origin !== null }),
-  );
+  writer.matchFileRecords(staging, { hasExportedRows: origin !== null });
+  await writer.flushWrites();
   const addSpellings = column => ({
     ...column,
     dateOrders,

@@ -14,25 +14,20 @@ import { getHistoryPageSize } from '../../Storage/Stores/RowHistoryStore';
 import { createProgressTracker } from '../Shared/ProgressTracker';
 import { createActionRecorder } from '../Shared/ActionRecorder';
 
-// `design` is as in DesignStaging, staged, and with the file's new columns.
+// `design` is as in DesignStaging, staged, and with the file's new columns. Its
+// `positions` select the file's records to compare, and `hasConflicts` tells
+// whether the user has made choices.
 
 /** Groups an update's declined values, which its undo deletes and never inverts. */
 export const getDeclinedActionId = actionId => `${actionId}-declined`;
-
-const forEachStagedPage = async (table, loadPage, onPage) => {
-  const limit = getHistoryPageSize(table);
-  await forEachPage(
-    after => loadPage({ afterPosition: after?.position ?? 0, limit }),
-    onPage,
-  );
-};
 
 /**
  * Returns `compareRecords(records)`, to be called with each page in turn. A new
  * row follows the row before it in the file. Its id derives from its key, so
  * phones that apply the same design add the same rows.
  */
-const createRecordComparer = ({ storage, staging, table, fileColumns }) => {
+const createRecordComparer = design => {
+  const { storage, staging, table, fileColumns, hasConflicts } = design;
   let previousOrder = 0;
   let orderStep = null;
 
@@ -61,11 +56,9 @@ const createRecordComparer = ({ storage, staging, table, fileColumns }) => {
   return async records => {
     const rowIds = records.map(record => record.rowId ?? deriveId(record.key));
     const rowsById = await storage.loadRowsWithHistory(table, rowIds);
-    const choices = await storage.loadConflictChoices(
-      staging.previewId,
-      table,
-      rowIds,
-    );
+    const choices = hasConflicts
+      ? await storage.loadConflictChoices(staging.previewId, table, rowIds)
+      : new Map();
     const updates = [];
     for (const [index, record] of records.entries()) {
       const row = rowsById.get(rowIds[index]);
@@ -81,27 +74,40 @@ const createRecordComparer = ({ storage, staging, table, fileColumns }) => {
   };
 };
 
-/** Awaits `onPage(updates)` for the file's records, then for the absent rows. */
-export const forEachUpdatePage = async (design, task, onPage) => {
-  const { storage, staging, table, origin } = design;
+const compareFileRecords = async (design, task, onPage) => {
+  const { storage, table, origin, positions } = design;
   const compareRecords = createRecordComparer(design);
-  const addProgress = createProgressTracker(
-    task,
-    await storage.countFileRecords(staging),
-  );
-  await forEachStagedPage(
-    table,
-    page => storage.loadFileRecords(staging, page),
-    async records => {
-      await onPage(await compareRecords(records));
-      addProgress(records.length);
-    },
-  );
-  await forEachStagedPage(
-    table,
-    page =>
+  const addProgress = createProgressTracker(task, positions.length);
+  const pageSize = getHistoryPageSize(table);
+  const neededPositions = new Set();
+
+  for (let start = 0; start < positions.length; start += pageSize) {
+    const records = await storage.loadFileRecords(
+      positions.slice(start, start + pageSize),
+      { hasExportedRows: origin !== null },
+    );
+    const updates = await compareRecords(records);
+    records.forEach(({ position, rowId }, index) => {
+      // A new row's order follows from the record before it.
+      if (rowId === null && start + index > 0) {
+        neededPositions.add(positions[start + index - 1]);
+      }
+      if (updates[index].items.length > 0) {
+        neededPositions.add(position);
+      }
+    });
+    await onPage(updates);
+    addProgress(records.length);
+  }
+  return [...neededPositions];
+};
+
+const flagUnmatchedRows = ({ storage, staging, table, origin }, task, onPage) =>
+  forEachPage(
+    after =>
       storage.listUnmatchedRows(staging, {
-        ...page,
+        afterPosition: after?.position ?? 0,
+        limit: getHistoryPageSize(table),
         exportedOnly: origin !== null,
       }),
     async records => {
@@ -117,6 +123,15 @@ export const forEachUpdatePage = async (design, task, onPage) => {
       throwIfCancelled(task.signal);
     },
   );
+
+/**
+ * Awaits `onPage(updates)` for the file's records, then for the absent rows.
+ * Resolves the subset of `design.positions` that gives the same changes.
+ */
+export const forEachUpdatePage = async (design, task, onPage) => {
+  const neededPositions = await compareFileRecords(design, task, onPage);
+  await flagUnmatchedRows(design, task, onPage);
+  return neededPositions;
 };
 
 /** Adds the update to `transaction`. Resolves its action's id, or null. */

@@ -1,7 +1,7 @@
+import { getPhotoColumns } from '../../Core/Columns';
 import { mergeColumns } from '../../Core/Merge/ColumnMerge';
 import { createPhotoRegistry } from '../../Core/Merge/PhotoRegistry';
 import { COLUMNS_ROW_ID } from '../../Core/Merge/PreviewItems';
-import { ROOT_PATH } from '../../Core/Hierarchy';
 import { splitPhotoNames } from '../../Core/Photos';
 import { appendTables } from '../../Core/Reports';
 import { requireFreeTableIds } from '../HandOver/HandOverReader';
@@ -10,9 +10,16 @@ export const loadPhotoRegistry = async (storage, report) => {
   const registry = createPhotoRegistry();
   for (const table of report.tables) {
     await storage.forEachPhotoName(table, registry.registerPhoto);
-    await storage.forEachPhotoCell(table, ROOT_PATH, (column, value) =>
-      splitPhotoNames(column, value).forEach(registry.reserveName),
-    );
+    for (const column of getPhotoColumns(table)) {
+      await storage.forEachColumnPage(
+        table,
+        { column, unattachedNamesOnly: true },
+        values =>
+          values
+            .flatMap(value => splitPhotoNames(column, value))
+            .forEach(registry.reserveName),
+      );
+    }
   }
   return registry;
 };
@@ -53,13 +60,18 @@ export const planTables = async (storage, { report, handOver, previewId }) => {
  * Awaits `onPage(pairs)` for the hand-over's rows of the table of `plan`. A pair
  * is `{ handOverRow, storedRow }`, without `storedRow` for a new row.
  */
-export const forEachPairPage = ({ storage, handOver }, plan, task, onPage) =>
-  handOver.forEachRowPage(plan, task, async rows => {
-    const matches = await storage.loadRowMatches(
-      plan.staging,
-      rows.map(row => row.id),
-    );
-    const localIds = rows.map(row => matches.get(row.id) ?? row.id);
+export const forEachPairPage = async (
+  { storage, handOver },
+  plan,
+  task,
+  onPage,
+) => {
+  const hasMatches = await storage.hasRowMatches(plan.staging);
+  await handOver.forEachRowPage(plan, task, async rows => {
+    const incomingIds = rows.map(row => row.id);
+    const localIds = hasMatches
+      ? await storage.loadMatchedRowIds(plan.staging, incomingIds)
+      : incomingIds;
     const storedRows = await storage.loadRowsWithHistory(plan.table, localIds);
     await onPage(
       rows.map((handOverRow, index) => ({
@@ -68,3 +80,4 @@ export const forEachPairPage = ({ storage, handOver }, plan, task, onPage) =>
       })),
     );
   });
+};

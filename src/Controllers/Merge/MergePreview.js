@@ -116,9 +116,9 @@ const summarizeColumns = (summary, { name: tableName }, mappings) => {
 };
 
 /**
- * Compares `handOver` with its report. Resolves the preview's `summary`, the
- * `photoMoves` that restore lost files, and `selections`: for each table,
- * whether each row changes anything, or null.
+ * Compares `handOver` with its report. Resolves the preview's `summary`,
+ * `hasConflicts`, the `photoMoves` that restore lost files, and `selections`: for
+ * each table, whether each row changes anything, or null.
  */
 export const compareHandOver = async (
   { storage, handOver, recorder },
@@ -171,5 +171,6 @@ export const compareHandOver = async (
     }
   }
   recorder.counts.restoredPhotos = photoMoves.length;
-  return { summary, selections, photoMoves };
+  const hasConflicts = recorder.counts.conflicts > 0;
+  return { summary, hasConflicts, selections, photoMoves };
 };

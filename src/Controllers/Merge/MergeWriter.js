@@ -1,5 +1,6 @@
 import { throwIfCancelled } from '../../Core/AppError';
 import { requiresIndexRebuild } from '../../Core/ColumnChanges';
+import { fromChangeRecord } from '../../Core/HandOver/Format';
 import { createIdSequence } from '../../Core/Ids';
 import { indexColumns } from '../../Core/Merge/ColumnMerge';
 import {
@@ -29,16 +30,15 @@ const createRowSaver = (transaction, crew) => {
   const createdAt = createTimestamp();
 
   const listChanges = ({ row, newChanges = [], decisions = [] }) => [
-    ...newChanges.map(change => ({
-      ...change,
-      rowId: row.id,
-      isMerged: true,
-      actionId,
-    })),
-    ...decisions.map(decision => ({
-      ...decision,
+    ...newChanges.map(change =>
+      fromChangeRecord(change, { rowId: row.id, isMerged: true, actionId }),
+    ),
+    ...decisions.map(({ field, oldValue, newValue }) => ({
       id: createNextId(),
       rowId: row.id,
+      field,
+      oldValue,
+      newValue,
       kind: 'merged',
       crew,
       createdAt,
@@ -106,11 +106,13 @@ const mergeTable = async (context, plan, task) => {
   const selection = context.selections[plan.tableIndex];
   let rowCount = 0;
   await forEachPairPage(context, { ...plan, selection }, task, async pairs => {
-    const choices = await storage.loadConflictChoices(
-      previewId,
-      table,
-      pairs.flatMap(pair => pair.storedRow?.id ?? []),
-    );
+    const choices = context.hasConflicts
+      ? await storage.loadConflictChoices(
+          previewId,
+          table,
+          pairs.flatMap(pair => pair.storedRow?.id ?? []),
+        )
+      : new Map();
     const results = pairs
       .map(({ storedRow, handOverRow }) =>
         mergeRow(

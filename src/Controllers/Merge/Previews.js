@@ -1,5 +1,5 @@
 import { AppError, throwIfCancelled } from '../../Core/AppError';
-import { getRowLocation } from '../../Core/Labels';
+import { createRowLocator } from '../../Core/Labels';
 import { createId } from '../../Core/Ids';
 import {
   COLUMNS_ROW_ID,
@@ -17,21 +17,21 @@ const EMPTY_SUMMARY = {
   matchOffers: [],
 };
 
+/** One group for each conflict, and one for each other list that has items. */
 const groupItems = items =>
-  [
-    items.filter(item => item.list === 'added'),
-    items.filter(item => item.list === 'changed'),
-    ...items.filter(item => item.list === 'conflict').map(item => [item]),
-  ].filter(group => group.length > 0);
+  items.length === 1
+    ? [items]
+    : [
+        items.filter(item => item.list === 'added'),
+        items.filter(item => item.list === 'changed'),
+        ...items.filter(item => item.list === 'conflict').map(item => [item]),
+      ].filter(group => group.length > 0);
 
-const createItemRecorder = (storage, previewId) => {
+const createItemRecorder = (writer, previewId) => {
   const counts = createPreviewCounts();
   const itemCounts = { added: 0, changed: 0, conflict: 0 };
 
-  const toRecords = (table, { row, items }) => {
-    const location = row
-      ? getRowLocation(table, row)
-      : { tableName: table.name, nodeLabels: [], rowLabel: '' };
+  const toRecords = ({ row, items }, location) => {
     countRowItems(counts, items);
     return groupItems(items).map(group => {
       const { list } = group[0];
@@ -47,13 +47,19 @@ const createItemRecorder = (storage, previewId) => {
   };
 
   /** Each of `results` is `{ row, items }`, with a null `row` for columns. */
-  const saveItems = async (table, results) => {
+  const saveItems = (table, results) => {
+    const locateRow = createRowLocator(table);
+    const tableLocation = {
+      tableName: table.name,
+      nodeLabels: [],
+      rowLabel: '',
+    };
     const records = results
       .filter(result => result.items.length > 0)
-      .flatMap(result => toRecords(table, result));
-    await runSilentTransaction(storage, transaction =>
-      transaction.savePreviewItems(previewId, table, records),
-    );
+      .flatMap(result =>
+        toRecords(result, result.row ? locateRow(result.row) : tableLocation),
+      );
+    return writer.savePreviewItems(previewId, table, records);
   };
 
   return { previewId, counts, itemCounts, saveItems };
@@ -94,10 +100,12 @@ export const createPreviews = storage => {
    */
   const openPreview = async ({ kind, reportId }, compare) => {
     const id = createId();
-    const recorder = createItemRecorder(storage, id);
+    const writer = storage.createPreviewWriter();
+    const recorder = createItemRecorder(writer, id);
     try {
       const version = await loadVersion(reportId);
       const { summary, applyChanges } = await compare(recorder);
+      await writer.flushWrites();
       previewsById.set(id, { reportId, version, applyChanges });
       const { counts, itemCounts } = recorder;
       const preview = {

@@ -11,7 +11,6 @@ import {
 } from '../../Core/Merge/RowKeys';
 import { forEachPage } from '../../Core/Paging';
 import { getHistoryPageSize } from '../../Storage/Stores/RowHistoryStore';
-import { runSilentTransaction } from '../Shared/SilentTransaction';
 
 const loadAddedRows = async (storage, table, afterId = '') => {
   const limit = getHistoryPageSize(table);
@@ -20,15 +19,13 @@ const loadAddedRows = async (storage, table, afterId = '') => {
   return rowIds.map(id => rowsById.get(id));
 };
 
-// A `matching` is `{ storage, handOver, plan, keyColumns }`.
+// A `matching` is `{ storage, writer, handOver, plan, keyColumns }`.
 
-const stageLocalRows = ({ storage, plan, keyColumns }, rows) =>
-  runSilentTransaction(storage, transaction =>
-    transaction.stageRowKeys(
-      plan.staging,
-      LOCAL,
-      rows.flatMap(row => createMatchRecords(keyColumns, row)),
-    ),
+const stageLocalRows = ({ writer, plan, keyColumns }, rows) =>
+  writer.stageRowKeys(
+    plan.staging,
+    LOCAL,
+    rows.flatMap(row => createMatchRecords(keyColumns, row)),
   );
 
 const stageAddedRows = async (matching, { signal }) => {
@@ -58,7 +55,7 @@ const stageImportedRows = async (matching, paths, { signal }) => {
 
 /** Resolves the number of rows that are new here, and the paths of the added ones. */
 const stageIncomingRows = async (matching, task) => {
-  const { storage, handOver, plan, keyColumns } = matching;
+  const { storage, writer, handOver, plan, keyColumns } = matching;
   const addedPaths = new Set();
   let newRowCount = 0;
   await handOver.forEachRowPage(plan, task, async rows => {
@@ -73,18 +70,16 @@ const stageIncomingRows = async (matching, task) => {
     newRows
       .filter(isAddedRow)
       .forEach(row => addedPaths.add(getRowPath(plan.localTable, row)));
-    await runSilentTransaction(storage, async transaction => {
-      await transaction.stageRowKeys(
-        plan.staging,
-        INCOMING,
-        newRows.flatMap(row => createMatchRecords(keyColumns, row)),
-      );
-      await transaction.stageRowKeys(
-        plan.staging,
-        'shared',
-        [...sharedIds].map(rowId => ({ rowId, key: '' })),
-      );
-    });
+    await writer.stageRowKeys(
+      plan.staging,
+      INCOMING,
+      newRows.flatMap(row => createMatchRecords(keyColumns, row)),
+    );
+    await writer.stageRowKeys(
+      plan.staging,
+      'shared',
+      [...sharedIds].map(rowId => ({ rowId, key: '' })),
+    );
   });
   return { newRowCount, addedPaths };
 };
@@ -123,22 +118,21 @@ export const matchAddedRows = async (
     ]);
 
   const keyColumns = selectKeyColumns(columns, keyColumnIds);
-  const matching = { storage, handOver, plan, keyColumns };
+  const writer = storage.createPreviewWriter();
+  const matching = { storage, writer, handOver, plan, keyColumns };
   const { newRowCount, addedPaths } = await stageIncomingRows(matching, task);
   if (newRowCount === 0) {
     return null;
   }
   await stageAddedRows(matching, task);
   await stageImportedRows(matching, addedPaths, task);
-  await runSilentTransaction(storage, transaction => {
-    transaction.unstageSharedRows(staging);
-    transaction.saveIdentityMatches(staging);
-  });
+  writer.unstageSharedRows(staging);
+  writer.saveIdentityMatches(staging);
+  await writer.flushWrites();
   const rowCount = await storage.countKeyMatches(staging);
   if (isApplied) {
-    await runSilentTransaction(storage, transaction =>
-      transaction.saveKeyMatches(staging),
-    );
+    writer.saveKeyMatches(staging);
+    await writer.flushWrites();
   } else if (rowCount === 0) {
     return null;
   }

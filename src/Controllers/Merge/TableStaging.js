@@ -7,11 +7,10 @@ import {
 import { addNodeSpelling } from '../../Core/Merge/Spellings';
 import { getCellValue } from '../../Core/Rows';
 import { createProgressTracker } from '../Shared/ProgressTracker';
-import { runSilentTransaction } from '../Shared/SilentTransaction';
 
 /** Stages the table's keys. Resolves the `nodeSpellings` of each hierarchy column. */
 export const stageTable = async (design, task) => {
-  const { storage, staging, table, keyColumns } = design;
+  const { storage, writer, staging, table, keyColumns } = design;
   const allRows = { includeDeleted: true };
   const addProgress = createProgressTracker(
     task,
@@ -22,7 +21,7 @@ export const stageTable = async (design, task) => {
     hierarchyColumns.map(column => [column.id, new Map()]),
   );
 
-  const stagePage = async (transaction, storedRows) => {
+  const stagePage = async storedRows => {
     const editedRows = await storage.loadRowsWithHistory(
       table,
       await storage.listRowIdsWithChanges(
@@ -37,16 +36,14 @@ export const stageTable = async (design, task) => {
       ...buildAlternativeKeys(keyColumns, row),
     }));
     for (const side of ['local', ...ALTERNATIVE_KEY_KINDS]) {
-      const records = rows.map(({ id, isDeleted }, index) => ({
-        key: keysByRow[index][side],
-        rowId: id,
-        isDeleted,
-      }));
-      await transaction.stageRowKeys(
-        staging,
-        side,
-        records.filter(record => record.key !== null),
-      );
+      const records = [];
+      rows.forEach(({ id, isDeleted }, index) => {
+        const key = keysByRow[index][side];
+        if (key !== null) {
+          records.push({ key, rowId: id, isDeleted });
+        }
+      });
+      await writer.stageRowKeys(staging, side, records);
     }
   };
 
@@ -56,9 +53,7 @@ export const stageTable = async (design, task) => {
         addNodeSpelling(spellingsById.get(column.id), value),
       );
     }
-    await runSilentTransaction(storage, transaction =>
-      stagePage(transaction, rows),
-    );
+    await stagePage(rows);
     addProgress(rows.length);
   });
   return spellingsById;

@@ -95,6 +95,20 @@ const toChangeRecord = change => ({
   isMerged: Boolean(change.isMerged),
 });
 
+/** The change to store for `record`, with the members that are local to a phone. */
+export const fromChangeRecord = (record, { rowId, isMerged, actionId }) => ({
+  id: record.id,
+  rowId,
+  field: record.field,
+  oldValue: record.oldValue,
+  newValue: record.newValue,
+  kind: record.kind,
+  crew: record.crew,
+  createdAt: record.createdAt,
+  isMerged,
+  actionId,
+});
+
 export const toRowRecord = (table, row) => ({
   id: row.id,
   order: row.order,

@@ -51,13 +51,15 @@ export const requireValid = (isValid, member) => {
 /** The predicate throws kind `handOverInvalid`, naming the invalid member. */
 export const allowRecord = (recordName, schema) => {
   const keys = Object.keys(schema);
+  const predicates = Object.values(schema);
   return record => {
     requireValid(typeof record === 'object' && record !== null, recordName);
-    const invalidKey = keys.find(key => !schema[key](record[key]));
-    if (invalidKey !== undefined) {
-      throw new AppError('handOverInvalid', {
-        member: `${recordName}.${invalidKey}`,
-      });
+    for (let index = 0; index < keys.length; index++) {
+      if (!predicates[index](record[keys[index]])) {
+        throw new AppError('handOverInvalid', {
+          member: `${recordName}.${keys[index]}`,
+        });
+      }
     }
     return true;
   };

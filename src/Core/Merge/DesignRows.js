@@ -1,7 +1,7 @@
 import { EXISTS_FIELD, FLAG_SET, GONE_FROM_DESIGN_FIELD } from '../Fields';
 import { assignSlot, getCellValue } from '../Rows';
 import { isBlank } from '../Text';
-import { INCOMING, removeUndonePairs } from './Histories';
+import { groupChangesByField, INCOMING, removeUndonePairs } from './Histories';
 import { ADDED_ROW_ITEM, createFieldItem } from './PreviewItems';
 import { isRespelling, readFileValue } from './Spellings';
 
@@ -11,15 +11,22 @@ import { isRespelling, readFileValue } from './Spellings';
 
 const AUTOMATIC_KINDS = ['design', 'converted'];
 
-const getFieldChanges = (row, field) =>
-  row.changes.filter(change => change.field === field);
+/** Returns `compareField({ field, column }, storedValue, fileValue)` for `row`. */
+const createFieldComparer = row => {
+  let changesByField = null;
+  return ({ field, column }, storedValue, fileValue) => {
+    changesByField ??= groupChangesByField(row.changes);
+    return {
+      field,
+      column,
+      local: { value: storedValue, changes: changesByField.get(field) ?? [] },
+      incoming: { value: fileValue, changes: [] },
+    };
+  };
+};
 
-const compareField = (row, { field, column }, storedValue, fileValue) => ({
-  field,
-  column,
-  local: { value: storedValue, changes: getFieldChanges(row, field) },
-  incoming: { value: fileValue, changes: [] },
-});
+const compareFlag = (row, field, storedValue, fileValue) =>
+  createFieldComparer(row)({ field }, storedValue, fileValue);
 
 const isFieldWork = ({ local }) =>
   removeUndonePairs(local.changes).some(
@@ -38,6 +45,7 @@ const holdsPhotos = (row, difference) =>
   (difference.column.type === 'photo' && isFieldWork(difference));
 
 const findDifferences = (fileColumns, row, { fields, exportedFields }) => {
+  const compareField = createFieldComparer(row);
   const differences = [];
   // The loop runs once for each cell on an interpreter, so it is indexed.
   for (let index = 0; index < fileColumns.length; index++) {
@@ -48,13 +56,14 @@ const findDifferences = (fileColumns, row, { fields, exportedFields }) => {
     }
     const value = readFileValue(column, fields);
     const isUnchanged =
+      value === storedValue ||
       isBlank(value) ||
       isRespelling(column, storedValue, value) ||
       (exportedFields !== null &&
         isRespelling(column, exportedFields[column.sourceIndex] ?? '', value));
     if (!isUnchanged) {
       differences.push(
-        compareField(row, { field: column.id, column }, storedValue, value),
+        compareField({ field: column.id, column }, storedValue, value),
       );
     }
   }
@@ -82,7 +91,7 @@ const createItems = (list, differences) =>
 
 /** A row that someone deleted returns only if the design changed it, by choice. */
 const updateDeletedRow = (row, { accepted, declined, conflicts }, choices) => {
-  const restoration = compareField(row, { field: EXISTS_FIELD }, '', FLAG_SET);
+  const restoration = compareFlag(row, EXISTS_FIELD, '', FLAG_SET);
   const restoringChanges = { accepted: [restoration, ...accepted], declined };
   const wasAdditionUndone = !isFieldWork(restoration);
   if (wasAdditionUndone) {
@@ -108,14 +117,15 @@ const updateDeletedRow = (row, { accepted, declined, conflicts }, choices) => {
  */
 export const updateRow = (fileColumns, row, record, choices) => {
   const differences = findDifferences(fileColumns, row, record);
+  if (differences.length === 0 && !row.isDeleted && !row.isGoneFromDesign) {
+    return createUpdate(row, { accepted: [], items: [] });
+  }
   const conflicts = differences.filter(isFieldWork);
   const changes = differences.filter(
     difference => !conflicts.includes(difference),
   );
   if (row.isGoneFromDesign && record.exportedFields === null) {
-    changes.push(
-      compareField(row, { field: GONE_FROM_DESIGN_FIELD }, FLAG_SET, ''),
-    );
+    changes.push(compareFlag(row, GONE_FROM_DESIGN_FIELD, FLAG_SET, ''));
   }
   const isChosen = ({ field }) => choices?.get(field) === INCOMING;
   const accepted = [...changes, ...conflicts.filter(isChosen)];
@@ -140,9 +150,7 @@ export const toRowValues = (fileColumns, fields) => {
 };
 
 export const flagGoneRow = row => {
-  const accepted = [
-    compareField(row, { field: GONE_FROM_DESIGN_FIELD }, '', FLAG_SET),
-  ];
+  const accepted = [compareFlag(row, GONE_FROM_DESIGN_FIELD, '', FLAG_SET)];
   return createUpdate(row, {
     accepted,
     items: createItems('changed', accepted),

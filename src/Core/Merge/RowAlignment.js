@@ -56,19 +56,26 @@ export const findAffectedMappings = (
   { mappings },
   { localRow, incomingRow, unseenChanges },
 ) => {
-  const affectedIds = unseenChanges
-    .map(change => change.field)
-    .concat(incomingRow.photos.map(photo => photo.columnId));
-  return mappings.filter(({ id, merged }) => {
+  const affectedIds = new Set();
+  unseenChanges.forEach(change => affectedIds.add(change.field));
+  incomingRow.photos.forEach(photo => affectedIds.add(photo.columnId));
+  const localValues = localRow.values;
+  const incomingValues = incomingRow.values;
+  const affectedMappings = [];
+  for (let index = 0; index < mappings.length; index++) {
+    const { id, merged } = mappings[index];
     if (!merged) {
-      return false;
+      continue;
     }
-    const value = getCellValue(incomingRow, merged);
+    const value = incomingValues[merged.slot] ?? '';
     const differs =
-      value !== getCellValue(localRow, merged) &&
+      value !== (localValues[merged.slot] ?? '') &&
       (value !== '' || hasHistory(incomingRow, id) || hasHistory(localRow, id));
-    return differs || affectedIds.includes(id);
-  });
+    if (differs || affectedIds.has(id)) {
+      affectedMappings.push(mappings[index]);
+    }
+  }
+  return affectedMappings;
 };
 
 /** `[field, value]` of `previousRow` for each field that differs in `row`. */
@@ -76,11 +83,12 @@ export const getReplacedValues = ({ table, mappings }, previousRow, row) => {
   const entries = [];
   for (let index = 0; index < mappings.length; index++) {
     const column = mappings[index].merged ?? mappings[index].local;
-    if (
-      column &&
-      getCellValue(previousRow, column) !== getCellValue(row, column)
-    ) {
-      entries.push([column.id, getCellValue(previousRow, column)]);
+    if (!column) {
+      continue;
+    }
+    const value = previousRow.values[column.slot] ?? '';
+    if (value !== (row.values[column.slot] ?? '')) {
+      entries.push([column.id, value]);
     }
   }
   if (hasSameRowFields(previousRow, row)) {

@@ -19,6 +19,11 @@ const joinSide = (side, sqlColumn) => `
 const FILE_RECORDS_AFTER = `
   preview_rows s NOT INDEXED WHERE ${IS_STAGED} AND side = 'file' AND position > ?`;
 
+/** The fields that a hand-over wrote for the file record `s`, or NULL. */
+const EXPORTED_FIELDS = `json(coalesce(
+  (SELECT o.fields FROM ${joinSide('exported', 'match_key')}),
+  (SELECT o.fields FROM ${joinSide('exported', 'row_id')})))`;
+
 export const createReader = database => ({
   /**
    * The file's keys that more than one live record of `side` has: their
@@ -40,29 +45,27 @@ export const createReader = database => ({
     };
   },
 
-  countFileRecords: async ({ previewId, tableId }) => {
-    const [{ count }] = await database.query(
-      `SELECT count(*) AS count FROM ${FILE_RECORDS_AFTER}`,
+  /** The ascending positions of the file's records. */
+  listFilePositions: async ({ previewId, tableId }) => {
+    const [{ positions }] = await database.query(
+      `SELECT json_group_array(position ORDER BY position) AS positions
+       FROM ${FILE_RECORDS_AFTER}`,
       [previewId, tableId, 0],
     );
-    return count;
+    return JSON.parse(positions);
   },
 
-  /** One page of `{ position, key, rowId, fields, exportedFields }`. */
-  loadFileRecords: async ({ previewId, tableId }, { afterPosition, limit }) => {
+  /** `{ position, key, rowId, fields, exportedFields }` for each of `positions`. */
+  loadFileRecords: async (positions, { hasExportedRows }) => {
     const records = await database.query(
-      `SELECT position, match_key AS key, row_id AS rowId, fields,
-         coalesce(
-           (SELECT o.fields FROM ${joinSide('exported', 'match_key')}),
-           (SELECT o.fields FROM ${joinSide('exported', 'row_id')})) AS exportedFields
-       FROM ${FILE_RECORDS_AFTER} ORDER BY position LIMIT ?`,
-      [previewId, tableId, afterPosition, limit],
+      `SELECT json_object('position', position, 'key', match_key, 'rowId', row_id,
+         'fields', json(fields),
+         'exportedFields', ${hasExportedRows ? EXPORTED_FIELDS : 'NULL'}) AS recordJson
+       FROM preview_rows s WHERE position IN (SELECT value FROM json_each(?))
+       ORDER BY position`,
+      [JSON.stringify(positions)],
     );
-    return records.map(record => ({
-      ...record,
-      fields: JSON.parse(record.fields),
-      exportedFields: JSON.parse(record.exportedFields),
-    }));
+    return records.map(record => JSON.parse(record.recordJson));
   },
 
   /**

@@ -47,14 +47,25 @@ export const createReader = database => ({
     return count;
   },
 
-  /** Maps each of `incomingIds` that is matched to the local row's id. */
-  loadRowMatches: async ({ previewId, tableId }, incomingIds) => {
+  hasRowMatches: async ({ previewId, tableId }) => {
+    const records = await database.query(
+      `SELECT 1 FROM preview_matches s WHERE ${IS_STAGED} LIMIT 1`,
+      [previewId, tableId],
+    );
+    return records.length > 0;
+  },
+
+  /** `incomingIds`, with each matched id replaced by the local row's. */
+  loadMatchedRowIds: async ({ previewId, tableId }, incomingIds) => {
     const records = await database.query(
       `SELECT incoming_id AS incomingId, local_id AS localId FROM preview_matches s
        WHERE ${IS_STAGED} AND incoming_id IN (SELECT value FROM json_each(?))`,
       [previewId, tableId, JSON.stringify(incomingIds)],
     );
-    return new Map(records.map(record => [record.incomingId, record.localId]));
+    const localIds = new Map(
+      records.map(record => [record.incomingId, record.localId]),
+    );
+    return incomingIds.map(id => localIds.get(id) ?? id);
   },
 });
 
@@ -64,11 +75,17 @@ export const createWriter = batch => ({
     batch.addBulkStatement(
       `INSERT INTO preview_rows (preview_id, table_id, side, match_key, row_id,
          is_identity, is_deleted, fields)
-       SELECT ?, ?, ?, value ->> 'key', value ->> 'rowId',
-         value ->> 'isIdentity' IS 1, value ->> 'isDeleted' IS 1, value -> 'fields'
+       SELECT ?, ?, ?, value ->> 0, value ->> 1, value ->> 2 IS 1,
+         value ->> 3 IS 1, value ->> 4
        FROM ${BULK_ITEMS}`,
       [previewId, tableId, side],
-      records,
+      records.map(record => [
+        record.key,
+        record.rowId,
+        record.isIdentity,
+        record.isDeleted,
+        record.fields,
+      ]),
     ),
 
   /** Unstages every record of the rows that are staged on the side 'shared'. */

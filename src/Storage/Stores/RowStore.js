@@ -33,6 +33,9 @@ export const buildRowFilter = (table, options) => {
   if (!includeDeleted) {
     addCondition('is_deleted = 0');
   }
+  if (options.unattachedNamesOnly) {
+    addCondition('unattached_name_count > 0');
+  }
   const completion = buildCompletionCondition(table, options);
   addCondition(completion.sql, ...completion.params);
   if (after) {
