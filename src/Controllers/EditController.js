@@ -18,6 +18,21 @@ const getTotalsDelta = (table, previousRow, row) =>
       );
 
 export const createEditController = ({ storage, settings }) => {
+  let cachedTable = null;
+  storage.subscribeToCommits(event => {
+    if (event.type !== 'cell') {
+      cachedTable = null;
+    }
+  });
+
+  /** Call it inside a transaction, so that no commit comes during the read. */
+  const loadCachedTable = async tableId => {
+    if (cachedTable?.id !== tableId) {
+      cachedTable = await storage.loadTable(tableId);
+    }
+    return cachedTable;
+  };
+
   const editRow = async (transaction, table, edit, action) => {
     const recorder = createActionRecorder(transaction, {
       reportId: table.reportId,
@@ -55,7 +70,7 @@ export const createEditController = ({ storage, settings }) => {
      */
     saveCell: ({ tableId, rowId, columnId, value, visitId = createId() }) =>
       storage.runTransaction(async transaction => {
-        const table = await storage.loadTable(tableId);
+        const table = await loadCachedTable(tableId);
         const column = requireEditableColumn(table, columnId);
         const storedRow = await storage.loadRow(table, rowId);
         const baseRow = await revertVisit(

@@ -83,3 +83,14 @@ test('a deleted row leaves the table and its totals', async () => {
   expect(await readTableValues(app, table.id)).toEqual([['C2', '', 'b']]);
   expect((await app.storage.loadTotals(table)).rowCount).toBe(1);
 });
+
+test('a column that is locked between two saves refuses the second', async () => {
+  await saveCell(1, '0.1');
+  await app.controllers.tables.changeColumns({
+    tableId: table.id,
+    columns: table.columns.map(column => ({ ...column, isLocked: true })),
+  });
+  await expect(saveCell(1, '0.2')).rejects.toMatchObject({
+    kind: 'columnLocked',
+  });
+});
