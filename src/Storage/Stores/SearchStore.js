@@ -13,6 +13,29 @@ const START_CURSOR = { order: -1, id: '' };
 const toGlobPattern = text =>
   `*${text.replace(/[*?[]/g, '[$&]').replace(/(\d)[.,]/g, '$1[.,]')}*`;
 
+const buildJoinedFilter = (table, options, text) => {
+  const completion = buildCompletionCondition(table, options);
+  return {
+    sql: `row_search s
+      CROSS JOIN table_rows r ON r.table_key = s.table_key AND r.id = s.row_id
+      WHERE ${text.sql} AND r.is_deleted = 0
+        AND r.path >= ? AND r.path < ? AND ${completion.sql}`,
+    params: [
+      ...text.params,
+      ...getPathRange(options.path ?? ROOT_PATH),
+      ...completion.params,
+    ],
+  };
+};
+
+/** Reads the deleted rows once, where a join would read the row of each hit. */
+const buildWholeTableFilter = (table, text) => ({
+  sql: `row_search s WHERE ${text.sql} AND s.row_id NOT IN (
+    SELECT id FROM table_rows INDEXED BY rows_by_path
+    WHERE table_key = ${TABLE_KEY} AND is_deleted = 1)`,
+  params: [...text.params, table.id],
+});
+
 export const createReader = database => {
   const loadSampleTexts = async table => {
     const records = await database.query(
@@ -23,35 +46,24 @@ export const createReader = database => {
     return records.map(record => record.text);
   };
 
-  const buildSearchFilter = async (table, options) => {
-    const { path = ROOT_PATH, after = START_CURSOR } = options;
+  /** The condition on `row_search`, aliased `s`. */
+  const buildTextCondition = async (table, options) => {
+    const { after = START_CURSOR } = options;
     const query = foldForSearch(options.query.trim());
     const probe = chooseSearchProbe(query, await loadSampleTexts(table));
-    const completion = buildCompletionCondition(table, options);
+    const patterns = [...new Set([probe, query])].map(toGlobPattern);
     return {
-      sql: `row_search s
-        CROSS JOIN table_rows r ON r.table_key = s.table_key AND r.id = s.row_id
-        WHERE s.table_key = ${TABLE_KEY} AND s.position >= ?
-          AND s.folded_text GLOB ? AND s.folded_text GLOB ?
-          AND (r.position, r.id) > (?, ?) AND r.is_deleted = 0
-          AND r.path >= ? AND r.path < ? AND ${completion.sql}`,
-      params: [
-        table.id,
-        after.order,
-        toGlobPattern(probe),
-        toGlobPattern(query),
-        after.order,
-        after.id,
-        ...getPathRange(path),
-        ...completion.params,
-      ],
+      sql: `s.table_key = ${TABLE_KEY} AND (s.position, s.row_id) > (?, ?)
+        ${'AND s.folded_text GLOB ? '.repeat(patterns.length)}`,
+      params: [table.id, after.order, after.id, ...patterns],
     };
   };
 
   return {
     /** One page of the rows under `path` that contain `query`, in file order. */
     searchRows: async (table, options) => {
-      const filter = await buildSearchFilter(table, options);
+      const text = await buildTextCondition(table, options);
+      const filter = buildJoinedFilter(table, options, text);
       const records = await database.query(
         `SELECT ${ROW_COLUMNS} FROM ${filter.sql}
          ORDER BY s.position, s.row_id LIMIT ? OFFSET ?`,
@@ -61,7 +73,12 @@ export const createReader = database => {
     },
 
     countSearchHits: async (table, options) => {
-      const filter = await buildSearchFilter(table, options);
+      const { path = ROOT_PATH, incompleteOnly, missingColumn } = options;
+      const text = await buildTextCondition(table, options);
+      const filter =
+        path !== ROOT_PATH || incompleteOnly || missingColumn
+          ? buildJoinedFilter(table, options, text)
+          : buildWholeTableFilter(table, text);
       const [{ count }] = await database.query(
         `SELECT count(*) AS count FROM ${filter.sql}`,
         filter.params,
