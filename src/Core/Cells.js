@@ -2,11 +2,16 @@ import { isBlank, toComparisonKey } from './Text';
 
 export const NOT_APPLICABLE = 'N/A';
 
-const NUMBER =
-  /^\s*[+\-\u2212]?(\d+([.,]\d*)?|[.,]\d+)(e[+\-\u2212]?\d+)?\s*$/i;
+// Without an end anchor, the pattern never backtracks through a long value.
+const NUMBER_PREFIX =
+  /[+\-\u2212]?(\d+([.,]\d*)?|[.,]\d+)(e[+\-\u2212]?\d+)?/iy;
 const DATE = /^\s*(\d{4})-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])\s*$/;
 
-export const isNumber = value => NUMBER.test(value);
+export const isNumber = value => {
+  const text = value.trim();
+  NUMBER_PREFIX.lastIndex = 0;
+  return NUMBER_PREFIX.test(text) && NUMBER_PREFIX.lastIndex === text.length;
+};
 
 /** For range checks and statistics only: stored values stay strings. */
 export const parseNumber = value =>

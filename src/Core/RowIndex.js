@@ -1,9 +1,10 @@
-import { getCellStatus } from './Cells';
+import { getAttachedPhotos, getCellStatus } from './Cells';
 import { getCountedColumns, getHierarchyColumns } from './Columns';
 import { ROOT_PATH, toPathSegment } from './Hierarchy';
-import { listCellPhotos } from './Photos';
+import { splitPhotoNames } from './Photos';
 import { getCellValue } from './Rows';
-import { foldForSearch } from './Text';
+import { mapTextsInBlocks } from './Scheduling';
+import { foldForSearch, isBlank } from './Text';
 
 // What is stored beside a row so that SQL can group, count and search. All of
 // it can be rebuilt from the cells. These functions run once for each imported
@@ -16,7 +17,7 @@ const statusCachesByColumn = new WeakMap();
 
 /** Returns `getStatus(value, rowPhotos)`. Readings repeat, so it caches them. */
 const createStatusGetter = column => {
-  if (column.type === 'text' || column.type === 'photo') {
+  if (column.type === 'photo') {
     return getCellStatus.bind(null, column);
   }
   const statusesByValue = statusCachesByColumn.get(column) ?? new Map();
@@ -36,8 +37,25 @@ const createStatusGetter = column => {
   };
 };
 
-const countUnattachedNames = (row, column) =>
-  listCellPhotos(row, column).filter(photo => photo.uri === null).length;
+/** A text cell is never invalid, so it needs no status. */
+const countFilledTexts = (values, slots) => {
+  let count = 0;
+  for (let index = 0; index < slots.length; index++) {
+    const value = values[slots[index]];
+    if (value && !isBlank(value)) {
+      count++;
+    }
+  }
+  return count;
+};
+
+const countUnattachedNames = (row, column) => {
+  const names = new Set(splitPhotoNames(column, getCellValue(row, column)));
+  for (const photo of getAttachedPhotos(column, row.photos)) {
+    names.delete(photo.fileName);
+  }
+  return names.size;
+};
 
 /**
  * Returns a function from a row of `table` to its totals, with two more counts:
@@ -46,22 +64,25 @@ const countUnattachedNames = (row, column) =>
  */
 export const createRowCounter = table => {
   const countedColumns = new Set(getCountedColumns(table));
-  // An uncounted text cell affects no figure.
-  const columns = table.columns.filter(
-    column => countedColumns.has(column) || column.type !== 'text',
-  );
+  const countedTextSlots = [...countedColumns]
+    .filter(column => column.type === 'text')
+    .map(column => column.slot);
+  const columns = table.columns.filter(column => column.type !== 'text');
   const weights = columns.map(column => (countedColumns.has(column) ? 1 : 0));
   const statusGetters = columns.map(createStatusGetter);
 
   return row => {
-    let filledCount = 0;
+    let filledCount = countFilledTexts(row.values, countedTextSlots);
     let invalidCount = 0;
     let outOfRangeCount = 0;
     let rejectedCount = 0;
     let unattachedNameCount = 0;
     for (let index = 0; index < columns.length; index++) {
       const column = columns[index];
-      const value = getCellValue(row, column);
+      const value = row.values[column.slot];
+      if (!value) {
+        continue;
+      }
       const status = statusGetters[index](value, row.photos);
       if (status === 'filled') {
         filledCount += weights[index];
@@ -72,7 +93,7 @@ export const createRowCounter = table => {
         invalidCount++;
         rejectedCount += weights[index];
       }
-      if (column.type === 'photo' && value !== '') {
+      if (column.type === 'photo') {
         const nameCount = countUnattachedNames(row, column);
         unattachedNameCount += nameCount;
         if (status === 'empty' && nameCount > 0) {
@@ -116,5 +137,12 @@ export const createPathBuilder = table => {
   };
 };
 
-export const getSearchText = row =>
-  foldForSearch(row.values.join('\n')).replaceAll('\0', ' ');
+const toSearchText = text => foldForSearch(text).replaceAll('\0', ' ');
+
+/** Resolves the search text of each of `rows`. */
+export const buildSearchTexts = (rows, yieldToEventLoop) =>
+  mapTextsInBlocks(
+    rows.map(row => row.values.join('\n')),
+    toSearchText,
+    yieldToEventLoop,
+  );

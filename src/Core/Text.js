@@ -1,6 +1,12 @@
 const NON_ASCII = /[\u0080-\uffff]/;
-const NON_ASCII_BMP_CHARACTERS = /[\u0080-\ud7ff\ue000-\uffff]/g;
+// The BMP without ASCII and the unaccented basic Cyrillic letters, which need
+// only `toLowerCase`. On Hermes, a match for each letter takes seconds a table.
+const FOLDABLE_CHARACTERS = /[\u0080-\u040fЙй\u0450-\ud7ff\ue000-\uffff]/g;
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
+const MAX_BMP_CODE_POINT = 0xffff;
+
+/** Text of this length takes a few milliseconds to process, whatever it holds. */
+export const SLICE_LENGTH = 16 * 1024;
 
 // Latin letters that Unicode does not decompose into a letter and an accent.
 const BASE_LETTERS = {
@@ -42,9 +48,23 @@ const foldCharacter = character => {
 
 /** Removes case and accents from `text`. */
 export const foldForSearch = text =>
-  text.replace(NON_ASCII_BMP_CHARACTERS, foldCharacter).toLowerCase();
+  text.replace(FOLDABLE_CHARACTERS, foldCharacter).toLowerCase();
 
 export const hasLineBreak = text => /[\r\n]/.test(text);
+
+/** Cuts `text` about every `SLICE_LENGTH`, but never inside a surrogate pair. */
+export const splitIntoSlices = text => {
+  const slices = [];
+  let start = 0;
+  while (start < text.length) {
+    const lastIndex = start + SLICE_LENGTH - 1;
+    const end =
+      lastIndex + (text.codePointAt(lastIndex) > MAX_BMP_CODE_POINT ? 2 : 1);
+    slices.push(text.slice(start, end));
+    start = end;
+  }
+  return slices;
+};
 
 /** Truncates `text` to `maxLength` code points. */
 export const truncateText = (text, maxLength) =>
@@ -55,8 +75,11 @@ export const truncateText = (text, maxLength) =>
         .join('');
 
 /** Trims `name`, collapses white space and truncates it to `maxLength`. */
-export const normalizeName = (name, maxLength) =>
-  truncateText(name.replace(/[\s\0]+/g, ' ').trim(), maxLength).trim();
+export const normalizeName = (name, maxLength) => {
+  // The first word may be empty. No word after these can fit `maxLength`.
+  const words = name.split(/[\s\0]+/, maxLength + 1);
+  return truncateText(words.join(' ').trim(), maxLength).trim();
+};
 
 /** Returns a `findUniqueName` that also reserves each name that it returns. */
 export const createNameAllocator = (takenNames, maxLength = Infinity) => {

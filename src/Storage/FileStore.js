@@ -38,6 +38,12 @@ export const createFileStore = files => {
     statFile,
     getFileSize,
 
+    /**
+     * Ends the JS block with a cheap native call. Android would hold a timer
+     * while the app is in the background.
+     */
+    yieldToEventLoop: () => files.stat(files.documentsDirectory),
+
     /** Reads the file, or its first `maxBytes`. */
     readFile: async (path, maxBytes = Infinity) =>
       readRange(path, 0, Math.min(maxBytes, await getFileSize(path))),

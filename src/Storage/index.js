@@ -34,8 +34,8 @@ import { purgeTables } from './TablePurge';
 import { createTransactionRunner } from './Transactions';
 
 // A store exports `createReader(database)`, whose functions become members of
-// the storage, and `createWriter(batch)`, whose functions become members of a
-// transaction. Either may be absent.
+// the storage, and `createWriter(batch, fileStore)`, whose functions become
+// members of a transaction. Either may be absent.
 const STORES = [
   changeStore,
   columnStore,
@@ -66,15 +66,14 @@ const STORES = [
 const mergeStores = createMembers =>
   Object.assign({}, ...STORES.map(createMembers));
 
-const createWriters = batch =>
-  mergeStores(store => store.createWriter?.(batch));
-
 /** The app's only access to the database and the documents directory. */
 export const createStorage = device => {
   const database = createDatabase(device.sql, MIGRATIONS);
   const fileStore = createFileStore(device.files);
   const journal = createFileJournal(database, fileStore);
   const reserve = createSpaceReserve(fileStore);
+  const createWriters = batch =>
+    mergeStores(store => store.createWriter?.(batch, fileStore));
 
   const storage = {
     ...fileStore,
@@ -88,7 +87,7 @@ export const createStorage = device => {
      */
     withTempDirectory: journal.withTempDirectory,
 
-    runBulkInsert: work => runBulkInsert(database, work),
+    runBulkInsert: work => runBulkInsert({ database, fileStore }, work),
 
     createPreviewWriter: () => createPreviewWriter(database),
 

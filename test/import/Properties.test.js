@@ -44,8 +44,14 @@ const tableArbitrary = fc.integer({ min: 1, max: 4 }).chain(columnCount => {
   });
 });
 
-const readInChunks = (bytes, options, chunkBytes) => {
-  const limits = { maxRecordBytes: 40, maxRowCount: 8, maxColumnCount: 5 };
+const SMALL_LIMITS = {
+  maxRecordBytes: 40,
+  maxPendingBytes: 4,
+  maxRowCount: 8,
+  maxColumnCount: 5,
+};
+
+const readInChunks = (bytes, options, chunkBytes, limits = SMALL_LIMITS) => {
   const reader = createCsvReader(options, limits);
   const rows = [];
   try {
@@ -112,6 +118,33 @@ test('any chunk size gives the same rows, or the same error and line', () => {
     },
   );
   fc.assert(property, { seed: SEED, numRuns: 2000 });
+});
+
+test('valid records that are cut into fragments give the fields of the whole records', () => {
+  const limits = { ...SMALL_LIMITS, maxRecordBytes: Infinity };
+  const textArbitrary = createTextArbitrary(12);
+  const fieldArbitrary = fc.oneof(
+    textArbitrary.map(text => text.replace(/[,\r\n]/g, '').replace(/^"+/, '')),
+    fc
+      .tuple(textArbitrary, fc.constantFrom('', ' ', '   '))
+      .map(([text, spaces]) => `"${text.replaceAll('"', '""')}"${spaces}`),
+  );
+  const recordArbitrary = fc.array(fieldArbitrary, { maxLength: 3 });
+  const property = fc.property(
+    fc.array(recordArbitrary, { maxLength: 4 }),
+    fc.constantFrom('utf8', 'latin1'),
+    fc.integer({ min: 1, max: 12 }),
+    (records, encoding, chunkBytes) => {
+      const bytes = Buffer.from(['A,B,C', ...records].join('\r\n'));
+      const options = { delimiter: ',', encoding, headerLine: 1 };
+      const { rows } = readInChunks(bytes, options, bytes.length + 1, limits);
+      expect(readInChunks(bytes, options, chunkBytes, limits)).toEqual({
+        headerFields: ['A', 'B', 'C'],
+        rows,
+      });
+    },
+  );
+  fc.assert(property, { seed: SEED, numRuns: 1000 });
 });
 
 test('random bytes give rows or a refusal that names a cause', async () => {

@@ -45,3 +45,17 @@ test.each([0, 39, 40, 41, 100])(
     expect([itemCount, items.length]).toEqual([hitCount, hitCount]);
   },
 );
+
+test('a deleted row is not counted', async () => {
+  const app = await launchTestApp();
+  const { table } = await seedNotes(app, ['flooded', 'flooded']);
+  const [row] = await app.storage.loadRows(table);
+  await app.controllers.edits.deleteRow({ tableId: table.id, rowId: row.id });
+  expect(await app.storage.countSearchHits(table, { query: 'flood' })).toBe(1);
+});
+
+test('Cyrillic text is folded to lower case without accents', () => {
+  expect(foldForSearch('МУФТА Йошкар-Ола, ёлочный')).toBe(
+    'муфта иошкар-ола, елочныи',
+  );
+});

@@ -3,6 +3,7 @@ import { createCsvFormatter } from '../../Core/Csv/CsvFormatter';
 import { getDefaultDelimiter } from '../../Core/ExportOptions';
 import { sumBy } from '../../Core/Sums';
 import { createProgressTracker } from '../Shared/ProgressTracker';
+import { appendTextParts } from './TextFiles';
 
 /**
  * Creates the CSV file at `path` with its header, and resolves its writer.
@@ -13,7 +14,7 @@ export const createCsvFile = async (storage, path, columns, format) => {
   await storage.writeFile(path, encodeUtf8(formatter.formatHeader()));
   return {
     appendRows: valueLists =>
-      storage.appendFile(path, encodeUtf8(formatter.formatRows(valueLists))),
+      appendTextParts(storage, path, formatter.formatRows(valueLists)),
     getGuardedCellCount: formatter.getGuardedCellCount,
   };
 };

@@ -47,8 +47,8 @@ export const previewCsvFile = async (
     ...preview,
     columnNames,
     columns: isRemembered
-      ? restoreColumns(settings, columnNames, rows)
-      : suggestColumns(columnNames, rows),
+      ? await restoreColumns(settings, sample, storage.yieldToEventLoop)
+      : await suggestColumns(sample, storage.yieldToEventLoop),
     isRemembered,
     firstRows: rows
       .slice(0, PREVIEW_ROW_COUNT)

@@ -31,10 +31,7 @@ const readSample = async (storage, { path, size, options }) => {
         rows.length >= PREVIEW_ROW_COUNT &&
         (fractionRead * size >= SAMPLE_BYTES ||
           rows.length * headerFields.length >= SAMPLE_CELL_COUNT);
-    } else if (
-      batch.length > 0 &&
-      rowCount / fractionRead < PROJECTED_ROW_LIMIT
-    ) {
+    } else if (rowCount / fractionRead < PROJECTED_ROW_LIMIT) {
       stopReading();
     }
   };
@@ -57,11 +54,15 @@ const readSample = async (storage, { path, size, options }) => {
  * `sample` is `{ columnNames, rows, hasAllRows }`, or null beside an `error`
  * that other options may resolve. Any other error is thrown.
  */
-export const sampleCsvFile = async (storage, path, chosenOptions) => {
+export const sampleCsvFile = async (storage, path, chosenOptions = {}) => {
   const size = await storage.getFileSize(path);
   requireFileSize(size);
   const head = await storage.readFile(path, HEAD_BYTES);
-  const options = detectReadingOptions(head, chosenOptions);
+  const options = await detectReadingOptions(
+    head,
+    chosenOptions,
+    storage.yieldToEventLoop,
+  );
   const firstLines = listFirstLines(head, options.encoding);
 
   try {

@@ -2,9 +2,11 @@ import { AppError } from '../AppError';
 import { decodeText } from './Decoding';
 import { getUsedWidth, parseFields } from './FieldParser';
 import { IMPORT_LIMITS } from './ImportLimits';
+import { createRecordParser } from './RecordParser';
 import { createRecordSplitter } from './RecordSplitter';
 
-const RECORDS_PER_BATCH = 250;
+const CELLS_PER_BATCH = 4000;
+const MAX_RECORDS_PER_BATCH = 250;
 // PDF, rich text, HTML and XML have no NUL in their first line.
 const OTHER_FORMAT_SIGNATURE = /^(%PDF-|\{\\rtf|<!doctype |<html[ >]|<\?xml )/i;
 
@@ -12,15 +14,11 @@ const OTHER_FORMAT_SIGNATURE = /^(%PDF-|\{\\rtf|<!doctype |<html[ >]|<\?xml )/i;
  * A streaming reader: after each `appendChunk`, call `readRows` until it
  * returns null. It throws for the first faulty record, whatever the chunk size.
  */
-export const createCsvReader = (
-  { delimiter, encoding, headerLine },
-  { maxRecordBytes, maxRowCount, maxColumnCount } = IMPORT_LIMITS,
-) => {
-  const splitter = createRecordSplitter({
-    delimiter,
-    headerLine,
-    maxRecordBytes,
-  });
+export const createCsvReader = (options, limits = IMPORT_LIMITS) => {
+  const { delimiter, encoding, headerLine } = options;
+  const { maxRecordBytes, maxRowCount, maxColumnCount } = limits;
+  const splitter = createRecordSplitter({ ...options, ...limits });
+  const parseRecord = createRecordParser(options, maxRecordBytes);
   let headerFields = null;
   let columnCount = 0;
   let rowCount = 0;
@@ -31,24 +29,12 @@ export const createCsvReader = (
     const records = [];
     while (!needsChunk && records.length < maxCount) {
       const record = splitter.readRecord();
-      if (record === null) {
-        needsChunk = true;
-      } else if (record.binary !== '') {
+      needsChunk = record === null || !record.endsRecord;
+      if (record !== null && record.binary !== '') {
         records.push(record);
       }
     }
     return records;
-  };
-
-  const decodeRecord = ({ binary, line, errorKind }) => {
-    if (errorKind !== null) {
-      throw new AppError(errorKind, { line, limit: maxRecordBytes });
-    }
-    const text = decodeText(binary, encoding);
-    if (text === null) {
-      throw new AppError('csvNotUtf8', { line });
-    }
-    return text;
   };
 
   const extendColumnCount = (width, line) => {
@@ -68,16 +54,16 @@ export const createCsvReader = (
       if (binary.includes('\0') || OTHER_FORMAT_SIGNATURE.test(binary)) {
         throw new AppError('csvNotText');
       }
-      const text = decodeRecord(record);
-      const fields = line < headerLine ? [] : parseFields(text, delimiter)[0];
-      extendColumnCount(getUsedWidth(fields), line);
-      headerFields = columnCount > 0 ? fields : null;
+      const header = parseRecord(record);
+      if (header?.usedWidth > 0) {
+        extendColumnCount(header.usedWidth, line);
+        headerFields = header.fields;
+      }
     }
   };
 
-  /** Validates and counts a row. Returns false for one without any value. */
-  const acceptRow = (fields, line) => {
-    const width = getUsedWidth(fields);
+  /** Validates and counts a row by its used `width`. Returns false for a blank one. */
+  const acceptRow = (width, line) => {
     if (width > headerFields.length) {
       throw new AppError('csvTooManyFields', {
         line,
@@ -95,20 +81,29 @@ export const createCsvReader = (
     return width > 0;
   };
 
+  const parseRowsSeparately = records =>
+    records.flatMap(record => {
+      const row = parseRecord(record);
+      return row !== null && acceptRow(row.usedWidth, record.line)
+        ? [row.fields]
+        : [];
+    });
+
+  /** Whole and valid `records` share one papaparse call. */
   const parseRows = records => {
-    const text = records.some(record => record.errorKind !== null)
+    const text = records.some(record => record.isFragment || record.errorKind)
       ? null
       : decodeText(records.map(record => record.binary).join('\n'), encoding);
-    if (text === null) {
-      // One of these calls throws, for the first faulty record.
-      for (const record of records) {
-        acceptRow(parseFields(decodeRecord(record), delimiter)[0], record.line);
-      }
-    }
-    return parseFields(text, delimiter).filter((fields, index) =>
-      acceptRow(fields, records[index].line),
-    );
+    return text === null
+      ? parseRowsSeparately(records)
+      : parseFields(text, delimiter).filter((fields, index) =>
+          acceptRow(getUsedWidth(fields), records[index].line),
+        );
   };
+
+  // A valid record can end with a million blank fields.
+  const truncateRow = fields =>
+    fields.length > maxColumnCount ? fields.slice(0, maxColumnCount) : fields;
 
   return {
     appendChunk: (binary, isLastChunk) => {
@@ -117,15 +112,20 @@ export const createCsvReader = (
       needsChunk = false;
     },
 
-    /** Returns the next rows as arrays of fields, neither padded nor cut. */
+    /** Returns the next rows as arrays of fields, not fitted to the header. */
     readRows: () => {
       readHeader();
       if (headerFields === null && hasLastChunk) {
         const kind = headerLine === 1 ? 'csvEmpty' : 'csvHeaderMissing';
         throw new AppError(kind, { line: headerLine });
       }
-      const records = readRecords(RECORDS_PER_BATCH);
-      return records.length > 0 ? parseRows(records) : null;
+      const records = readRecords(
+        Math.min(
+          MAX_RECORDS_PER_BATCH,
+          Math.ceil(CELLS_PER_BATCH / columnCount),
+        ),
+      );
+      return records.length > 0 ? parseRows(records).map(truncateRow) : null;
     },
 
     /** Omits the unnamed columns at the end that have held no value so far. */

@@ -1,15 +1,21 @@
 // A spreadsheet runs a cell that starts with one of these characters, unless an
 // apostrophe precedes it.
-export const FORMULA_START = /^'*[=+\-@\t\r]/;
-const GUARDED_START = /^'+[=+\-@\t\r]/;
+const FORMULA_CHARACTERS = '-=+@\t\r';
 const NUMBER_OR_DASHES = /^(-+|[+-](\d+([.,]\d*)?|[.,]\d+)([eE][+-]?\d+)?) *$/;
+
+/** Matches every value that `guardValue` changes. */
+export const GUARDABLE_START = new RegExp(`^[${FORMULA_CHARACTERS}']`);
+
+// Unlike a pattern with `'*`, this does not backtrack through the apostrophes.
+const hasFormulaStart = value => {
+  const index = value.search(/[^']/);
+  return index !== -1 && FORMULA_CHARACTERS.includes(value[index]);
+};
 
 /** Prefixes an apostrophe to a `value` that a spreadsheet would run. */
 export const guardValue = value =>
-  FORMULA_START.test(value) && !NUMBER_OR_DASHES.test(value)
-    ? `'${value}`
-    : value;
+  hasFormulaStart(value) && !NUMBER_OR_DASHES.test(value) ? `'${value}` : value;
 
 /** The inverse of `guardValue`. */
 export const unguardValue = value =>
-  GUARDED_START.test(value) ? value.slice(1) : value;
+  value[0] === "'" && hasFormulaStart(value) ? value.slice(1) : value;

@@ -1,6 +1,8 @@
 import { hasRange } from '../Cells';
 import { createColumn, getColumnDefinition } from '../Columns';
 import { MAX_COLUMN_NAME_LENGTH } from '../Limits';
+import { createBlockLimiter } from '../Scheduling';
+import { sumBy } from '../Sums';
 import { findUniqueName, isBlank, toComparisonKey } from '../Text';
 import { suggestHierarchy } from './HierarchySuggestion';
 import {
@@ -17,6 +19,9 @@ import { suggestType } from './TypeSuggestion';
 //   fillRatio        the share of the sampled rows that have a value
 //   defaultType      the type that the preview preselected
 //   isTypeConfirmed  whether the user chose that type in an earlier import
+
+const CELLS_PER_BLOCK = 4000;
+const CHARACTERS_PER_BLOCK = 128 * 1024;
 
 export const hasSource = column => column.sourceIndex !== undefined;
 
@@ -42,28 +47,45 @@ export const applyNumberStatistics = (column, statistics) => {
       };
 };
 
-const createImportColumn = (settings, rows) => {
-  const filledValues = rows
-    .map(fields => fields[settings.sourceIndex] ?? '')
-    .filter(value => !isBlank(value));
+const createImportColumn = (settings, filledValues, rowCount) => {
   const distinctValues = [...new Set(filledValues)];
   const type = settings.type ?? suggestType(settings.name, filledValues);
   const column = createColumn({
     ...settings,
     type,
     defaultType: type,
-    fillRatio: filledValues.length / Math.max(1, rows.length),
+    fillRatio: filledValues.length / Math.max(1, rowCount),
   });
   return type === 'number'
     ? applyNumberStatistics(column, getNumberStatistics(distinctValues))
     : column;
 };
 
-/** Returns import columns with types and a hierarchy that suit the sample `rows`. */
-export const suggestColumns = (columnNames, rows) => {
-  const columns = columnNames.map((name, sourceIndex) =>
-    createImportColumn({ name, sourceIndex }, rows),
-  );
+/** Returns the async `buildColumn(settings)` for the sample `rows`. */
+const createColumnBuilder = (rows, yieldToEventLoop) => {
+  const addWork = createBlockLimiter(yieldToEventLoop);
+  return async settings => {
+    const filledValues = rows
+      .map(fields => fields[settings.sourceIndex] ?? '')
+      .filter(value => !isBlank(value));
+    const characterCount = sumBy(filledValues, value => value.length);
+    await addWork(
+      rows.length / CELLS_PER_BLOCK + characterCount / CHARACTERS_PER_BLOCK,
+    );
+    return createImportColumn(settings, filledValues, rows.length);
+  };
+};
+
+/** Resolves import columns with types and a hierarchy that suit the sample `rows`. */
+export const suggestColumns = async (
+  { columnNames, rows },
+  yieldToEventLoop,
+) => {
+  const buildColumn = createColumnBuilder(rows, yieldToEventLoop);
+  const columns = [];
+  for (const [sourceIndex, name] of columnNames.entries()) {
+    columns.push(await buildColumn({ name, sourceIndex }));
+  }
   const levels = suggestHierarchy(columns, rows);
   return columns.map(column =>
     levels.includes(column)
@@ -100,22 +122,30 @@ export const updateColumnSettings = (settingsList, columns) => {
 };
 
 /**
- * Returns import columns from remembered `settingsList`. A column that was left
+ * Resolves import columns from remembered `settingsList`. A column that was left
  * out before is offered again, because no default may discard values.
  */
-export const restoreColumns = (settingsList, columnNames, rows) => {
-  const columns = settingsList.map(settings =>
-    hasSource(settings)
-      ? createImportColumn(settings, rows)
-      : createColumn(settings),
-  );
+export const restoreColumns = async (
+  settingsList,
+  { columnNames, rows },
+  yieldToEventLoop,
+) => {
+  const buildColumn = createColumnBuilder(rows, yieldToEventLoop);
+  const columns = [];
+  for (const settings of settingsList) {
+    columns.push(
+      hasSource(settings)
+        ? await buildColumn(settings)
+        : createColumn(settings),
+    );
+  }
   const restoredIndexes = new Set(columns.map(column => column.sourceIndex));
-  columnNames.forEach((name, sourceIndex) => {
+  for (const [sourceIndex, name] of columnNames.entries()) {
     if (!restoredIndexes.has(sourceIndex)) {
       const settings = { name: findFreeName(name, columns), sourceIndex };
-      columns.splice(sourceIndex, 0, createImportColumn(settings, rows));
+      columns.splice(sourceIndex, 0, await buildColumn(settings));
     }
-  });
+  }
   return columns;
 };
 

@@ -8,6 +8,8 @@ import {
 
 export const IMPORT_LIMITS = {
   maxRecordBytes: MAX_RECORD_BYTES,
+  // Not a refusal: a longer record is parsed in fragments.
+  maxPendingBytes: 4 * 1024,
   maxRowCount: MAX_IMPORT_ROWS,
   maxColumnCount: MAX_COLUMNS_PER_TABLE,
 };

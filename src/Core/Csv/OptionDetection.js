@@ -1,4 +1,5 @@
 import { AppError } from '../AppError';
+import { createBlockLimiter } from '../Scheduling';
 import { isBlank, normalizeName } from '../Text';
 import { decodeText, removeByteOrderMark } from './Decoding';
 import { getUsedWidth, parseFields } from './FieldParser';
@@ -11,12 +12,19 @@ import { createRecordSplitter, LINE_BREAKS } from './RecordSplitter';
 const DELIMITERS = [',', ';', '\t'];
 const SEPARATOR_LINE = /^"?sep=([^\r\n])"?[,;\t ]*(\r|\n|$)/i;
 const SAMPLE_RECORD_COUNT = 60;
+const RECORDS_PER_BLOCK = 250;
+const BYTES_PER_BLOCK = 8 * 1024;
 const MAX_LINE_LABEL_LENGTH = 100;
 
-const readSampleRecords = (head, delimiter, headerLine) => {
+const readSampleRecords = async (
+  head,
+  { delimiter, headerLine },
+  yieldToEventLoop,
+) => {
   const splitter = createRecordSplitter({ delimiter, headerLine });
   splitter.appendChunk(head, true);
   const records = [];
+  const addWork = createBlockLimiter(yieldToEventLoop);
   let followsBlankLine = false;
 
   while (records.length < SAMPLE_RECORD_COUNT) {
@@ -25,6 +33,7 @@ const readSampleRecords = (head, delimiter, headerLine) => {
       break;
     }
     const { binary, line, errorKind } = record;
+    await addWork(1 / RECORDS_PER_BLOCK + binary.length / BYTES_PER_BLOCK);
     const isParsable =
       line >= headerLine && errorKind === null && binary !== '';
     const fields = isParsable ? parseFields(binary, delimiter)[0] : [binary];
@@ -44,8 +53,11 @@ const getDelimiterFrequency = fields =>
     .slice(1)
     .reduce((sum, field) => sum + (field[0] === ' ' ? 0.25 : 1), 0);
 
-const evaluateDelimiter = (head, delimiter, { firstLine, isHeaderChosen }) => {
-  const records = readSampleRecords(head, delimiter, firstLine);
+const evaluateDelimiter = (
+  records,
+  delimiter,
+  { firstLine, isHeaderChosen },
+) => {
   const header = records[isHeaderChosen ? 0 : findHeaderIndex(records)];
   const headerFields = header?.fields ?? [];
   const fittingRecords = records.filter(
@@ -83,7 +95,11 @@ const chooseCandidate = candidates => {
 };
 
 /** Completes `chosenOptions` to `{ delimiter, encoding, headerLine }`. */
-export const detectReadingOptions = (head, chosenOptions = {}) => {
+export const detectReadingOptions = async (
+  head,
+  chosenOptions,
+  yieldToEventLoop,
+) => {
   const declaredDelimiter = SEPARATOR_LINE.exec(removeByteOrderMark(head))?.[1];
   const knownDelimiter = chosenOptions.delimiter ?? declaredDelimiter;
   if (knownDelimiter && !DELIMITERS.includes(knownDelimiter)) {
@@ -94,9 +110,13 @@ export const detectReadingOptions = (head, chosenOptions = {}) => {
     firstLine: chosenOptions.headerLine ?? (declaredDelimiter ? 2 : 1),
     isHeaderChosen: chosenOptions.headerLine !== undefined,
   };
-  const { delimiter, headerLine } = chooseCandidate(
-    delimiters.map(candidate => evaluateDelimiter(head, candidate, start)),
-  );
+  const candidates = [];
+  for (const delimiter of delimiters) {
+    const options = { delimiter, headerLine: start.firstLine };
+    const records = await readSampleRecords(head, options, yieldToEventLoop);
+    candidates.push(evaluateDelimiter(records, delimiter, start));
+  }
+  const { delimiter, headerLine } = chooseCandidate(candidates);
   return { delimiter, encoding: chosenOptions.encoding ?? 'utf8', headerLine };
 };
 

@@ -5,6 +5,8 @@ const IMAGE_FILE_NAME = /^[^/\\:]+\.(jpe?g|png|heic|webp)\s*$/i;
 // "n/a", "-" or "#DIV/0!". A few of them do not decide a column's type.
 const PLACEHOLDER = /^(#|[^\d.]*$)/;
 const MIN_CONTENT_RATIO = 0.9;
+// A longer value is text, and testing it would block the JS thread.
+const MAX_TYPED_VALUE_LENGTH = 32 * 1024;
 
 // In order of precedence: "Photo date" is a date.
 const NAME_WORDS_BY_TYPE = {
@@ -30,6 +32,9 @@ const PREDICATES_BY_TYPE = {
 };
 
 const suggestTypeFromValues = values => {
+  if (values.some(value => value.length > MAX_TYPED_VALUE_LENGTH)) {
+    return 'text';
+  }
   const contentValues = values.filter(value => !PLACEHOLDER.test(value));
   const toleratesPlaceholders =
     contentValues.length >= values.length * MIN_CONTENT_RATIO;

@@ -22,11 +22,14 @@ export const createReader = database => {
   const loadCellPages = (table, options) => {
     const filter = buildRowFilter(table, options);
     return database.query(
-      `SELECT position AS "order", id, cells FROM (
-         SELECT position, id, cells, sum(octet_length(cells))
-           OVER (ORDER BY position, id ROWS UNBOUNDED PRECEDING) AS endOffset
-         FROM ${filter.sql} ORDER BY position, id LIMIT ?)
-       WHERE endOffset - octet_length(cells) < ? ORDER BY position, id`,
+      `SELECT r.position AS "order", r.id, r.cells FROM (
+         SELECT row_key, sum(byteCount) OVER (
+           ORDER BY position, id ROWS UNBOUNDED PRECEDING) - byteCount AS startOffset
+         FROM (
+           SELECT row_key, position, id, octet_length(cells) AS byteCount
+           FROM ${filter.sql} ORDER BY position, id LIMIT ?))
+       CROSS JOIN table_rows r USING (row_key)
+       WHERE startOffset < ? ORDER BY startOffset`,
       [
         ...filter.params,
         PAGES_PER_QUERY * getPageSize(table),

@@ -1,8 +1,8 @@
 import { reconcilePhotos } from '../../Core/Photos';
 import {
+  buildSearchTexts,
   createPathBuilder,
   createRowCounter,
-  getSearchText,
 } from '../../Core/RowIndex';
 import { savePhotoRecords } from './PhotoStore';
 import { BULK_ITEMS, TABLE_KEY } from './SqlFragments';
@@ -64,7 +64,7 @@ const toRowItems = (table, rows) => {
   ]);
 };
 
-export const createWriter = batch => {
+export const createWriter = (batch, { yieldToEventLoop }) => {
   const movePhotoFiles = (table, row) => {
     const reconciledRow = reconcilePhotos(table, row);
     reconciledRow.photos.forEach((photo, index) => {
@@ -88,10 +88,11 @@ export const createWriter = batch => {
         [table.id],
         toRowItems(table, reconciledRows),
       );
+      const searchTexts = await buildSearchTexts(rows, yieldToEventLoop);
       await batch.addBulkStatement(
         UPSERT_SEARCH_TEXTS,
         [table.id],
-        rows.map(row => [row.order, row.id, getSearchText(row)]),
+        rows.map((row, index) => [row.order, row.id, searchTexts[index]]),
       );
       const photos = reconciledRows.flatMap(row => row.photos);
       await savePhotoRecords(batch, table, photos);
