@@ -4,20 +4,16 @@ import Card from '../../../Controls/Card';
 import RadioCard from '../../../Controls/RadioCard';
 import RadioGroup from '../../../Controls/RadioGroup';
 import StatusTag from '../../../Controls/StatusTag';
-import { MAX_PHOTOS_PER_CELL } from '../../../Core/Limits';
 import { SPACING } from '../../../Themes/Metrics';
 import {
   describeAuthor,
+  describeConflict,
   describeLocation,
-  describeSubject,
-  describeValue,
 } from './ItemTexts';
-
-const PHOTOS_HINT = `A field holds ${MAX_PHOTOS_PER_CELL} photos. The side that you choose keeps all of its own, and the other fills what room is left. The rest are removed.`;
 
 /** `choice` is 'local', 'incoming' or null. */
 const ConflictItem = ({ item, choice, incomingLabel, onChoose }) => {
-  const subject = describeSubject(item);
+  const { subject, explanation, describeChoice } = describeConflict(item);
   const location = describeLocation(item);
   const labelsBySide = { local: 'On this phone', incoming: incomingLabel };
 
@@ -44,16 +40,13 @@ const ConflictItem = ({ item, choice, incomingLabel, onChoose }) => {
         </View>
         <AppText variant="caption">{location}</AppText>
       </View>
-      <RadioGroup
-        label={`${subject}, ${location}`}
-        isLabelHidden
-        hint={item.type === 'photos' ? PHOTOS_HINT : null}
-      >
+      {explanation ? <AppText>{explanation}</AppText> : null}
+      <RadioGroup label={`${subject}, ${location}`} isLabelHidden>
         {Object.entries(labelsBySide).map(([side, label]) => (
           <RadioCard
             key={side}
-            title={describeValue(item, side)}
-            aria-label={`${label}: ${describeValue(item, side)}`}
+            title={describeChoice(side)}
+            aria-label={`${label}: ${describeChoice(side)}`}
             hint={[label, describeAuthor(item[side])]
               .filter(Boolean)
               .join('\n')}

@@ -1,6 +1,9 @@
 import { describeColumn } from '../../../Controls/ColumnEditor/ColumnLabels';
 import { COLUMN_TYPE_OPTIONS } from '../../../Controls/ColumnTypes';
+import { NOT_APPLICABLE } from '../../../Core/Cells';
 import { parseReview } from '../../../Core/Fields';
+import { MAX_PHOTOS_PER_CELL } from '../../../Core/Limits';
+import { splitNameList } from '../../../Core/Photos';
 import { isBlank } from '../../../Core/Text';
 import { formatNodePath } from '../../../Utils/ActionDescriptions';
 import {
@@ -19,6 +22,15 @@ const describeCell = value => {
     return '(empty)';
   }
   return ellipsizeEnd(value, MAX_SHOWN_LENGTH);
+};
+
+const describePhotos = value => {
+  if (isBlank(value)) {
+    return 'No photos';
+  }
+  return value === NOT_APPLICABLE
+    ? value
+    : formatCount(splitNameList(value).length, 'photo');
 };
 
 const describeReview = value => {
@@ -44,15 +56,11 @@ const describeDefinition = column =>
 
 const VALUE_DESCRIBERS_BY_TYPE = {
   cell: describeCell,
-  photos: value =>
-    isBlank(value)
-      ? 'No photos'
-      : formatCount(value.split('|').length, 'photo'),
-  deletion: value => (value === 'deleted' ? 'Row deleted' : 'Row kept'),
+  photos: describePhotos,
+  deletion: value => (value === 'deleted' ? 'Row deleted' : 'In the table'),
   review: describeReview,
   gone: value => (value ? 'Not in the design' : 'In the design'),
-  column: value =>
-    value === null ? 'Column deleted' : describeDefinition(value),
+  column: describeDefinition,
 };
 
 const SUBJECTS_BY_TYPE = {
@@ -67,6 +75,56 @@ export const describeValue = (item, side) =>
 
 export const describeSubject = ({ type, columnName }) =>
   SUBJECTS_BY_TYPE[type] ?? columnName;
+
+const describeColumnConflict = item => {
+  const subject = `Column ${item.columnName}`;
+  if (item.local.value !== null && item.incoming.value !== null) {
+    return {
+      subject,
+      explanation:
+        'Its settings were changed on both phones. The values stay whichever you choose.',
+      describeChoice: side => describeValue(item, side),
+    };
+  }
+  return {
+    subject,
+    explanation:
+      'It was deleted on one phone and filled in or changed on the other.',
+    describeChoice: side =>
+      item[side].value === null
+        ? 'Delete the column and its values'
+        : 'Keep the column and its values',
+  };
+};
+
+/** Returns `{ subject, explanation, describeChoice(side) }`. A value needs no explanation. */
+export const describeConflict = item => {
+  switch (item.type) {
+    case 'column':
+      return describeColumnConflict(item);
+    case 'deletion':
+      return {
+        subject: 'Deleted row',
+        explanation: 'It was deleted on one side and edited on the other.',
+        describeChoice: side =>
+          item[side].value === 'deleted'
+            ? 'Delete the row'
+            : 'Keep the edited row',
+      };
+    case 'photos':
+      return {
+        subject: item.columnName,
+        explanation: `Together there are more than the ${MAX_PHOTOS_PER_CELL} photos that a field holds. Choose whose come first. The others fill the room left, and the rest are removed.`,
+        describeChoice: side => `${describeValue(item, side)} first`,
+      };
+    default:
+      return {
+        subject: describeSubject(item),
+        explanation: null,
+        describeChoice: side => describeValue(item, side),
+      };
+  }
+};
 
 export const describeLocation = ({ tableName, nodeLabels, rowLabel }) =>
   formatNodePath([tableName, ...nodeLabels, ...(rowLabel ? [rowLabel] : [])]);

@@ -23,7 +23,8 @@ const EMPTY_TEXTS_BY_LIST = {
   changed: 'No values are changed.',
   conflict: 'No conflicts.',
 };
-const CONFLICT_HINT = 'The value that you don’t choose stays in the history.';
+const CONFLICT_HINT =
+  'A value that you don’t choose stays in its row’s history.';
 
 const getItemKey = item => String(item.id);
 
