@@ -1,7 +1,11 @@
 import { AppError } from '../Core/AppError';
 import { toStoredValue } from '../Core/Cells';
 import { findColumn } from '../Core/Columns';
-import { getHierarchyValues } from '../Core/Hierarchy';
+import {
+  getCommonDepth,
+  getHierarchyValues,
+  getRowPath,
+} from '../Core/Hierarchy';
 import { getRowLabel } from '../Core/Labels';
 import {
   createHistoryEntry,
@@ -21,10 +25,12 @@ import { loadTableAndRow } from './Shared/Scopes';
 const ESTIMATED_RECORD_BYTES = 200;
 const MAX_ENTRIES_PER_PAGE = 100;
 
-/** A `target` is `{ reportId }`, with `tableId` and `rowId` for one row. */
+/**
+ * A `target` is `{ reportId }`, with `tableId` and `rowId` for one row, or with
+ * `groupChangeKey`, a group's `changeKey`, for the entries of that group.
+ */
 export const createHistoryController = ({ storage, settings }) => {
-  const loadEntryPage = async (report, target, options) => {
-    const changes = await storage.loadHistoryChanges(target, options);
+  const createEntries = async (report, changes) => {
     const entriesByKey = new Map();
     for (const tableId of new Set(changes.map(change => change.tableId))) {
       const table = report.tables.find(({ id }) => id === tableId);
@@ -41,6 +47,24 @@ export const createHistoryController = ({ storage, settings }) => {
       }
     }
     return changes.map(change => entriesByKey.get(change.changeKey));
+  };
+
+  const loadEntryPage = async (report, target, options) =>
+    createEntries(report, await storage.loadHistoryChanges(target, options));
+
+  /** The depth of the deepest node that holds every row of `group`. */
+  const loadGroupDepth = async (report, group) => {
+    const table = report.tables.find(({ id }) => id === group.tableId);
+    const rows = await storage.loadRowsById(table, [
+      group.firstRowId,
+      group.rowId,
+    ]);
+    // For a whole table's fill, its first and last row avoid reading the rest.
+    if (getCommonDepth(...rows.map(row => getRowPath(table, row))) === 0) {
+      return 0;
+    }
+    const range = await storage.loadGroupPathRange(group.changeKey);
+    return getCommonDepth(range.minPath, range.maxPath);
   };
 
   const requirePhotoFiles = async (row, column, value) => {
@@ -96,6 +120,23 @@ export const createHistoryController = ({ storage, settings }) => {
      */
     loadEntries: async (target, options) =>
       loadEntryPage(await storage.loadReport(target.reportId), target, options),
+
+    /**
+     * As `loadEntries` for a report, with one entry for each group of
+     * `storage.loadChangeGroups`. Its `nodeLabels` are those that its rows share.
+     */
+    loadGroups: async (reportId, options) => {
+      const report = await storage.loadReport(reportId);
+      const groups = await createEntries(
+        report,
+        await storage.loadChangeGroups(reportId, options),
+      );
+      for (const group of groups.filter(({ rowCount }) => rowCount > 1)) {
+        const depth = await loadGroupDepth(report, group);
+        group.nodeLabels = group.nodeLabels.slice(0, depth);
+      }
+      return groups;
+    },
 
     /** Resolves the result of `getRestoreOptions`, with `isRowDeleted`. */
     loadRestoreOptions: async entry => {

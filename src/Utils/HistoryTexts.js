@@ -38,15 +38,19 @@ const FORMATTERS_BY_FIELD = new Map([
   ],
 ]);
 
-const getTitle = ({ field, column, kind, newValue }) => {
+const getTitle = ({ field, column, kind, newValue, rowCount }) => {
+  const subject = rowCount > 1 ? 'Rows' : 'Row';
   switch (field) {
     case EXISTS_FIELD:
       if (newValue !== FLAG_SET) {
-        return 'Row deleted';
+        return `${subject} deleted`;
+      }
+      if (kind === 'merged') {
+        return `${subject} kept`;
       }
       return ['undone', 'restored'].includes(kind)
-        ? 'Row restored'
-        : 'Row added';
+        ? `${subject} restored`
+        : `${subject} added`;
     case REVIEW_FIELD:
       return 'Review';
     case GONE_FROM_DESIGN_FIELD:

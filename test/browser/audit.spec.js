@@ -1,4 +1,6 @@
 import { readPdf } from '../support/readPdf';
+import { AuditPage } from './pages/AuditPage';
+import { openSpliceSheet } from './pages/ColumnRunPage';
 import {
   openPlantedReport,
   PLANTED_COUNTS,
@@ -149,6 +151,36 @@ test('History shows each change, restores an earlier value and exports as CSV', 
   expect(file.name).toBe('Audit_history.csv');
   expect(String(file.content)).toContain(
     ',Audit,North,F1 · 0.1,Loss,0.1,0.9,Typed',
+  );
+});
+
+test('History shows a fill as one entry, which opens its rows for a restore', async ({
+  page,
+}) => {
+  const tree = await openSpliceSheet(page, 3);
+  const audit = new AuditPage(page);
+  const sheet = await tree.openFill('Loss');
+  await sheet.getByRole('button', { name: 'N/A' }).click();
+  await sheet.getByRole('button', { name: 'Fill 3 rows' }).click();
+  await audit.goBackTo('Report overview');
+
+  await audit.openScreen('History');
+  await expect(audit.historyEntries).toHaveText([
+    /Loss.*Filled.*\(empty\) → N\/A.*CL-1 › Feeder.*3 rows/,
+    /Rows added.*3 rows/,
+  ]);
+  await audit.historyEntries.first().click();
+  await expect(audit.historyEntries).toHaveText([
+    /3 · Green/,
+    /2 · Orange/,
+    /1 · Blue/,
+  ]);
+  await audit.historyEntries.last().click();
+  await audit.getButton('Restore to empty').click();
+  await audit.goBackTo('History');
+
+  await expect(audit.historyEntries.filter({ hasText: 'Restored' })).toHaveText(
+    /N\/A → \(empty\).*1 · Blue/,
   );
 });
 

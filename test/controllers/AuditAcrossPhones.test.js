@@ -1,6 +1,12 @@
 import { describeHistoryEntry } from '../../src/Utils/HistoryTexts';
 import { mergeFrom, startJob } from '../support/HandOvers';
-import { readColumn, reviewRow, typeValue } from '../support/JobActions';
+import {
+  deleteRow,
+  loadColumn,
+  readColumn,
+  reviewRow,
+  typeValue,
+} from '../support/JobActions';
 
 const loadPunchList = ({ controllers, reportId }) =>
   controllers.problems.loadProblems({ reportId }, { kind: 'redo', limit: 60 });
@@ -82,4 +88,26 @@ describe('a value that the crew typed', () => {
     });
     expect(await countRecentFills(office)).toBe(0);
   });
+});
+
+test('a crew’s fill is one entry in the office’s history', async () => {
+  await crew.controllers.fills.fillColumn({
+    tableId: crew.tableId,
+    columnId: (await loadColumn(crew, 'Loss')).id,
+    value: '0.1',
+  });
+  await mergeFrom(office, crew);
+  expect(
+    await office.controllers.history.loadGroups(office.reportId, { limit: 60 }),
+  ).toMatchObject([{ crew: 'Crew A', newValue: '0.1', rowCount: 3 }]);
+});
+
+test('a row kept over its deletion is not listed as added', async () => {
+  await deleteRow(office, 1);
+  await typeValue(crew, 1, 'Loss', '0.1');
+  await mergeFrom(office, crew, { choice: 'incoming' });
+  const decision = (await loadEntries(office)).find(
+    entry => entry.kind === 'merged',
+  );
+  expect(describeHistoryEntry(decision).title).toBe('Row kept');
 });

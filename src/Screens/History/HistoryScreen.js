@@ -8,10 +8,14 @@ import Screen from '../../Controls/Screen';
 import SegmentedControl from '../../Controls/SegmentedControl';
 import useControllers from '../../Hooks/useControllers';
 import useFileOutput from '../../Hooks/useFileOutput';
+import useOpenRoute from '../../Hooks/useOpenRoute';
 import useScopeLabel from '../../Hooks/useScopeLabel';
 import useStoredData from '../../Hooks/useStoredData';
 import { SPACING } from '../../Themes/Metrics';
-import { formatRowLocation } from '../../Utils/ActionDescriptions';
+import {
+  formatNodePath,
+  formatRowLocation,
+} from '../../Utils/ActionDescriptions';
 import HistoryItem from './Items/HistoryItem';
 import useEntryMenu from './useEntryMenu';
 
@@ -24,13 +28,31 @@ const ORIGIN_OPTIONS = [
 
 const getEntryKey = entry => String(entry.changeKey);
 
-/** The params are `{ reportId }`, with `tableId` and `rowId` for one row. */
+const getTitle = ({ rowId, groupChangeKey }) => {
+  if (rowId) {
+    return 'Row history';
+  }
+  return groupChangeKey ? 'Changed rows' : 'History';
+};
+
+const formatGroupLocation = ({ tableName, nodeLabels }, { includesTable }) =>
+  formatNodePath(
+    includesTable || nodeLabels.length === 0
+      ? [tableName, ...nodeLabels]
+      : nodeLabels,
+  );
+
+/** The params are a `target` of the history controller: a report, row or group. */
 const HistoryScreen = ({ route: { params: target } }) => {
   const { history } = useControllers();
   const { label, hasSeveralTables } = useScopeLabel(target);
   const { writeOutput, outputSheetProps } = useFileOutput();
   const openEntryMenu = useEntryMenu(target);
+  const openRoute = useOpenRoute();
   const [origin, setOrigin] = useState('all');
+  const { reportId } = target;
+  const isRowHistory = target.rowId !== undefined;
+  const isReportHistory = !isRowHistory && target.groupChangeKey === undefined;
   const { data: [newestEntry] = [] } = useStoredData(
     useCallback(
       () => history.loadEntries(target, { limit: 1 }),
@@ -38,34 +60,46 @@ const HistoryScreen = ({ route: { params: target } }) => {
     ),
   );
   const loadPage = useCallback(
-    ({ after, limit }) => history.loadEntries(target, { origin, after, limit }),
-    [history, target, origin],
+    ({ after, limit }) =>
+      isReportHistory
+        ? history.loadGroups(target.reportId, { origin, after, limit })
+        : history.loadEntries(target, { after, limit }),
+    [history, target, isReportHistory, origin],
   );
-  const isRowHistory = target.rowId !== undefined;
 
   const handleExport = () =>
     writeOutput('Exporting the history', options =>
       history.exportHistory(target, options),
     );
 
-  const renderEntry = ({ item: entry }) => (
-    <HistoryItem
-      entry={entry}
-      location={
-        isRowHistory
-          ? null
-          : formatRowLocation(entry, { includesTable: hasSeveralTables })
-      }
-      onPress={() => openEntryMenu(entry)}
-    />
-  );
+  const renderEntry = ({ item: entry }) => {
+    const locationOptions = { includesTable: hasSeveralTables };
+    return entry.rowCount > 1 ? (
+      <HistoryItem
+        entry={entry}
+        location={formatGroupLocation(entry, locationOptions)}
+        onPress={() =>
+          openRoute('History', { reportId, groupChangeKey: entry.changeKey })
+        }
+      />
+    ) : (
+      <HistoryItem
+        entry={entry}
+        location={
+          isRowHistory ? null : formatRowLocation(entry, locationOptions)
+        }
+        onPress={() => openEntryMenu(entry)}
+      />
+    );
+  };
 
   return (
     <Screen
-      title={isRowHistory ? 'Row history' : 'History'}
+      title={getTitle(target)}
       subtitle={isRowHistory ? newestEntry?.rowLabel : label}
       footer={
-        newestEntry && (
+        newestEntry &&
+        (isReportHistory || isRowHistory) && (
           <Button
             label="Export history"
             icon="export-variant"
@@ -75,7 +109,7 @@ const HistoryScreen = ({ route: { params: target } }) => {
         )
       }
     >
-      {isRowHistory ? null : (
+      {isReportHistory ? (
         <SegmentedControl
           isLabelHidden
           label="How it was changed"
@@ -84,7 +118,7 @@ const HistoryScreen = ({ route: { params: target } }) => {
           style={styles.filter}
           onChange={setOrigin}
         />
-      )}
+      ) : null}
       <PagedList
         key={origin}
         testID="history-list"

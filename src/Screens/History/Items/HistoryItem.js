@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../Controls/AppText';
+import Icon from '../../../Controls/Icon';
 import StatusTag from '../../../Controls/StatusTag';
 import Touchable from '../../../Controls/Touchable';
 import { EXISTS_FIELD } from '../../../Core/Fields';
@@ -14,6 +15,7 @@ import {
 import { describeHistoryEntry } from '../../../Utils/HistoryTexts';
 
 const MAX_VALUE_LENGTH = 160;
+const MIXED_VALUES_TEXT = '(various)';
 
 const abbreviateValue = (column, text) => {
   const photoNames =
@@ -27,8 +29,15 @@ const abbreviateValue = (column, text) => {
   return ellipsizeEnd(text, MAX_VALUE_LENGTH);
 };
 
+/** `entry` is one change, or a group with a `rowCount` above 1. */
 const HistoryItem = ({ entry, location, onPress }) => {
   const { title, oldText, newText, method } = describeHistoryEntry(entry);
+  const oldValue = entry.hasMixedOldValues
+    ? MIXED_VALUES_TEXT
+    : abbreviateValue(entry.column, oldText);
+  const newValue = entry.hasMixedNewValues
+    ? MIXED_VALUES_TEXT
+    : abbreviateValue(entry.column, newText);
 
   return (
     <Touchable testID="history-entry" style={styles.item} onPress={onPress}>
@@ -43,10 +52,8 @@ const HistoryItem = ({ entry, location, onPress }) => {
       </View>
       {entry.field === EXISTS_FIELD ? null : (
         <AppText tone="neutral">
-          {`${abbreviateValue(entry.column, oldText)} → `}
-          <AppText style={styles.newValue}>
-            {abbreviateValue(entry.column, newText)}
-          </AppText>
+          {`${oldValue} → `}
+          <AppText style={styles.newValue}>{newValue}</AppText>
         </AppText>
       )}
       {location ? (
@@ -57,6 +64,14 @@ const HistoryItem = ({ entry, location, onPress }) => {
       <AppText variant="caption">
         {`${entry.crew || 'Unnamed crew'} · ${formatDateTime(entry.createdAt)}`}
       </AppText>
+      {entry.rowCount > 1 ? (
+        <View style={styles.rowCount}>
+          <AppText variant="label" tone="primary">
+            {formatCount(entry.rowCount, 'row')}
+          </AppText>
+          <Icon name="chevron-right" tone="primary" />
+        </View>
+      ) : null}
     </Touchable>
   );
 };
@@ -65,6 +80,7 @@ const styles = StyleSheet.create({
   item: { gap: 2, padding: SPACING.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1 },
+  rowCount: { flexDirection: 'row', alignItems: 'center' },
   newValue: { fontWeight: '600' },
 });
 
