@@ -10,14 +10,16 @@ export const DELETE_STAGED_PAYLOADS = { sql: 'DELETE FROM staged_payloads' };
  * in a single call, so large payloads are staged in the database meanwhile,
  * which keeps memory flat.
  */
-export const createStatementBatch = (database, { canStage = true } = {}) => {
+export const createStatementBatch = (
+  database,
+  { canStage = true, maxPayloadLength = MAX_PAYLOAD_LENGTH_IN_MEMORY } = {},
+) => {
   const statements = [];
   let unstagedIndexes = [];
   let unstagedLength = 0;
   let hasStagedPayloads = false;
 
-  const exceedsMemoryLimit = () =>
-    unstagedLength > MAX_PAYLOAD_LENGTH_IN_MEMORY;
+  const exceedsMemoryLimit = () => unstagedLength > maxPayloadLength;
 
   const stagePayloads = async () => {
     const inserts = unstagedIndexes.map(index => {

@@ -1,6 +1,6 @@
 import { AppError, throwIfCancelled } from '../../Core/AppError';
 import { createRowLocator } from '../../Core/Labels';
-import { createId } from '../../Core/Ids';
+import { createShortId } from '../../Core/Ids';
 import {
   COLUMNS_ROW_ID,
   countRowItems,
@@ -99,7 +99,7 @@ export const createPreviews = storage => {
    * and `applyChanges(transaction, task)`, which resolves an action id or null.
    */
   const openPreview = async ({ kind, reportId }, compare) => {
-    const id = createId();
+    const id = createShortId();
     const writer = storage.createPreviewWriter();
     const recorder = createItemRecorder(writer, id);
     try {
