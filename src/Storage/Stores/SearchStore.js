@@ -52,10 +52,12 @@ export const createReader = database => {
     const query = foldForSearch(options.query.trim());
     const probe = chooseSearchProbe(query, await loadSampleTexts(table));
     const patterns = [...new Set([probe, query])].map(toGlobPattern);
+    // The unary plus defers the cursor's test to the rows that match.
     return {
-      sql: `s.table_key = ${TABLE_KEY} AND (s.position, s.row_id) > (?, ?)
-        ${'AND s.folded_text GLOB ? '.repeat(patterns.length)}`,
-      params: [table.id, after.order, after.id, ...patterns],
+      sql: `s.table_key = ${TABLE_KEY} AND s.position >= ?
+        ${'AND s.folded_text GLOB ? '.repeat(patterns.length)}
+        AND (+s.position, s.row_id) > (?, ?)`,
+      params: [table.id, after.order, ...patterns, after.order, after.id],
     };
   };
 
