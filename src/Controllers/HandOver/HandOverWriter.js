@@ -13,6 +13,7 @@ import { getRowSelection } from '../../Core/HandOver/Parts';
 import { createId } from '../../Core/Ids';
 import { isAddedRow } from '../../Core/Merge/RowKeys';
 import { sumBy } from '../../Core/Sums';
+import { splitIntoSlices } from '../../Core/Text';
 import { createCsvFile } from '../Output/CsvWriter';
 import {
   createProgressTracker,
@@ -24,6 +25,7 @@ import {
   createPhotosEntry,
   requirePhotoFiles,
 } from '../Output/ReportZip';
+import { appendTextParts } from '../Output/TextFiles';
 import { writeZip } from '../Output/ZipWriter';
 import { createChecksumWriter } from '../Shared/Checksums';
 import { createPhotoCollector } from './PhotoCollector';
@@ -67,7 +69,7 @@ const writeTableFiles = async ({ storage, settings }, output, table, task) => {
     const lines = rows.map(
       row => `${JSON.stringify(toRowRecord(table, row))}\n`,
     );
-    await rowsWriter.appendFile(rowsPath, encodeUtf8(lines.join('')));
+    await appendTextParts(rowsWriter, rowsPath, lines.flatMap(splitIntoSlices));
     rows.forEach(photos.addRow);
     counts.recordCount += rows.length;
     counts.rowCount += liveRows.length;
