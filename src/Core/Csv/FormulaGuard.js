@@ -8,8 +8,8 @@ export const GUARDABLE_START = new RegExp(`^[${FORMULA_CHARACTERS}']`);
 
 // Unlike a pattern with `'*`, this does not backtrack through the apostrophes.
 const hasFormulaStart = value => {
-  const index = value.search(/[^']/);
-  return index !== -1 && FORMULA_CHARACTERS.includes(value[index]);
+  const character = value[value[0] === "'" ? value.search(/[^']/) : 0];
+  return character !== undefined && FORMULA_CHARACTERS.includes(character);
 };
 
 /** Prefixes an apostrophe to a `value` that a spreadsheet would run. */

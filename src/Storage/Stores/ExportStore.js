@@ -9,31 +9,37 @@ const MAX_PAGE_BYTES = 128 * 1024;
 const PAGES_PER_QUERY = 4;
 const PHOTOS_PER_PAGE = 500;
 
-const emitValuePages = async (records, onPage) => {
-  const pageSize = Math.ceil(records.length / PAGES_PER_QUERY);
-  for (let start = 0; start < records.length; start += pageSize) {
-    const page = records.slice(start, start + pageSize);
-    await onPage(page.map(record => JSON.parse(record.cells)));
+const emitValuePages = async (pages, onPage) => {
+  for (const page of pages) {
+    await onPage(JSON.parse(page.valueLists));
   }
 };
 
 export const createReader = database => {
-  // A page is bounded in bytes as well, because one row may hold a megabyte.
+  /**
+   * Resolves several pages, bounded in bytes as well, because one row may hold a
+   * megabyte. Beside `max`, SQLite takes `order` and `id` from a page's last row.
+   */
   const loadCellPages = (table, options) => {
     const filter = buildRowFilter(table, options);
+    const pageSize = getPageSize(table);
     return database.query(
-      `SELECT r.position AS "order", r.id, r.cells FROM (
-         SELECT row_key, sum(byteCount) OVER (
-           ORDER BY position, id ROWS UNBOUNDED PRECEDING) - byteCount AS startOffset
+      `SELECT max(rowIndex), r.position AS "order", r.id,
+         '[' || group_concat(r.cells ORDER BY rowIndex) || ']' AS valueLists
+       FROM (
+         SELECT row_key, row_number() OVER earlierRows - 1 AS rowIndex,
+           sum(byteCount) OVER earlierRows - byteCount AS startOffset
          FROM (
            SELECT row_key, position, id, octet_length(cells) AS byteCount
-           FROM ${filter.sql} ORDER BY position, id LIMIT ?))
+           FROM ${filter.sql} ORDER BY position, id LIMIT ?)
+         WINDOW earlierRows AS (ORDER BY position, id ROWS UNBOUNDED PRECEDING))
        CROSS JOIN table_rows r USING (row_key)
-       WHERE startOffset < ? ORDER BY startOffset`,
+       WHERE startOffset < ? GROUP BY rowIndex / CAST(? AS INTEGER) ORDER BY 1`,
       [
         ...filter.params,
-        PAGES_PER_QUERY * getPageSize(table),
+        PAGES_PER_QUERY * pageSize,
         PAGES_PER_QUERY * MAX_PAGE_BYTES,
+        pageSize,
       ],
     );
   };
