@@ -132,3 +132,21 @@ test('a column deleted on the other phone takes its values, until the merge is u
   await undoMerge(office);
   expect((await office.exportJob()).records[1]).toEqual([...J1, '0.12', '']);
 });
+
+test('the preview says what a column changed on the other phone becomes', async ({
+  office,
+  crew,
+}) => {
+  await crew.report.openColumns(JOB_NAME);
+  await crew.importPage.columns.editColumn('Loss', {
+    name: 'Splice loss',
+    type: 'Number',
+  });
+  await crew.importPage.columns.save();
+
+  await previewMerge(office, crew);
+
+  await expect(
+    office.page.getByText('Column Loss becomes Splice loss · Number'),
+  ).toBeVisible();
+});

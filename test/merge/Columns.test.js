@@ -96,7 +96,7 @@ describe('a deleted column', () => {
     await deleteColumn(office, 'Photo');
     const { changedColumns } = await mergeFrom(crew, office);
     expect(changedColumns).toMatchObject([
-      { columnName: 'Photo', isDeleted: true },
+      { columnName: 'Photo', newDefinition: null },
     ]);
     await expectTotalsToMatchCells(crew);
     await expectNoLeftovers(crew);

@@ -1,5 +1,5 @@
 import { throwIfCancelled } from '../../Core/AppError';
-import { hasSameDefinition } from '../../Core/Columns';
+import { getColumnDefinition, hasSameDefinition } from '../../Core/Columns';
 import { findMissingParts } from '../../Core/HandOver/Parts';
 import { createColumnConflictItem } from '../../Core/Merge/PreviewItems';
 import {
@@ -109,7 +109,7 @@ const summarizeColumns = (summary, { name: tableName }, mappings) => {
       summary.changedColumns.push({
         tableName,
         columnName: local.name,
-        isDeleted: !merged,
+        newDefinition: merged ? getColumnDefinition(merged) : null,
       });
     }
   }

@@ -1,4 +1,8 @@
-import { formatCount, formatNames } from '../../Utils/Format';
+import { ellipsizeEnd, formatCount, formatNames } from '../../Utils/Format';
+import { describeDefinition } from './Items/ItemTexts';
+
+const MAX_DESCRIBED_COLUMNS = 5;
+const MAX_DEFINITION_LENGTH = 120;
 
 /** The strings that differ between the two kinds of preview. */
 export const TEXTS_BY_KIND = {
@@ -36,6 +40,14 @@ const describeColumns = (columns, verb) =>
     verb,
   );
 
+const describeRedefinedColumns = columns =>
+  columns.length > MAX_DESCRIBED_COLUMNS
+    ? [describeColumns(columns, 'changed')]
+    : columns.map(
+        ({ columnName, newDefinition }) =>
+          `Column ${columnName} becomes ${ellipsizeEnd(describeDefinition(newDefinition), MAX_DEFINITION_LENGTH)}`,
+      );
+
 /** One phrase for each effect of `preview`, apart from its conflicts. */
 export const listEffects = ({
   counts,
@@ -46,12 +58,11 @@ export const listEffects = ({
   [
     describeNames(addedTables, 'table', 'added'),
     describeColumns(addedColumns, 'added'),
-    describeColumns(
-      changedColumns.filter(({ isDeleted }) => !isDeleted),
-      'changed',
+    ...describeRedefinedColumns(
+      changedColumns.filter(column => column.newDefinition !== null),
     ),
     describeColumns(
-      changedColumns.filter(({ isDeleted }) => isDeleted),
+      changedColumns.filter(column => column.newDefinition === null),
       'deleted',
     ),
     describeCount(counts.addedRows, 'row', 'added'),

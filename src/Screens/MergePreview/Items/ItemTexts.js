@@ -42,7 +42,7 @@ const describeReview = value => {
   return review.note ? `${status}: ${review.note}` : status;
 };
 
-const describeDefinition = column =>
+export const describeDefinition = column =>
   [
     column.name,
     COLUMN_TYPE_OPTIONS[column.type].label,
