@@ -194,6 +194,17 @@ test.describe('Column run', () => {
     }
   });
 
+  test('the current row and every key fit half a screen', async ({ page }) => {
+    const { run } = await openRun(page, 'Loss', 3);
+    await page.setViewportSize({ width: 360, height: 380 });
+    await run.enterNumber('0.02');
+
+    const keys = await run.pad.getByRole('button').all();
+    for (const element of [...keys, run.currentRow]) {
+      await expect(element).toBeInViewport({ ratio: 1 });
+    }
+  });
+
   test('choices, dates and text advance after each value', async ({ page }) => {
     const { run, tree } = await openRun(page, 'Status', 3);
     await run.pressKeys('Spliced', 'Spliced', 'Faulty');

@@ -14,6 +14,7 @@ import RunCamera from './Sections/RunCamera';
 import RunLocation from './Sections/RunLocation';
 import RunRows from './Sections/RunRows';
 import RunStatus from './Sections/RunStatus';
+import usePadLayout from './usePadLayout';
 import useRunSession from './useRunSession';
 import useRunState from './useRunState';
 
@@ -21,6 +22,7 @@ const ColumnRun = ({ table, column, hierarchyValues, start }) => {
   const { id: tableId, reportId } = table;
   const path = buildPath(hierarchyValues);
   const isFocused = useIsFocused();
+  const { isShortWindow } = usePadLayout();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const { canUndo, undoLastAction } = useUndo(reportId, {
     ignoresCellSaves: true,
@@ -125,7 +127,7 @@ const ColumnRun = ({ table, column, hierarchyValues, start }) => {
       footer={column.type === 'text' && !isAtEnd && <TextPad {...runProps} />}
     >
       {location}
-      <RunStatus session={session} />
+      {isShortWindow ? null : <RunStatus session={session} />}
       <RunRows {...runProps} />
       {column.type === 'text' ? null : (
         <RunPad {...runProps} onOpenCamera={handleOpenCamera} />

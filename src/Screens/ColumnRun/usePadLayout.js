@@ -10,18 +10,21 @@ const DIGIT_ROW_COUNT = 4;
 const MAX_KEY_HEIGHT = 72;
 // The status bar of the run, the current row and its two neighbors.
 const ROWS_SECTION_HEIGHT = 300;
+// Below this, as in a split screen, the whole pad would cover the current row.
+const MIN_FULL_LAYOUT_HEIGHT = 545;
 
 /**
- * Returns `{ keyHeight, quickKeysPerRow }`. They depend on the window alone, so
- * no key moves under a finger when the autosave banner takes the top inset.
+ * Returns `{ keyHeight, quickKeysPerRow, isShortWindow }`. They depend on the
+ * window alone, so no key moves under a finger when the autosave banner takes
+ * the top inset.
  */
 const usePadLayout = () => {
   const { height } = useWindowDimensions();
   const [insets] = useState(useSafeAreaInsets());
 
   return useMemo(() => {
-    const padHeight =
-      height - insets.top - insets.bottom - SIZES.topBar - ROWS_SECTION_HEIGHT;
+    const safeHeight = height - insets.top - insets.bottom;
+    const padHeight = safeHeight - SIZES.topBar - ROWS_SECTION_HEIGHT;
     const getKeyHeight = quickKeysPerRow => {
       const rowCount = DIGIT_ROW_COUNT + QUICK_KEY_COUNT / quickKeysPerRow;
       return Math.min(
@@ -32,6 +35,7 @@ const usePadLayout = () => {
     const quickKeysPerRow = getKeyHeight(4) >= SIZES.touchTarget ? 4 : 6;
     return {
       quickKeysPerRow,
+      isShortWindow: safeHeight < MIN_FULL_LAYOUT_HEIGHT,
       keyHeight: Math.max(SIZES.touchTarget, getKeyHeight(quickKeysPerRow)),
     };
   }, [height, insets]);

@@ -12,7 +12,9 @@ const NumberPad = ({ column, layout, session }) => {
 
   return (
     <>
-      <QuickKeyGrid column={column} layout={layout} session={session} />
+      {layout.isShortWindow ? null : (
+        <QuickKeyGrid column={column} layout={layout} session={session} />
+      )}
       <KeyRow>
         <DigitGrid keyHeight={keyHeight} onPress={session.pressKey} />
         <View style={styles.actions}>

@@ -3,6 +3,7 @@ import { getRowPath } from '../../../Core/Hierarchy';
 import CurrentRow from '../Items/CurrentRow';
 import NeighborRow from '../Items/NeighborRow';
 import RowPhotos from '../Items/RowPhotos';
+import usePadLayout from '../usePadLayout';
 import useRunState from '../useRunState';
 import RunEnd from './RunEnd';
 
@@ -10,6 +11,7 @@ const MAX_FOLLOWING_ROWS = 8;
 
 /** The current row between its neighbors. `isCompact` shows one on each side. */
 const RowSequence = ({ table, column, session, isCompact, onRowChange }) => {
+  const { isShortWindow } = usePadLayout();
   const snapshot = useRunState(session);
   const { row, previousRow, followingRows, rowIndex, rowCount } = snapshot;
   const laterRows = isCompact ? [] : followingRows.slice(1, MAX_FOLLOWING_ROWS);
@@ -25,14 +27,16 @@ const RowSequence = ({ table, column, session, isCompact, onRowChange }) => {
 
   return (
     <>
-      <NeighborRow
-        {...neighborProps}
-        row={previousRow}
-        label="Previous row"
-        icon="chevron-up"
-        placeholder={rowIndex === 0 ? 'This is the first row' : 'Loading…'}
-        onSelect={session.moveToPreviousRow}
-      />
+      {isShortWindow ? null : (
+        <NeighborRow
+          {...neighborProps}
+          row={previousRow}
+          label="Previous row"
+          icon="chevron-up"
+          placeholder={rowIndex === 0 ? 'This is the first row' : 'Loading…'}
+          onSelect={session.moveToPreviousRow}
+        />
+      )}
       {row ? (
         <>
           <CurrentRow

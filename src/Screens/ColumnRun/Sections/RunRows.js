@@ -41,7 +41,7 @@ const RunRows = ({ table, column, session }) => {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  content: { paddingHorizontal: KEY_GAP },
+  content: { paddingTop: KEY_GAP, paddingHorizontal: KEY_GAP },
   stretched: { flexGrow: 1 },
 });
 
