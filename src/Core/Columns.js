@@ -20,10 +20,15 @@ const DEFAULT_DEFINITION = {
   allowsNotApplicable: false,
 };
 
-export const getColumnDefinition = column =>
-  Object.fromEntries(
-    Object.keys(DEFAULT_DEFINITION).map(key => [key, column[key]]),
-  );
+const DEFINITION_KEYS = Object.keys(DEFAULT_DEFINITION);
+
+export const getColumnDefinition = column => {
+  const definition = {};
+  for (const key of DEFINITION_KEYS) {
+    definition[key] = column[key];
+  }
+  return definition;
+};
 
 /** Returns a draft column. `setColumns` gives it a slot in a table. */
 export const createColumn = definition => ({
@@ -43,8 +48,9 @@ export const deriveColumnId = ({ columns, deletedColumns }, name) => {
 };
 
 export const hasSameDefinition = (first, second) =>
+  first === second ||
   JSON.stringify(getColumnDefinition(first)) ===
-  JSON.stringify(getColumnDefinition(second));
+    JSON.stringify(getColumnDefinition(second));
 
 const addRevision = column => ({
   ...column,

@@ -114,9 +114,10 @@ export const updateColumnSettings = (settingsList, columns) => {
   return columns.map(column => {
     const previous = settingsByColumnId.get(column.id);
     return toColumnSettings({
-      ...previous,
-      ...column,
+      sourceIndex: previous?.sourceIndex,
+      isTypeConfirmed: previous?.isTypeConfirmed,
       defaultType: previous?.type,
+      ...column,
     });
   });
 };
