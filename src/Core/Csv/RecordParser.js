@@ -27,7 +27,7 @@ export const createRecordParser = (
       maxWidth = fields.length + newWidth;
     }
     newFields[0] = (cutField ?? '') + newFields[0];
-    fields = fields.concat(newFields);
+    newFields.forEach(field => fields.push(field));
   };
 
   const finishRecord = ({ line, errorKind }) => {
