@@ -325,6 +325,6 @@ describe('entries', () => {
     const session = await openRun(createBlanks(2));
     session.pressKey('-');
     session.advanceRow();
-    expect((await readSnapshot(session)).quickKeys.keys).toEqual([]);
+    expect((await readSnapshot(session)).quickKeyValues).toEqual([]);
   });
 });
