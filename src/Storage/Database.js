@@ -1,5 +1,9 @@
 import { AppError } from '../Core/AppError';
 
+// In KiB. A write to every row of a large table updates indexes at random.
+const USE_LARGE_CACHE = 'PRAGMA cache_size = -8192';
+const USE_SMALL_CACHE = 'PRAGMA cache_size = -128';
+
 const NEW_DATABASE_PRAGMAS = [
   'PRAGMA page_size = 8192',
   // Deleting a report returns its space to the phone.
@@ -11,8 +15,7 @@ const CONNECTION_PRAGMAS = [
   // WAL lowers this default, which could lose a commit on power loss.
   'PRAGMA synchronous = FULL',
   'PRAGMA foreign_keys = ON',
-  // In KiB. A write to every row of a large table updates indexes at random.
-  'PRAGMA cache_size = -8192',
+  USE_LARGE_CACHE,
   // Android 12 and older give SQLite no writable temporary directory.
   'PRAGMA temp_store = MEMORY',
 ];
@@ -28,6 +31,19 @@ export const createDatabase = (driver, migrations) => {
   const query = (sql, params = []) =>
     driver.query(sql, params).catch(rethrowSqlError);
   const batch = statements => driver.batch(statements).catch(rethrowSqlError);
+
+  /**
+   * A `query` that reads each page of a large table once. With a small page
+   * cache, SQLite reads into buffers that are still in the CPU's cache.
+   */
+  const runScan = async (sql, params) => {
+    await query(USE_SMALL_CACHE);
+    try {
+      return await query(sql, params);
+    } finally {
+      await query(USE_LARGE_CACHE);
+    }
+  };
 
   const open = async () => {
     await driver.open();
@@ -53,5 +69,5 @@ export const createDatabase = (driver, migrations) => {
     }
   };
 
-  return { open, query, batch };
+  return { open, query, runScan, batch };
 };

@@ -66,7 +66,7 @@ export const createReader = database => {
     searchRows: async (table, options) => {
       const text = await buildTextCondition(table, options);
       const filter = buildJoinedFilter(table, options, text);
-      const records = await database.query(
+      const records = await database.runScan(
         `SELECT ${ROW_COLUMNS} FROM ${filter.sql}
          ORDER BY s.position, s.row_id LIMIT ? OFFSET ?`,
         [...filter.params, options.limit, options.offset ?? 0],
@@ -81,7 +81,7 @@ export const createReader = database => {
         path !== ROOT_PATH || incompleteOnly || missingColumn
           ? buildJoinedFilter(table, options, text)
           : buildWholeTableFilter(table, text);
-      const [{ count }] = await database.query(
+      const [{ count }] = await database.runScan(
         `SELECT count(*) AS count FROM ${filter.sql}`,
         filter.params,
       );
