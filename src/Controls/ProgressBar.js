@@ -1,4 +1,4 @@
-import { memo, useEffect } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -17,13 +17,19 @@ const ProgressBar = ({
 }) => {
   const styles = useStyles(createStyles);
   const { tones } = useTheme();
+  const previousPercentageRef = useRef(percentage);
   const animatedPercentage = useSharedValue(percentage);
   const widthStyle = useAnimatedStyle(() => ({
     width: `${animatedPercentage.value}%`,
   }));
 
   useEffect(() => {
-    animatedPercentage.value = withTiming(percentage, { duration: 200 });
+    // Each frame of the animation is a layout, and one point is too small to see.
+    const isAnimated = Math.abs(percentage - previousPercentageRef.current) > 1;
+    animatedPercentage.value = isAnimated
+      ? withTiming(percentage, { duration: 200 })
+      : percentage;
+    previousPercentageRef.current = percentage;
   }, [animatedPercentage, percentage]);
 
   return (
