@@ -5,13 +5,8 @@
 export const decodeUtf8 = binary => decodeURIComponent(escape(binary));
 
 /** An unpaired surrogate in `text` is encoded as U+FFFD. */
-export const encodeUtf8 = text => {
-  try {
-    return unescape(encodeURIComponent(text));
-  } catch {
-    return unescape(encodeURIComponent(replaceUnpairedSurrogates(text)));
-  }
-};
+export const encodeUtf8 = text =>
+  unescape(encodeURIComponent(replaceUnpairedSurrogates(text)));
 
 const replaceUnpairedSurrogates = text =>
   text.replace(/[\ud800-\udfff]+/g, surrogates =>
