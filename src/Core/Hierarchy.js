@@ -9,11 +9,12 @@ export const ROOT_PATH = PATH_SEPARATOR;
 
 const CHARACTER_AFTER_SEPARATOR = '\u0020';
 // eslint-disable-next-line no-control-regex
-const RESERVED_CHARACTERS = /[\u0000\u001f]/g;
+const RESERVED_CHARACTERS = /[\u0000\u001f]+/g;
 
 export const toPathSegment = value =>
-  toComparisonKey(value).replace(RESERVED_CHARACTERS, '\ufffd') +
-  PATH_SEPARATOR;
+  toComparisonKey(value).replace(RESERVED_CHARACTERS, match =>
+    '\ufffd'.repeat(match.length),
+  ) + PATH_SEPARATOR;
 
 export const buildPath = hierarchyValues =>
   ROOT_PATH + hierarchyValues.map(toPathSegment).join('');
