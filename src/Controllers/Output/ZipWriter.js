@@ -4,7 +4,8 @@ import { createEndRecord, createEntryRecords } from '../../Core/Zip/ZipRecords';
 import { computeFileChecksum } from '../Shared/Checksums';
 import { createProgressTracker } from '../Shared/ProgressTracker';
 
-const COPY_CHUNK_BYTES = 1024 * 1024;
+// Its base64 stays under 1 MB. Larger strings are freed later.
+const COPY_CHUNK_BYTES = 720 * 1024;
 const DIRECTORY_RECORDS_PER_WRITE = 1000;
 // For progress: the time to checksum a byte, relative to the time to copy it.
 const CHECKSUM_COST = 8;
