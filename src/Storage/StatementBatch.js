@@ -1,4 +1,5 @@
-const MAX_PAYLOAD_LENGTH_IN_MEMORY = 1024 * 1024;
+// A larger buffer outlives the young generation, which raises peak memory.
+const MAX_PAYLOAD_LENGTH_IN_MEMORY = 384 * 1024;
 const BOUND_ITEMS = 'json_each(?)';
 const STAGED_ITEMS =
   'json_each((SELECT payload FROM staged_payloads WHERE payload_key = ?))';

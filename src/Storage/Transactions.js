@@ -2,9 +2,6 @@ import { Mutex } from 'async-mutex';
 import { ignoreCleanupError } from './FileJournal';
 import { createStatementBatch } from './StatementBatch';
 
-// A larger buffer outlives the young generation, which raises peak memory.
-const BATCH_OPTIONS = { maxPayloadLength: 384 * 1024 };
-
 const createFileWriter = operations => ({
   /** Replaces `destination`, and creates its parent directories. */
   moveFile: (source, destination) => {
@@ -25,7 +22,7 @@ export const createTransactionRunner = (database, journal, createWriters) => {
 
   const executeTransaction = async work => {
     await journal.completeRollback();
-    const batch = createStatementBatch(database, BATCH_OPTIONS);
+    const batch = createStatementBatch(database);
     const fileOperations = [];
     const fileWriter = createFileWriter(fileOperations);
     let commitEvent = { type: 'general' };
