@@ -5,7 +5,8 @@ import { showErrorToast } from '../Utils/Toasts';
 import useDialogs from './useDialogs';
 import useOverlays from './useOverlays';
 
-// The delay before the panel appears, and the period of its progress renders.
+// With its render, the panel is on screen 100 ms after the tap.
+const PANEL_DELAY_MS = 70;
 const RENDER_INTERVAL_MS = 100;
 const MAX_TOAST_MESSAGE_LENGTH = 80;
 
@@ -40,6 +41,7 @@ const useTask = () => {
 
       isRunningRef.current = true;
       renderOverlay(false);
+      const timeout = setTimeout(() => renderOverlay(true), PANEL_DELAY_MS);
       const interval = setInterval(
         () => renderOverlay(true),
         RENDER_INTERVAL_MS,
@@ -52,6 +54,7 @@ const useTask = () => {
           },
         });
       } finally {
+        clearTimeout(timeout);
         clearInterval(interval);
         removeOverlay(overlayId);
         isRunningRef.current = false;
