@@ -30,10 +30,12 @@ const describeFileNames = (name, suffixes) => {
 
 /**
  * `description` is the result of `describeExport(target)`, with that of
- * `describeHandOver(target)` as its `handOver`.
+ * `describeHandOver(target)` as its `handOver`. `problems` is the result of
+ * `useProblemCounts(target)`.
  */
 const ExportForm = ({
   description,
+  problems,
   initialKind,
   initialTarget,
   target,
@@ -88,7 +90,7 @@ const ExportForm = ({
       }
     >
       <FormScrollView>
-        <ProblemsSection target={target} />
+        <ProblemsSection target={target} {...problems} />
         <KindSection description={description} kind={kind} onChange={setKind} />
         <ScopeSection
           description={description}

@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import LoadingScreen from '../../Controls/LoadingScreen';
 import useControllers from '../../Hooks/useControllers';
+import useProblemCounts from '../../Hooks/useProblemCounts';
 import useStoredData from '../../Hooks/useStoredData';
 import ExportForm from './ExportForm';
 
@@ -19,13 +20,20 @@ const ExportScreen = ({ route }) => {
   const { data, error, reload } = useStoredData(loadDescription, {
     keepsPreviousData: true,
   });
+  const problems = useProblemCounts(target);
+  // Counts that arrived after the form would move it under a finger.
+  const [hasFirstCounts, setHasFirstCounts] = useState(false);
 
-  if (data === undefined) {
+  if (!hasFirstCounts && !problems.isLoading) {
+    setHasFirstCounts(true);
+  }
+  if (data === undefined || !hasFirstCounts) {
     return <LoadingScreen title="Export" error={error} onRetry={reload} />;
   }
   return (
     <ExportForm
       description={data}
+      problems={problems}
       initialKind={kind}
       initialTarget={initialTarget}
       target={target}

@@ -7,21 +7,19 @@ import Icon from '../../../Controls/Icon';
 import { PROBLEM_APPEARANCES } from '../../../Controls/ProblemKinds';
 import { PROBLEM_KINDS } from '../../../Core/Problems';
 import useOpenRoute from '../../../Hooks/useOpenRoute';
-import useProblemCounts from '../../../Hooks/useProblemCounts';
 import { SPACING } from '../../../Themes/Metrics';
 import { formatCount, formatInteger } from '../../../Utils/Format';
 import { PROBLEM_LABELS } from '../../../Utils/ProblemTexts';
 
 /** The problem counts of the export's `target`. They never prevent the export. */
-const ProblemsSection = ({ target }) => {
+const ProblemsSection = ({ target, counts, error, reload }) => {
   const openRoute = useOpenRoute();
-  const { counts, error, reload } = useProblemCounts(target);
 
   if (error) {
     return <ErrorBanner error={error} onRetry={reload} />;
   }
   if (counts === undefined) {
-    return <Banner tone="neutral" message="Checking for problems…" />;
+    return null;
   }
   if (counts.totalCount === 0) {
     return <Banner tone="success" message="No problems found." />;
