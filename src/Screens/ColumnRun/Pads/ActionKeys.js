@@ -1,7 +1,7 @@
-import { NOT_APPLICABLE } from '../../../Core/Cells';
 import { isCellMissing } from '../../../Core/MissingCells';
 import { describeCell } from '../RunTexts';
 import useRunState from '../useRunState';
+import NotApplicableKey from './NotApplicableKey';
 import PadKey from './PadKey';
 
 const SameAsPreviousKey = ({ column, session, height }) => {
@@ -32,15 +32,7 @@ const SameAsPreviousKey = ({ column, session, height }) => {
 const ActionKeys = ({ column, session, height, nextHeight = height }) => (
   <>
     <SameAsPreviousKey column={column} session={session} height={height} />
-    {column.allowsNotApplicable ? (
-      <PadKey
-        label={NOT_APPLICABLE}
-        value={NOT_APPLICABLE}
-        variant="value"
-        height={height}
-        onPress={session.enterValue}
-      />
-    ) : null}
+    <NotApplicableKey column={column} session={session} height={height} />
     <PadKey
       label="Next"
       variant="filled"

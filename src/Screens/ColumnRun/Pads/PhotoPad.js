@@ -1,7 +1,7 @@
-import { NOT_APPLICABLE } from '../../../Core/Cells';
 import { getPhotoCapacity, listCellPhotos } from '../../../Core/Photos';
 import useRunState from '../useRunState';
 import KeyRow from './KeyRow';
+import NotApplicableKey from './NotApplicableKey';
 import PadKey from './PadKey';
 
 const PhotoPad = ({ column, keyHeight, session, onOpenCamera }) => {
@@ -22,17 +22,13 @@ const PhotoPad = ({ column, keyHeight, session, onOpenCamera }) => {
         />
       </KeyRow>
       <KeyRow>
-        {column.allowsNotApplicable ? (
-          <PadKey
-            label={NOT_APPLICABLE}
-            value={NOT_APPLICABLE}
-            variant="value"
-            height={keyHeight}
-            // N/A replaces the cell's value, so it would remove the listed photos.
-            isDisabled={row && listCellPhotos(row, column).length > 0}
-            onPress={session.enterValue}
-          />
-        ) : null}
+        <NotApplicableKey
+          column={column}
+          session={session}
+          height={keyHeight}
+          // N/A replaces the cell's value, so it would remove the listed photos.
+          isDisabled={row && listCellPhotos(row, column).length > 0}
+        />
         <PadKey label="Next" height={keyHeight} onPress={session.advanceRow} />
       </KeyRow>
     </>
