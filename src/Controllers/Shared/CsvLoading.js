@@ -25,7 +25,7 @@ const createSourceTable = ({ file, options, tableName }, columns) =>
     columns,
   });
 
-/** Returns `appendRows(table, fieldLists, toValues)`, which commits each page. */
+/** Returns `appendRows(table, fieldLists, toValues)`, which inserts them in pages. */
 const createRowAppender = (insertRows, signal) => {
   const createRowId = createIdSequence();
   const createdAt = createTimestamp();
